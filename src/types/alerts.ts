@@ -1,0 +1,4 @@
+export interface AlertChannel {
+  /** Queues one alert per `hash`. Resolves when it has finished; never rejects. */
+  announce(hash: string, text: string): Promise<void>;
+}
