@@ -1,0 +1,177 @@
+import {
+  findMaximum,
+  findMinimum,
+  groupByKey,
+  type NonEmptyArray,
+} from '../../utils/collections';
+import { DAY_MS, HOUR_MS } from '../../utils/durations';
+import { hasSameIdentifier } from '../grouping/clusters';
+import { groupSightingsOfAmount } from '../grouping/groupSightings';
+import {
+  getEarliestMatchTime,
+  IDENTITY_WINDOW_MS,
+} from '../grouping/matchRules';
+import type { Database } from './store';
+import { selectTransactions, type StoredTransaction } from './transactionTable';
+
+export type StoredGroup = NonEmptyArray<StoredTransaction>;
+
+/** The changed sightings of one amount, and the inclusive time window loaded around them. */
+interface RegroupTask {
+  changed: StoredGroup;
+  from: number;
+  to: number;
+}
+
+// Margins that make a second load of the window rare.
+const LOOKBEHIND_MARGIN_MS = HOUR_MS;
+const LOOKAHEAD_MARGIN_MS = DAY_MS;
+
+// Selects whole groups: those with a member in a task's window, and those up to
+// IDENTITY_WINDOW_MS before it that an identifier or an owner's action may tie to a change.
+const CONTEXT_CONDITION = `groupId IN (
+  SELECT stored.groupId FROM json_each(?) AS task
+  CROSS JOIN transactions AS stored INDEXED BY transactions_by_amount
+    ON stored.amountPaise = task.value ->> 0
+    AND stored.occurredAt BETWEEN (task.value ->> 1) - ${IDENTITY_WINDOW_MS} AND task.value ->> 2
+  WHERE stored.source <> 'manual' AND (
+    stored.occurredAt >= task.value ->> 1
+    OR stored.memberIds IS NOT NULL
+    OR stored.upiRef IN (SELECT value FROM json_each(?))
+    OR stored.appTransactionId IN (SELECT value FROM json_each(?))
+    OR stored.id IN (SELECT value FROM json_each(?))))`;
+
+const getTime = (sighting: StoredTransaction) => sighting.occurredAt;
+
+function createTask(
+  changed: StoredGroup,
+  earliestTime: number,
+  latestTime: number
+): RegroupTask {
+  return {
+    changed,
+    from: earliestTime - LOOKBEHIND_MARGIN_MS,
+    to: latestTime + LOOKAHEAD_MARGIN_MS,
+  };
+}
+
+async function loadContext(
+  database: Database,
+  tasks: readonly RegroupTask[]
+): Promise<Map<number, StoredGroup>> {
+  const changed = tasks.flatMap((task) => task.changed);
+  const stored = await selectTransactions(
+    database,
+    CONTEXT_CONDITION,
+    [
+      tasks.map((task) => [task.changed[0].amountPaise, task.from, task.to]),
+      changed.flatMap((sighting) => sighting.upiRef ?? []),
+      changed.flatMap((sighting) => sighting.appTransactionId ?? []),
+      changed.flatMap((sighting) => sighting.memberIds ?? []),
+    ].map((values) => JSON.stringify(values))
+  );
+  return groupByKey(stored, (sighting) => sighting.amountPaise);
+}
+
+/** Returns the time before which no cluster gains, loses or changes a member. */
+function findFirstAffectedTime(
+  changed: StoredGroup,
+  stored: readonly StoredTransaction[]
+): number {
+  const firstChangeTime = findMinimum(changed, getTime);
+  const relatedIds = new Set(
+    changed.flatMap(({ id, memberIds, separatedIds }) => [
+      id,
+      ...(memberIds ?? []),
+      ...(separatedIds ?? []),
+    ])
+  );
+  const isRelated = (sighting: StoredTransaction) =>
+    relatedIds.has(sighting.id) ||
+    sighting.memberIds?.some((id) => relatedIds.has(id)) ||
+    changed.some((other) => hasSameIdentifier(sighting, other));
+  const relatedGroupIds = new Set(
+    stored.filter(isRelated).map((sighting) => sighting.groupId)
+  );
+  const relatedMembers = stored.filter((sighting) =>
+    relatedGroupIds.has(sighting.groupId)
+  );
+  return Math.min(firstChangeTime, findMinimum(relatedMembers, getTime));
+}
+
+/** Returns the groups that differ from the cache, or a wider task when `stored` is too narrow to tell. */
+function runTask(
+  task: RegroupTask,
+  stored: readonly StoredTransaction[]
+): StoredGroup[] | RegroupTask {
+  const changedIds = new Set(task.changed.map((sighting) => sighting.id));
+  const sightings = [
+    ...stored.filter((sighting) => !changedIds.has(sighting.id)),
+    ...task.changed,
+  ];
+  const firstAffectedTime = findFirstAffectedTime(task.changed, stored);
+  const cachedGroups = groupByKey(stored, (sighting) => sighting.groupId);
+
+  const changedGroups = groupSightingsOfAmount(sightings, ([first]) =>
+    first.occurredAt < firstAffectedTime ? first.groupId : null
+  ).filter(
+    (members) =>
+      cachedGroups.get(members[0].groupId)?.length !== members.length ||
+      members.some(
+        (member) =>
+          changedIds.has(member.id) || member.groupId !== members[0].groupId
+      )
+  );
+
+  const regrouped = sightings.filter(
+    (sighting) => sighting.occurredAt >= firstAffectedTime
+  );
+  const earliestTime = findMinimum(regrouped, getEarliestMatchTime);
+  const latestTime =
+    findMaximum(changedGroups.flat(), getTime) + IDENTITY_WINDOW_MS;
+  if (earliestTime < task.from || latestTime > task.to) {
+    return createTask(
+      task.changed,
+      Math.min(earliestTime, task.from),
+      Math.max(latestTime, task.to)
+    );
+  }
+  return changedGroups;
+}
+
+/**
+ * Regroups the sightings around `changed`, which are not yet written, and returns
+ * every group that differs from the cache. The result equals `groupSightings` over the whole store.
+ */
+export async function findChangedGroups(
+  database: Database,
+  changed: readonly StoredTransaction[]
+): Promise<StoredGroup[]> {
+  const changedGroups: StoredGroup[][] = [];
+  let tasks = [
+    ...groupByKey(changed, (sighting) => sighting.amountPaise).values(),
+  ].map((sameAmount) =>
+    createTask(
+      sameAmount,
+      findMinimum(sameAmount, getEarliestMatchTime),
+      findMaximum(sameAmount, getTime) + IDENTITY_WINDOW_MS
+    )
+  );
+  while (tasks.length > 0) {
+    const storedByAmount = await loadContext(database, tasks);
+    const widenedTasks: RegroupTask[] = [];
+    for (const task of tasks) {
+      const outcome = runTask(
+        task,
+        storedByAmount.get(task.changed[0].amountPaise) ?? []
+      );
+      if (Array.isArray(outcome)) {
+        changedGroups.push(outcome);
+      } else {
+        widenedTasks.push(outcome);
+      }
+    }
+    tasks = widenedTasks;
+  }
+  return changedGroups.flat();
+}

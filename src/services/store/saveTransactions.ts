@@ -1,0 +1,106 @@
+import type { Transaction } from '../../types/records';
+import { groupByKey } from '../../utils/collections';
+import { createNameKey } from '../../utils/names';
+import { deriveRow, isGroupDeleted } from '../grouping/deriveRow';
+import { findChangedGroups, type StoredGroup } from './regroup';
+import type { Database } from './store';
+import {
+  findTransactionsByIds,
+  rowCodec,
+  transactionCodec,
+  type StoredRow,
+  type StoredTransaction,
+} from './transactionTable';
+
+export interface SaveResult {
+  /** Visible rows after the save minus visible rows before it. */
+  rowCountChange: number;
+}
+
+const getGroupId = (members: StoredGroup) => members[0].localId;
+
+function createStoredRow(members: StoredGroup): StoredRow {
+  const row = deriveRow(members);
+  return Object.assign(row, {
+    groupId: getGroupId(members),
+    nameKey: createNameKey(row.partyName),
+  });
+}
+
+async function findHighestLocalId({ connection }: Database): Promise<number> {
+  const [row] = await connection.queryRows(
+    'SELECT coalesce(max(localId), 0) FROM transactions'
+  );
+  return Number(row?.[0]);
+}
+
+/**
+ * The only write path for transactions: inserts or replaces `records` by id, regroups
+ * around them and rewrites the affected rows. Call it inside `Store.write`, with distinct ids.
+ * A detected sighting's amount, time and source must not change.
+ */
+export async function saveTransactions(
+  database: Database,
+  records: readonly Transaction[]
+): Promise<SaveResult> {
+  const previousVersions = await findTransactionsByIds(
+    database,
+    records.map((record) => record.id)
+  );
+  const previousById = new Map(
+    previousVersions.map((previous) => [previous.id, previous])
+  );
+  const highestLocalId = await findHighestLocalId(database);
+  const changed = records.map((record, index): StoredTransaction => {
+    const previous = previousById.get(record.id);
+    const localId = previous?.localId ?? highestLocalId + index + 1;
+    return { ...record, localId, groupId: previous?.groupId ?? localId };
+  });
+
+  const groups = [
+    ...changed
+      .filter((record) => record.source === 'manual')
+      .map((entry): StoredGroup => [entry]),
+    ...(await findChangedGroups(
+      database,
+      changed.filter((record) => record.source !== 'manual')
+    )),
+  ];
+
+  const replaced = groups
+    .flat()
+    .filter((member) => member.localId <= highestLocalId)
+    .map((member) => previousById.get(member.id) ?? member);
+  const replacedGroups = groupByKey(replaced, (member) => member.groupId);
+  const replacedRowCount = [...replacedGroups.values()].filter(
+    (members) => !isGroupDeleted(members)
+  ).length;
+  const rows = groups
+    .filter((members) => !isGroupDeleted(members))
+    .map(createStoredRow);
+  for (const members of groups) {
+    for (const member of members) {
+      member.groupId = getGroupId(members);
+    }
+  }
+
+  const { connection } = database;
+  await rowCodec.deleteRecords(connection, 'groupId', [
+    ...replacedGroups.keys(),
+  ]);
+  await transactionCodec.deleteRecords(
+    connection,
+    'localId',
+    replaced.map((member) => member.localId)
+  );
+  // Inserting in key order keeps the tables' pages full.
+  await transactionCodec.insertRecords(
+    connection,
+    groups.flat().sort((left, right) => left.localId - right.localId)
+  );
+  await rowCodec.insertRecords(
+    connection,
+    rows.sort((left, right) => left.groupId - right.groupId)
+  );
+  return { rowCountChange: rows.length - replacedRowCount };
+}
