@@ -1,0 +1,38 @@
+import type { EventParser } from '../types/detection';
+import type { Device } from '../types/device';
+import { createAnnouncer, type Announcer } from './alerts/announcer';
+import { createLocalAlertChannel } from './alerts/localAlertChannel';
+import { loadVoiceSelector, type VoiceSelector } from './alerts/voiceSelector';
+import { createCoreServices, type CoreServices } from './coreServices';
+import { createDetector, type Detector } from './detection/detector';
+import { loadEventParser } from './parsing';
+import { createSmsImporter, type SmsImporter } from './smsImport/smsImporter';
+
+/** The services that hold state. The stateless ones are functions that take `CoreServices`. */
+export interface Services extends CoreServices {
+  parseEvent: EventParser;
+  voices: VoiceSelector;
+  announcer: Announcer;
+  detector: Detector;
+  smsImporter: SmsImporter;
+}
+
+export async function createServices(device: Device): Promise<Services> {
+  const core = await createCoreServices(device);
+  const [parseEvent, voices] = await Promise.all([
+    loadEventParser(core.store),
+    loadVoiceSelector(core),
+  ]);
+  const announcer = createAnnouncer(
+    core,
+    createLocalAlertChannel(core, voices),
+    voices
+  );
+  const detector = createDetector(core, parseEvent, announcer);
+  const smsImporter = createSmsImporter(core, parseEvent, detector);
+  // Not awaited: the speech engine warms up while the first payment is stored and chimed.
+  voices
+    .refreshVoices()
+    .catch((error) => device.logError('voices.refreshVoices', error));
+  return { ...core, parseEvent, voices, announcer, detector, smsImporter };
+}

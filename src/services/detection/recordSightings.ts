@@ -1,0 +1,175 @@
+import type { Transaction } from '../../types/records';
+import { groupByKey } from '../../utils/collections';
+import { createNameKey } from '../../utils/names';
+import { hasConflictingIdentifier } from '../grouping/clusters';
+import {
+  hasSameKeyAndWhen,
+  hasSamePayer,
+  IDENTITY_WINDOW_MS,
+} from '../grouping/matchRules';
+import { isSms } from '../grouping/sighting';
+import { findPartiesByNameKeys } from '../store/partyTable';
+import { saveTransactions } from '../store/saveTransactions';
+import type { Database } from '../store/store';
+import { selectTransactions } from '../store/transactionTable';
+
+export interface RecordResult {
+  /** Rows added to the books. */
+  addedCount: number;
+  /** New sightings of payments that already had a row. */
+  mergedCount: number;
+}
+
+// Superset of the stored sightings that `isRedelivery` can accept, other than reposts.
+const REDELIVERY_CONDITION = `localId IN (
+  SELECT stored.localId FROM json_each(?) AS incoming
+  CROSS JOIN transactions AS stored INDEXED BY transactions_by_amount
+    ON stored.amountPaise = incoming.value ->> 0
+    AND stored.occurredAt BETWEEN incoming.value ->> 1 AND incoming.value ->> 2
+  WHERE stored.rawHash IN (SELECT value FROM json_each(?)))`;
+
+/** True when `incoming` is the event behind `stored` again: a queue retry, a repost or a second import. */
+function isRedelivery(stored: Transaction, incoming: Transaction): boolean {
+  if (
+    stored.deviceId !== incoming.deviceId ||
+    stored.source !== incoming.source ||
+    stored.amountPaise !== incoming.amountPaise ||
+    stored.upiRef !== incoming.upiRef ||
+    stored.appTransactionId !== incoming.appTransactionId ||
+    !hasSamePayer(stored, incoming)
+  ) {
+    return false;
+  }
+  if (isSms(incoming) && incoming.upiRef !== null) {
+    // The inbox and the live broadcast report different times for one SMS.
+    return (
+      Math.abs(stored.occurredAt - incoming.occurredAt) <= IDENTITY_WINDOW_MS
+    );
+  }
+  if (stored.occurredAt === incoming.occurredAt) {
+    return stored.notificationKey === incoming.notificationKey;
+  }
+  return (
+    stored.occurredAt < incoming.occurredAt &&
+    hasSameKeyAndWhen(stored, incoming)
+  );
+}
+
+function findSightingsWithSameKey(
+  database: Database,
+  sighting: Transaction
+): Promise<Transaction[]> {
+  // The newest two suffice: once a key is reused, every later sighting carries the flag.
+  return selectTransactions(
+    database,
+    'notificationWhen = ? AND notificationKey = ? AND deviceId = ? ORDER BY localId DESC LIMIT 2',
+    [sighting.notificationWhen, sighting.notificationKey, sighting.deviceId]
+  );
+}
+
+function carriesOtherPayment(
+  stored: Transaction,
+  incoming: Transaction
+): boolean {
+  return (
+    stored.isKeyReused ||
+    stored.amountPaise !== incoming.amountPaise ||
+    !hasSamePayer(stored, incoming) ||
+    hasConflictingIdentifier(stored, incoming)
+  );
+}
+
+function findRedeliveryCandidates(
+  database: Database,
+  sightings: readonly Transaction[]
+): Promise<Transaction[]> {
+  const windows = [
+    ...groupByKey(sightings, (sighting) => sighting.amountPaise),
+  ].map(([amountPaise, sameAmount]) => {
+    const times = sameAmount.map((sighting) => sighting.occurredAt);
+    const margin = sameAmount.some(isSms) ? IDENTITY_WINDOW_MS : 0;
+    return [
+      amountPaise,
+      Math.min(...times) - margin,
+      Math.max(...times) + margin,
+    ];
+  });
+  const hashes = sightings.map((sighting) => sighting.rawHash);
+  return selectTransactions(database, REDELIVERY_CONDITION, [
+    JSON.stringify(windows),
+    JSON.stringify(hashes),
+  ]);
+}
+
+async function selectNewSightings(
+  database: Database,
+  sightings: readonly Transaction[]
+): Promise<Transaction[]> {
+  const knownByHash: Map<string, Transaction[]> = groupByKey(
+    await findRedeliveryCandidates(database, sightings),
+    (stored) => stored.rawHash
+  );
+  const newSightings: Transaction[] = [];
+  for (const incoming of sightings) {
+    const sameKey =
+      incoming.notificationKey === null
+        ? []
+        : await findSightingsWithSameKey(database, incoming);
+    const isKeyReused = sameKey.some((stored) =>
+      carriesOtherPayment(stored, incoming)
+    );
+    const sighting = isKeyReused ? { ...incoming, isKeyReused } : incoming;
+    const sameHash = knownByHash.get(sighting.rawHash) ?? [];
+    if (
+      ![...sameHash, ...sameKey].some((stored) =>
+        isRedelivery(stored, sighting)
+      )
+    ) {
+      newSightings.push(sighting);
+      knownByHash.set(sighting.rawHash, [...sameHash, sighting]);
+    }
+  }
+  return newSightings;
+}
+
+/** Links each sighting to the one party that had its name when the payment was made. */
+async function linkToParties(
+  database: Database,
+  sightings: readonly Transaction[]
+): Promise<Transaction[]> {
+  const matchesByKey = await findPartiesByNameKeys(
+    database,
+    sightings.map((sighting) => createNameKey(sighting.partyName))
+  );
+  return sightings.map((sighting) => {
+    const [match, ...otherMatches] =
+      matchesByKey.get(createNameKey(sighting.partyName)) ?? [];
+    const isLinkable =
+      match &&
+      otherMatches.length === 0 &&
+      match.createdAt <= sighting.occurredAt;
+    return isLinkable
+      ? { ...sighting, partyId: match.partyId, isAutoLinked: true }
+      : sighting;
+  });
+}
+
+/**
+ * Stores each sighting once. Call it inside `Store.write`, with one notification
+ * or with a page of SMS.
+ */
+export async function recordSightings(
+  database: Database,
+  sightings: readonly Transaction[]
+): Promise<RecordResult> {
+  const newSightings = await selectNewSightings(database, sightings);
+  if (newSightings.length === 0) {
+    return { addedCount: 0, mergedCount: 0 };
+  }
+  const { rowCountChange } = await saveTransactions(
+    database,
+    await linkToParties(database, newSightings)
+  );
+  const addedCount = Math.max(rowCountChange, 0);
+  return { addedCount, mergedCount: newSightings.length - addedCount };
+}

@@ -1,0 +1,23 @@
+import type { Device } from '../types/device';
+import { createServices, type Services } from './createServices';
+
+/** Shared by the screens and the background task, so that both use one detector and one store. */
+export interface Runtime {
+  device: Device;
+  /** Builds the services once. After a failure, the next call tries again. */
+  getServices(): Promise<Services>;
+}
+
+export function createRuntime(device: Device): Runtime {
+  let pendingServices: Promise<Services> | null = null;
+  return {
+    device,
+    getServices() {
+      pendingServices ??= createServices(device).catch((error) => {
+        pendingServices = null;
+        throw error;
+      });
+      return pendingServices;
+    },
+  };
+}

@@ -1,0 +1,171 @@
+import { Mutex } from 'async-mutex';
+import type {
+  DoubtfulPayment,
+  EventParser,
+  SmsEvent,
+} from '../../types/detection';
+import type { SmsCursor } from '../../types/device';
+import type { Observable } from '../../types/observable';
+import type { TimeRange, Transaction } from '../../types/records';
+import { yieldToEventLoop } from '../../utils/async';
+import { DAY_MS, SECOND_MS } from '../../utils/durations';
+import { createObservable } from '../../utils/observable';
+import type { CoreServices } from '../coreServices';
+import { createSighting } from '../detection/createSighting';
+import type { Detector } from '../detection/detector';
+import { validateEvent } from '../detection/incomingEvent';
+import {
+  recordSightings,
+  type RecordResult,
+} from '../detection/recordSightings';
+import { saveReviewItem } from '../review/saveReviewItem';
+
+export interface ImportProgress extends RecordResult {
+  status: 'idle' | 'running' | 'finished' | 'interrupted';
+  scannedCount: number;
+  totalCount: number;
+}
+
+export interface SmsImporter {
+  progress: Observable<ImportProgress>;
+  /** The owner's request. A failure is reported through `progress`, and the next run resumes. */
+  importInbox(): Promise<void>;
+  /** Imports when SMS is allowed and the listener has not been connected since the last import. */
+  importAfterGap(): Promise<void>;
+  /** Runs `operation` while no import is running. */
+  runBetweenImports<Result>(operation: () => Promise<Result>): Promise<Result>;
+}
+
+const HISTORY_MS = 90 * DAY_MS;
+// Android can hold an SMS back for hours and then file it under its original time.
+const OVERLAP_MS = DAY_MS;
+// An SMS reaches the inbox just before its broadcast. Importing it first would silence its alert.
+const BROADCAST_DELAY_MS = 5 * SECOND_MS;
+const PAGE_SIZE = 400;
+const INITIAL_PROGRESS: ImportProgress = {
+  status: 'idle',
+  scannedCount: 0,
+  totalCount: 0,
+  addedCount: 0,
+  mergedCount: 0,
+};
+
+export function createSmsImporter(
+  core: CoreServices,
+  parseEvent: EventParser,
+  detector: Detector
+): SmsImporter {
+  const { device, store, settings, deviceId } = core;
+  const progress = createObservable(INITIAL_PROGRESS);
+  const mutex = new Mutex();
+  const updateProgress = (changes: Partial<ImportProgress>) =>
+    progress.setState({ ...progress.getState(), ...changes });
+
+  async function storePage(
+    messages: readonly SmsEvent[]
+  ): Promise<RecordResult> {
+    const sightings: Transaction[] = [];
+    const doubtfulPayments: DoubtfulPayment[] = [];
+    for (const event of messages.flatMap(
+      (message) => validateEvent(message) ?? []
+    )) {
+      const result = parseEvent(event);
+      if (result.kind === 'payment') {
+        sightings.push(
+          createSighting(
+            event,
+            result.payment,
+            deviceId,
+            device.clock.getTime()
+          )
+        );
+      } else if (result.kind === 'review') {
+        doubtfulPayments.push(result.doubtfulPayment);
+      }
+    }
+    return store.write(async (database) => {
+      for (const doubtfulPayment of doubtfulPayments) {
+        await saveReviewItem(database, doubtfulPayment);
+      }
+      return recordSightings(database, sightings);
+    });
+  }
+
+  async function importRange(range: TimeRange): Promise<void> {
+    progress.setState({ ...INITIAL_PROGRESS, status: 'running' });
+    try {
+      // Queued live events go first, so that they are announced.
+      await detector.processQueue();
+      updateProgress({
+        totalCount: await device.smsInbox.countMessages(range),
+      });
+      let cursor: SmsCursor | null = null;
+      do {
+        const page = await device.smsInbox.readPage(range, cursor, PAGE_SIZE);
+        const result = await storePage(page.messages);
+        cursor = page.nextCursor;
+        await settings.updateSettings({
+          smsImportedUntil: cursor?.receivedAt ?? range.to,
+        });
+        const { scannedCount, addedCount, mergedCount } = progress.getState();
+        updateProgress({
+          scannedCount: scannedCount + page.scannedCount,
+          addedCount: addedCount + result.addedCount,
+          mergedCount: mergedCount + result.mergedCount,
+        });
+        await yieldToEventLoop();
+      } while (cursor !== null);
+      updateProgress({ status: 'finished' });
+    } catch (error) {
+      device.logError('smsImporter.importRange', error);
+      updateProgress({ status: 'interrupted' });
+    }
+  }
+
+  function getResumeTime(now: number): number {
+    const { smsImportedUntil } = settings.getState();
+    return smsImportedUntil === null
+      ? now - HISTORY_MS
+      : Math.min(smsImportedUntil, now) - OVERLAP_MS;
+  }
+
+  async function importInbox(): Promise<void> {
+    if (settings.getState().dataDeletedAt !== null) {
+      // Only the owner's own request reads the history again after "Delete all data".
+      await settings.updateSettings({
+        dataDeletedAt: null,
+        smsImportedUntil: null,
+      });
+    }
+    const now = device.clock.getTime();
+    await importRange({ from: getResumeTime(now), to: now + 1 });
+  }
+
+  async function importAfterGap(): Promise<void> {
+    const { smsImportedUntil, dataDeletedAt, isOnboarded } =
+      settings.getState();
+    const { isConnected, connectedAt } = await device.listener.getStatus();
+    const hasGap =
+      !isConnected ||
+      smsImportedUntil === null ||
+      smsImportedUntil < (connectedAt ?? Infinity);
+    if (
+      isOnboarded &&
+      hasGap &&
+      (await device.permissions.checkPermission('sms')) === 'granted'
+    ) {
+      const now = device.clock.getTime();
+      await importRange({
+        from: Math.max(getResumeTime(now), dataDeletedAt ?? 0),
+        to: now - BROADCAST_DELAY_MS,
+      });
+    }
+  }
+
+  return {
+    progress,
+    importInbox: () => mutex.runExclusive(importInbox),
+    importAfterGap: () => mutex.runExclusive(importAfterGap),
+    runBetweenImports: (operation) => mutex.runExclusive(operation),
+  };
+}
