@@ -1,0 +1,2 @@
+export { AccountPrompts } from './AccountPrompts';
+export { SignInScreen } from './SignInScreen';

@@ -1,0 +1,2 @@
+export { LedgerScreen } from './LedgerScreen';
+export { PartyDetailScreen } from './PartyDetailScreen';

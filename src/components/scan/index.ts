@@ -1,0 +1,1 @@
+export { ScanAndPayScreen } from './ScanAndPayScreen';

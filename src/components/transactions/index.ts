@@ -1,0 +1,3 @@
+export { TransactionDetailScreen } from './TransactionDetailScreen';
+export { TransactionsScreen } from './TransactionsScreen';
+export { TransactionCard } from './components/TransactionCard';
