@@ -1,0 +1,42 @@
+import type { KeyValueStorage } from '../../src/types/device';
+import {
+  createSimulatedPhone,
+  type SimulatedPhone,
+} from '../standIns/simulatedPhone';
+import { openBrowserDatabase } from './browserDatabase';
+import { readFont } from './browserFonts';
+import { browserSpeaker } from './browserSpeaker';
+
+declare global {
+  interface Window {
+    /** Set by the phone page, for the panel and the browser tests. */
+    phone: SimulatedPhone;
+  }
+}
+
+/** Everything is stored under `phoneName`, so it survives a reload and two phones stay apart. */
+export function createBrowserPhone(phoneName: string): SimulatedPhone {
+  const getStorageKey = (key: string) => `${phoneName}:${key}`;
+  const keyValueStorage: KeyValueStorage = {
+    getItem: async (key) => localStorage.getItem(getStorageKey(key)),
+    setItem: async (key, value) =>
+      localStorage.setItem(getStorageKey(key), value),
+    removeItem: async (key) => localStorage.removeItem(getStorageKey(key)),
+  };
+  const stateKey = getStorageKey('phoneState');
+  const phone = createSimulatedPhone({
+    openDatabase: () => openBrowserDatabase(phoneName),
+    readFont,
+    speaker: browserSpeaker,
+    state: JSON.parse(localStorage.getItem(stateKey) ?? '{}'),
+    overrides: { keyValueStorage, serverUrl: `${location.origin}/api` },
+  });
+  // A photo can exceed the localStorage quota, so the camera image is not persisted.
+  phone.subscribe(() =>
+    localStorage.setItem(
+      stateKey,
+      JSON.stringify({ ...phone.getState(), cameraImage: null })
+    )
+  );
+  return phone;
+}
