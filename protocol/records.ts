@@ -66,6 +66,8 @@ export interface PartyRecord {
   phone: string | null;
   /** Other payer names that link to this party. */
   rememberedNames: string[];
+  /** Carried over from the paper book; positive when the party owes. Not part of any day's totals. */
+  openingBalancePaise: number;
   createdAt: number;
   updatedAt: number;
   deletedAt: number | null;

@@ -118,6 +118,7 @@ export const parties = sqliteTable('parties', {
   name: text().notNull(),
   phone: text(),
   rememberedNames: text({ mode: 'json' }).$type<string[]>().notNull(),
+  openingBalancePaise: integer().notNull(),
   ...createSyncColumns(),
 });
 

@@ -23,6 +23,7 @@ CREATE TABLE `parties` (
 	`name` text NOT NULL,
 	`phone` text,
 	`rememberedNames` text NOT NULL,
+	`openingBalancePaise` integer NOT NULL,
 	`createdAt` integer NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`deletedAt` integer,
