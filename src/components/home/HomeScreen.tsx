@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { listRows } from '../../services/books/rowList';
+import { listRowPage } from '../../services/books/rowList';
 import { getTotals } from '../../services/books/totals';
 import { spacing } from '../../theme';
 import { TransactionCard } from '../transactions';
@@ -21,7 +21,7 @@ export function HomeScreen() {
     useCallback(
       async () => ({
         totals: await getTotals(store, { range }),
-        rows: await listRows(store, { range }),
+        rows: await listRowPage(store, { range }, { limit: 200, order: 'newestFirst' }).then((page) => page.rows),
       }),
       [store, range]
     )

@@ -1,7 +1,8 @@
 import type { SqlValue } from '../../types/device';
-import type { TimeRange, UpiApp } from '../../types/records';
+import type { UpiApp } from '../../types/records';
 import { DAY_MS } from '../../utils/durations';
 import type { Store } from '../store/store';
+import { buildFilterCondition, type RowFilter } from './rowFilter';
 
 export interface Total {
   amountPaise: number;
@@ -55,8 +56,20 @@ function buildTotals(sums: readonly SqlValue[][]): Totals {
 /** Adds whole UTC days from `day_totals` to the rows of the partial day at each end. */
 export async function getTotals(
   store: Store,
-  { range }: { range: TimeRange }
+  filter: RowFilter
 ): Promise<Totals> {
+  const { range } = filter;
+  if (!range || filter.search || filter.partyId || filter.upiApp) {
+    const { sql, params } = buildFilterCondition(filter);
+    return buildTotals(
+      await store.read(({ connection }) =>
+        connection.queryRows(
+          `SELECT direction, upiApp, sum(amountPaise), count(*) FROM transaction_rows WHERE ${sql} GROUP BY direction, upiApp`,
+          params
+        )
+      )
+    );
+  }
   const firstDay = Math.ceil(range.from / DAY_MS);
   const endDay = Math.max(firstDay, Math.floor(range.to / DAY_MS));
   const partialDay =
