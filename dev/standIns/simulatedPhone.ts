@@ -1,3 +1,4 @@
+import { gzipSync, strToU8 } from 'fflate';
 import packageJson from '../../package.json';
 import { runBackgroundTask } from '../../src/services/lifecycleTasks';
 import { createRuntime, type Runtime } from '../../src/services/runtime';
@@ -84,6 +85,7 @@ function createDevice(
       state.isInForeground ? 'foreground' : 'background'
     ),
     serverUrl: null,
+    encodeGzipBody: (json) => gzipSync(strToU8(json), { level: 1 }),
     appVersion: packageJson.version,
     logError: (operation, error) =>
       model.recordOutput({

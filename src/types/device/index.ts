@@ -44,6 +44,11 @@ export interface Device {
   visibility: AppVisibility;
   /** Base URL of the sync server; null in a build without one. */
   serverUrl: string | null;
+  /**
+   * Returns the body for a request sent with `Content-Encoding: gzip`. React Native
+   * compresses a string body itself and strips that header from any other.
+   */
+  encodeGzipBody(json: string): string | Uint8Array;
   appVersion: string;
   /** Writes a handled error to the local log. */
   logError(operation: string, error: unknown): void;
