@@ -1,1 +1,3 @@
+export { HealthProvider } from './HealthProvider';
 export { HealthScreen } from './HealthScreen';
+export { ListeningBanner } from './ListeningBanner';

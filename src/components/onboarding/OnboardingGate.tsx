@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { HealthProvider } from '../health';
 
 export function OnboardingGate({ children }: { children: ReactNode }) {
-  return children;
+  return <HealthProvider>{children}</HealthProvider>;
 }
