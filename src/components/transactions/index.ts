@@ -1,3 +1,4 @@
 export { TransactionDetailScreen } from './TransactionDetailScreen';
 export { TransactionsScreen } from './TransactionsScreen';
 export { TransactionCard } from './components/TransactionCard';
+export { DateRangeSheet } from './components/DateRangeSheet';
