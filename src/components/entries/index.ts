@@ -1,0 +1,3 @@
+export { EntrySheet } from './EntrySheet';
+export { PartyField } from './components/PartyField';
+export { DirectionButtons } from './components/DirectionButtons';
