@@ -1,1 +1,3 @@
 export { CollectScreen } from './CollectScreen';
+export { RemindButton } from './RemindButton';
+export { ShopUpiIdSheet } from './ShopUpiIdSheet';

@@ -1,1 +1,2 @@
 export { LockGate } from './LockGate';
+export { LockSwitchRow } from './LockSwitchRow';
