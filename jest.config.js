@@ -1,5 +1,14 @@
 // Packages published as ES modules only, which Jest must transform.
-const ESM_PACKAGES = ['d3-.+', 'internmap', 'fontkit', 'restructure'];
+const ESM_PACKAGES = [
+  'd3-.+',
+  'internmap',
+  'fontkit',
+  'restructure',
+  'unicode-properties',
+  'unicode-trie',
+  'dfa',
+  'brotli',
+];
 
 module.exports = {
   roots: ['<rootDir>/test'],

@@ -7,13 +7,6 @@ import { openBrowserDatabase } from './browserDatabase';
 import { readFont } from './browserFonts';
 import { browserSpeaker } from './browserSpeaker';
 
-declare global {
-  interface Window {
-    /** Set by the phone page, for the panel and the browser tests. */
-    phone: SimulatedPhone;
-  }
-}
-
 /** Everything is stored under `phoneName`, so it survives a reload and two phones stay apart. */
 export function createBrowserPhone(phoneName: string): SimulatedPhone {
   const getStorageKey = (key: string) => `${phoneName}:${key}`;

@@ -42,7 +42,10 @@ async function readQrCode(imageUrl: string): Promise<string | null> {
   return decodeQr(data, width, height)?.data ?? null;
 }
 
-async function captureView(view: View): Promise<string> {
+async function captureView(
+  view: View,
+  format?: 'png' | 'jpg'
+): Promise<string> {
   // Under react-native-web a view's ref is its DOM element.
   const svg = (view as unknown as HTMLElement).querySelector('svg');
   if (!svg) {
@@ -53,7 +56,9 @@ async function captureView(view: View): Promise<string> {
     `data:image/svg+xml,${encodeURIComponent(markup)}`,
     CAPTURE_SCALE
   );
-  return context.canvas.toDataURL('image/png').replace(/^.*,/, '');
+  return context.canvas
+    .toDataURL(format === 'jpg' ? 'image/jpeg' : 'image/png')
+    .replace(/^.*,/, '');
 }
 
 function pickDate({

@@ -18,6 +18,6 @@ export interface DeviceViews {
   QrCamera: ComponentType<QrCameraProps>;
   /** Resolves to a time within the chosen local day, or null when cancelled. */
   pickDate(request: DatePickerRequest): Promise<number | null>;
-  /** Captures a mounted, non-collapsable view that holds one SVG, as a base64 PNG. */
-  captureView(view: View): Promise<string>;
+  /** Captures a mounted, non-collapsable view that holds one SVG, as base64; a PNG by default. */
+  captureView(view: View, format?: 'png' | 'jpg'): Promise<string>;
 }
