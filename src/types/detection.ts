@@ -31,7 +31,12 @@ export interface ParsedPayment {
 }
 
 export type ReviewReason =
-  'overLimit' | 'unreadable' | 'hidden' | 'noReference' | 'chatStyle';
+  | 'overLimit'
+  | 'unreadable'
+  | 'hidden'
+  | 'noReference'
+  | 'chatStyle'
+  | 'unknownSender';
 
 /** A message that looks like money in but cannot be recorded. */
 export interface DoubtfulPayment extends Omit<ParsedPayment, 'amountPaise'> {

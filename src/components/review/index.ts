@@ -1,1 +1,2 @@
+export { ReviewBanner } from './ReviewBanner';
 export { ReviewScreen } from './ReviewScreen';

@@ -1,16 +1,74 @@
+import paymentApps from '../../../assets/paymentApps.json';
 import type { ParserRule } from '../../types/parserRule';
+import type { UpiApp } from '../../types/records';
+import {
+  AMOUNT_RECEIVED,
+  AMOUNT_RECEIVED_HINDI,
+  PAID_YOU,
+  RECEIVED_AMOUNT,
+  RECEIVED_RUPEES,
+  SENT_TO_ACCOUNT,
+  SENT_TO_YOU_IN_CHAT,
+  type Sentence,
+} from './notifications/sentences';
+import { getTitlePattern } from './notifications/titles';
 
 /** Raise it with every change to the rules or the SMS grammar. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
-export const BUNDLED_RULES: ParserRule[] = [
-  {
-    packageName: 'com.phonepe.app',
-    upiApp: 'phonepe',
-    pattern:
-      '^₹([0-9,.]+) received from ([^.]+)(?:\\. UPI Ref No ([0-9]{12}))?$',
-    amountGroup: 1,
-    partyGroup: 2,
-    refGroup: 3,
+type PackageName = keyof typeof paymentApps;
+type Field = ParserRule['field'];
+
+const RECEIVED = [RECEIVED_AMOUNT, AMOUNT_RECEIVED];
+
+/** Each app's sentences by field. The first match wins, in the order written here. */
+const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
+  'com.phonepe.app': {
+    text: [...RECEIVED, SENT_TO_ACCOUNT, PAID_YOU],
+    titleAndText: [SENT_TO_YOU_IN_CHAT],
   },
-];
+  'com.phonepe.app.business': {
+    text: [...RECEIVED, SENT_TO_ACCOUNT, AMOUNT_RECEIVED_HINDI],
+  },
+  // The text is the payer's note.
+  'com.google.android.apps.nbu.paisa.user': { title: [PAID_YOU] },
+  'com.google.android.apps.nbu.paisa.merchant': {
+    title: [...RECEIVED, PAID_YOU],
+    text: [...RECEIVED, PAID_YOU],
+  },
+  'net.one97.paytm': { title: RECEIVED, text: [...RECEIVED, PAID_YOU] },
+  'com.paytm.business': {
+    text: [...RECEIVED, AMOUNT_RECEIVED_HINDI],
+    title: RECEIVED,
+  },
+  'in.org.npci.upiapp': { text: RECEIVED },
+  'in.amazon.mShop.android.shopping': {
+    text: [...RECEIVED, PAID_YOU],
+    title: [...RECEIVED, PAID_YOU],
+  },
+  'com.amazon.in.payments.merchant.app.android': {
+    text: [...RECEIVED, PAID_YOU],
+    title: [...RECEIVED, PAID_YOU],
+  },
+  'com.bharatpe.app': {
+    text: [RECEIVED_RUPEES, ...RECEIVED],
+    title: [RECEIVED_RUPEES],
+  },
+};
+
+function createRules(packageName: PackageName): ParserRule[] {
+  return Object.entries(SENTENCES[packageName]).flatMap(([field, sentences]) =>
+    sentences.map((sentence) => ({
+      packageName,
+      upiApp: paymentApps[packageName] as UpiApp,
+      field: field as Field,
+      titlePattern: field === 'text' ? getTitlePattern(packageName) : null,
+      isChatStyle: sentence === SENT_TO_YOU_IN_CHAT,
+      ...sentence,
+    }))
+  );
+}
+
+export const BUNDLED_RULES = (
+  Object.keys(paymentApps) as PackageName[]
+).flatMap(createRules);

@@ -1,18 +1,63 @@
 import { lt } from 'drizzle-orm';
 import type { EventParser } from '../../types/detection';
-import { DAY_MS } from '../../utils/durations';
 import type { CoreServices } from '../coreServices';
+import { RULES_VERSION } from '../parsing/parserRules';
 import { reviewItems } from '../store/schema';
+import type { Database } from '../store/store';
+import { saveClaims } from './claims';
+import { findClaims } from './findClaims';
+import { recordItem } from './reviewActions';
+import {
+  closeItems,
+  getExpiryTime,
+  selectOpenItems,
+  updateItem,
+  type ReviewItem,
+} from './reviewTable';
 
-const RETENTION_MS = 30 * DAY_MS;
-
-/** Runs whenever the app comes to the foreground. */
-export async function refreshReviewItems(
-  { store, device }: CoreServices,
-  _parseEvent: EventParser
+async function parseItemAgain(
+  database: Database,
+  core: CoreServices,
+  item: ReviewItem,
+  parseEvent: EventParser
 ): Promise<void> {
-  const expiryTime = device.clock.getTime() - RETENTION_MS;
-  await store.write(({ orm }) =>
-    orm.delete(reviewItems).where(lt(reviewItems.occurredAt, expiryTime))
-  );
+  const result = parseEvent(item.retainedEvent);
+  if (result.kind === 'payment') {
+    await recordItem(database, core, item, result.payment);
+  } else if (result.kind === 'review') {
+    await updateItem(database, {
+      ...item,
+      ...result.doubtfulPayment,
+      rulesVersion: RULES_VERSION,
+    });
+  } else {
+    await closeItems(database, [item.id]);
+  }
+}
+
+/**
+ * Deletes expired items, erases the cleared ones, and parses again those that older
+ * rules could not read. Runs whenever the app comes to the foreground.
+ */
+export function refreshReviewItems(
+  core: CoreServices,
+  parseEvent: EventParser
+): Promise<void> {
+  const now = core.device.clock.getTime();
+  return core.store.write(async (database) => {
+    await database.orm
+      .delete(reviewItems)
+      .where(lt(reviewItems.occurredAt, getExpiryTime(now)));
+    const openItems = await selectOpenItems(database, now);
+    await saveClaims(
+      database,
+      await findClaims(database, openItems, core.deviceId)
+    );
+    for (const item of await selectOpenItems(database, now)) {
+      // A chat-style item keeps no text to parse.
+      if (item.rulesVersion < RULES_VERSION && item.reason !== 'chatStyle') {
+        await parseItemAgain(database, core, item, parseEvent);
+      }
+    }
+  });
 }

@@ -1,0 +1,98 @@
+import type { ParserRule } from '../../../types/parserRule';
+import { joinAlternatives } from '../patterns';
+
+/** A pattern with the numbers of its groups. Hermes compiles it as written: no named groups or `\p`. */
+export type Sentence = Pick<
+  ParserRule,
+  'pattern' | 'amountGroup' | 'partyGroup' | 'refGroup' | 'appIdGroup'
+>;
+
+const CURRENCY = '(?:₹|rs\\.?|inr|rupees) ?';
+// Any token, so that a partly readable amount reaches Review and is not cut short.
+const NUMBER = '([^\\sa-z]\\S{0,23}?)(?:/-)?';
+const AMOUNT = `${CURRENCY}${NUMBER}`;
+const APP_NAME =
+  '(?:(?:phonepe|google pay|gpay|paytm|bhim|amazon pay|bharatpe)(?: for business| business)?(?: upi| qr)?|upi|qr(?: code)?)';
+const OWN_ACCOUNT =
+  ' (?:in|to|into|on) your [^\\n]{0,48}?(?:account|a/c|balance|wallet|qr|bank)(?: ?[(-]? ?[x*]*\\d{2,6}\\)?)?';
+const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}`;
+const TIME =
+  ' (?:at|on) \\d(?:[\\d:/, -]|[ap]m|at|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec){1,24}';
+const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d]{1,20}\\)';
+const DETAILS = `${joinAlternatives(OWN_ACCOUNT, CHANNEL, TIME, ADDRESS_IN_BRACKETS, ' successfully')}{0,3}`;
+// A count of customers is a summary of the day.
+const PAYER =
+  '(?!\\d+ (?:customer|payment|transaction|order)s?\\b)([^\\n]{1,120}?)';
+// Greedy, so that a name that imitates the sentence cannot supply the amount.
+const LEADING_PAYER = '(?!(?:you|i|we) )([^\\n:]{1,120})';
+const REFERENCE =
+  '(?:[.,]? \\(?(?:upi |bank )?(?:ref(?:erence)?|rrn|utr|txn|transaction|upi)\\.?(?: no| number| id)?[ .:#-]{1,3}(\\d{12})\\)?)?';
+const APP_ID =
+  '(?:[.,]? (?:for |with )?(?:txn|transaction|order)(?: id)?[ :]{1,2}([a-z0-9]{8,64}))?';
+const ABBREVIATION =
+  '[ .](?:[a-z]|mr|mrs|ms|dr|md|sk|smt|shri|sri|mohd|pvt|rs|m/s)';
+// Whatever follows the sentence is skipped unread: it can be the payer's note.
+const SENTENCE_END = joinAlternatives(
+  '[.!]{0,3}(?:$|\\n)',
+  '\\.? [·•|] ',
+  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|note|message)\\b',
+  `(?<!${ABBREVIATION})[.!] `
+);
+const ENDING = `${DETAILS}${REFERENCE}${APP_ID}${SENTENCE_END}`;
+const FROM_PAYER = `${DETAILS}(?: from ${PAYER})?${ENDING}`;
+const RECEIVED =
+  "(?:you(?:'ve| have)? |money |payment )?(?:just |successfully )?received:?";
+const PAYMENT_OF = '(?:(?:a )?(?:upi )?payment of )?';
+
+function createAmountFirstSentence(pattern: string): Sentence {
+  return { pattern, amountGroup: 1, partyGroup: 2, refGroup: 3, appIdGroup: 4 };
+}
+
+function createPayerFirstSentence(
+  pattern: string,
+  refGroup: number | null
+): Sentence {
+  return { pattern, partyGroup: 1, amountGroup: 2, refGroup, appIdGroup: null };
+}
+
+/** `You've received Rs 20 from Asha Rao via PhonePe for txn T2701…` */
+export const RECEIVED_AMOUNT = createAmountFirstSentence(
+  `^${RECEIVED} ${PAYMENT_OF}${AMOUNT}${FROM_PAYER}`
+);
+
+/** `₹20 received from Asha Rao at 3:05 PM` */
+export const AMOUNT_RECEIVED = createAmountFirstSentence(
+  `^${PAYMENT_OF}${AMOUNT} (?:payment |has been |is |was )?received${FROM_PAYER}`
+);
+
+/** `Received 20.00 Rupees From ASHA RAO.` */
+export const RECEIVED_RUPEES = createAmountFirstSentence(
+  `^${RECEIVED} ${NUMBER} rupees?${FROM_PAYER}`
+);
+
+/** `₹20 Asha Rao से प्राप्त हुआ` */
+export const AMOUNT_RECEIVED_HINDI: Sentence = {
+  pattern: `^${AMOUNT} ${PAYER} से (?:प्राप्त (?:हुआ|हुए)|मिले)[।.]?(?:$|\\n)`,
+  amountGroup: 1,
+  partyGroup: 2,
+  refGroup: null,
+  appIdGroup: null,
+};
+
+/** `ASHA RAO has sent ₹20 to your bank account UCO Bank-4410` */
+export const SENT_TO_ACCOUNT = createPayerFirstSentence(
+  `^${LEADING_PAYER}(?<! has)(?: has)? sent ${AMOUNT} to your (?:bank )?(?:account|a/c)[^\\n]{0,80}?${REFERENCE}\\.?(?:$|\\n)`,
+  3
+);
+
+/** `ASHA RAO paid you ₹20.00` */
+export const PAID_YOU = createPayerFirstSentence(
+  `^${LEADING_PAYER}(?<! has)(?: has)? (?:paid|sent) you ${AMOUNT}(?:${CHANNEL})?${REFERENCE}[.!]?$`,
+  3
+);
+
+/** The title `Asha Rao: Asha Rao` over the text `sent ₹20 to you.` */
+export const SENT_TO_YOU_IN_CHAT = createPayerFirstSentence(
+  `^([^\\n:]{0,120})(?::[^\\n]{0,120})?\\n(?:\\1:? )?(?:has )?sent ${AMOUNT} to you\\.?$`,
+  null
+);

@@ -1,0 +1,31 @@
+import { joinAlternatives } from '../patterns';
+
+/** Words with which an app says that a notification is about something other than a customer's payment. */
+export const OTHER_SUBJECT = joinAlternatives(
+  '\\b(?:refund|revers|settle|cash ?back|reward|scratch|request|mandate|autopay|remind|summary|report|fail|declin|unsuccessful|pending)',
+  '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo)s?\\b',
+  '\\b(?:not received|first payment|received your|up ?to)\\b',
+  'अनुरोध|विफल|नहीं|रिफंड|कैशबैक|सेटलमेंट'
+);
+
+/** The titles that an app with chats writes itself. Any other title may be a person's name. */
+const APP_TITLE = `^${joinAlternatives(
+  '(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully)?',
+  'payment|phonepe|google pay|gpay|paytm|amazon|amazon pay(?: upi)?'
+)}[^a-z0-9:]{0,6}$`;
+
+/** Any title that names no other subject before the payer's name. */
+const NEUTRAL_TITLE = `^(?!(?:(?! from )[^]){0,200}?${OTHER_SUBJECT})`;
+
+// Their notifications also carry chats, or a shop's orders and adverts.
+const PACKAGES_WITH_CHATS = new Set([
+  'com.phonepe.app',
+  'com.google.android.apps.nbu.paisa.user',
+  'net.one97.paytm',
+  'in.amazon.mShop.android.shopping',
+]);
+
+/** Returns the pattern of the titles under which the text is the app's own. */
+export function getTitlePattern(packageName: string): string {
+  return PACKAGES_WITH_CHATS.has(packageName) ? APP_TITLE : NEUTRAL_TITLE;
+}

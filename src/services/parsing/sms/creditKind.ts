@@ -1,0 +1,49 @@
+import { compilePattern, joinAlternatives } from '../patterns';
+
+const UNDONE = 'revers(?:al|ed)|refund(?:ed)?|failed|declined|unsuccessful';
+const NOT_A_PAYMENT = compilePattern(
+  `\\b${joinAlternatives(
+    UNDONE,
+    'rev|rvsl|rrc|ret|return(?:ed)?|failure|rejected|cancell?ed|expired|chargeback|credited back|re-credited|disputed|compensation',
+    'request(?:ed|s)?|mandate|autopay|pending|on hold|(?:will|shall|would|to|not) (?:be|get)|not (?:yet |been )?(?:credited|received)',
+    'cash ?back|rewards?|bonus|offer|pre-approved|voucher',
+    'settle(?:ment|d)|payout|upi lite|top-?up',
+    '(?:bob|one)?card|loan|emi|bill|interest|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    'otp (?:is|for)|is (?:your|the) otp'
+  )}\\b`
+);
+const UNDONE_AFTERWARDS = compilePattern(`\\b(?:${UNDONE})\\b`);
+const ADVICE =
+  /\b(?:if|in case|for|never|do not|don't|beware|call|get|not (?:you|u))\b/i;
+const STATEMENT_END =
+  /(?<!\b(?:rs|inr|no|ref|cr|a\/c))[.!](?!\d)|\n|\b(?:never|not (?:you|u)|if not)\b/i;
+const OTHER_RAIL =
+  /\b(?:imps|neft|rtgs|n?ach|ecs|aeps|apbs|dbt|swift|che?q(?:ue)?|cash|atm|cdm)(?![a-z])/i;
+// Payment companies pay out the day's takings and cashback under their own names.
+const PAYMENT_COMPANY = compilePattern(
+  '^(?:phonepe|paytm payments? services|one ?97 communications?|google india digital(?: services)?|resilient innovations?|amazon pay india)(?: p(?:vt|rivate))?\\.? (?:ltd|limited)$',
+  '^goog-payments?@'
+);
+
+/** Returns `bankText` up to the end of the sentence at `lastFactIndex`. Adverts and advice follow it. */
+export function getStatement(bankText: string, lastFactIndex: number): string {
+  const offset = bankText.slice(lastFactIndex).search(STATEMENT_END);
+  return offset < 0 ? bankText : bankText.slice(0, lastFactIndex + offset);
+}
+
+/** True for a reversal, refund, request, promise, reward, settlement, card bill or the like. */
+export function isOtherCredit(statement: string, footer: string): boolean {
+  if (NOT_A_PAYMENT.test(statement)) {
+    return true;
+  }
+  const undoneIndex = footer.search(UNDONE_AFTERWARDS);
+  return undoneIndex >= 0 && !ADVICE.test(footer.slice(0, undoneIndex));
+}
+
+export function namesOtherRail(statement: string): boolean {
+  return OTHER_RAIL.test(statement);
+}
+
+export function isPaymentCompany(payerName: string): boolean {
+  return PAYMENT_COMPANY.test(payerName);
+}

@@ -1,0 +1,80 @@
+import type {
+  ParseResult,
+  ReviewReason,
+  SmsEvent,
+} from '../../../types/detection';
+import { normalizeMessage } from '../normalizeMessage';
+import { createParseResult, IGNORED } from '../paymentFacts';
+import { findAmount } from './amount';
+import {
+  getStatement,
+  isOtherCredit,
+  isPaymentCompany,
+  namesOtherRail,
+} from './creditKind';
+import { findCreditVerb, hasCreditWord } from './direction';
+import { findReference } from './reference';
+import { classifySender } from './senders';
+import { splitMessage } from './splitMessage';
+
+const UPI_SIGN = /upi\b|\b(?:upi|vpa)|@(?!\.[a-z])/i;
+const BANK_ACCOUNT =
+  /(?<!wallet )(?:a\/c|\bacc?t?|\baccount)[ .:a-z]{0,14}[x*.]*\d{2}/i;
+
+/** The one grammar for every bank's SMS. docs/adding-a-bank.md describes its steps. */
+export function parseSms(event: SmsEvent): ParseResult {
+  const senderKind = classifySender(event.sender);
+  if (senderKind === 'rejected') {
+    return IGNORED;
+  }
+  const message = normalizeMessage(event.body);
+  if (!hasCreditWord(message)) {
+    return IGNORED;
+  }
+  const { payerName, bankText, textWithoutRemark } = splitMessage(message);
+  const verbIndex = findCreditVerb(bankText);
+  if (verbIndex < 0) {
+    return IGNORED;
+  }
+
+  const reference = findReference(bankText);
+  const statement = getStatement(
+    bankText,
+    Math.max(verbIndex, reference?.endIndex ?? 0)
+  );
+  if (
+    (!reference?.isLabelledUpi && namesOtherRail(statement)) ||
+    isOtherCredit(statement, bankText.slice(statement.length)) ||
+    isPaymentCompany(payerName)
+  ) {
+    return IGNORED;
+  }
+
+  const amountPaise = findAmount(bankText);
+  let doubt: ReviewReason | null = null;
+  if (senderKind === 'unlisted') {
+    if (!reference || !BANK_ACCOUNT.test(statement)) {
+      return IGNORED;
+    }
+    doubt = 'unknownSender';
+  } else if (!reference) {
+    if (
+      amountPaise === undefined ||
+      !UPI_SIGN.test(`${event.sender} ${statement}`)
+    ) {
+      return IGNORED;
+    }
+    doubt = 'noReference';
+  }
+  return createParseResult(
+    {
+      amountPaise: amountPaise ?? null,
+      partyName: payerName,
+      upiApp: 'bank',
+      upiRef: reference?.digits ?? null,
+      appTransactionId: null,
+    },
+    doubt,
+    { ...event, body: textWithoutRemark }
+  );
+}

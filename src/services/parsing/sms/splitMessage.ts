@@ -1,0 +1,46 @@
+import { findNarration } from './narration';
+import { findPayer } from './payer';
+
+export interface MessageParts {
+  payerName: string;
+  /** The bank's own words: the message without the payer, UPI addresses and the remark. */
+  bankText: string;
+  textWithoutRemark: string;
+}
+
+/** Stands for the payer's name in `bankText`. A UPI address leaves only its `@`. */
+export const PAYER_MARK = '§';
+
+const REMARK_LABEL =
+  /\b(?:(?:payer )?(?:remarks?|rmks?)|note|msg|message|comments?|purpose) ?(?:[:"']|- )(?! ?upi\/)|\bpayer remark/i;
+const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+/gi;
+const LABELLED_ADDRESS =
+  /(?<!\b(?:your|ur|to) )\b(?:vpa|upi id)[ :-]{1,3}([\w.*-]{1,100}@[a-z0-9]+)/i;
+
+function removeRemark(text: string): string {
+  const remarkIndex = text.search(REMARK_LABEL);
+  return remarkIndex > 0 ? text.slice(0, remarkIndex) : text;
+}
+
+/** Separates what the payer controls from what the bank wrote, so that only the latter is judged. */
+export function splitMessage(message: string): MessageParts {
+  const text = removeRemark(message);
+  const narration = findNarration(text);
+  const prose = narration ? text.slice(0, narration.startIndex) : text;
+  const payer = findPayer(prose);
+  let payerName = payer?.name ?? narration?.payerName ?? '';
+  let bankText = payer
+    ? prose.slice(0, payer.startIndex) +
+      (payer.name.includes('@') ? '@' : PAYER_MARK) +
+      prose.slice(payer.endIndex)
+    : prose;
+  if (/\w@/.test(bankText)) {
+    payerName ||= LABELLED_ADDRESS.exec(bankText)?.[1] ?? '';
+    bankText = bankText.replace(ADDRESS, '@');
+  }
+  return {
+    payerName,
+    bankText: bankText + (narration?.bankText ?? ''),
+    textWithoutRemark: narration ? text.slice(0, narration.endIndex) : text,
+  };
+}
