@@ -1,3 +1,55 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSettings } from '../../hooks/useSettings';
+import { parseAmountInput } from '../../utils/money';
+import { AmountField, IconButton, Screen } from '../ui';
+import { ArrivedPayments } from './components/ArrivedPayments';
+import { CollectSetup } from './components/CollectSetup';
+import { ShopQrCard } from './components/ShopQrCard';
+import { ShopUpiIdSheet } from './ShopUpiIdSheet';
+
 export function CollectScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { goBack } = useRootNavigation();
+  const { shopUpiId } = useSettings();
+  const [amountText, setAmountText] = useState('');
+  const [isEditingUpiId, setIsEditingUpiId] = useState(false);
+
+  if (shopUpiId === '') {
+    return <CollectSetup />;
+  }
+  const amount = parseAmountInput(amountText);
+  const amountError =
+    amount.isValid || amount.error === 'empty' ? null : amount.error;
+  return (
+    <Screen
+      title={t('collect.title')}
+      onBack={goBack}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('collect.changeUpiId')}
+          onPress={() => setIsEditingUpiId(true)}
+        />
+      }
+    >
+      <AmountField
+        label={t('collect.amountLabel')}
+        value={amountText}
+        onChangeText={setAmountText}
+        amountError={amountError}
+        selectTextOnFocus
+      />
+      <ShopQrCard
+        amountPaise={amount.isValid ? amount.amountPaise : null}
+        isAmountInvalid={amountError !== null}
+      />
+      <ArrivedPayments />
+      {isEditingUpiId && (
+        <ShopUpiIdSheet onClose={() => setIsEditingUpiId(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -73,7 +73,8 @@ export function createAppLock({
     }
     isPromptOpen = true;
     try {
-      const labels = { title, cancel: i18n.t('common.cancel') };
+      // On Android 10 and older, the prompt's cancel button opens the passcode screen.
+      const labels = { title, cancel: i18n.t('lock.usePasscode') };
       if ((await security.authenticateOwner(labels)) === 'rejected') {
         return false;
       }

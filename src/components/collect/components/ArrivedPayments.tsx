@@ -1,0 +1,50 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { useServices } from '../../../hooks/useServices';
+import { listArrivedPayments } from '../../../services/upi/arrivedPayments';
+import { TransactionCard } from '../../transactions/components/TransactionCard';
+import { AppText, Card, ListRow, QueryStatus } from '../../ui';
+
+/** Lists the payments detected since it was mounted. */
+export function ArrivedPayments() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [startTime] = useState(() => services.device.clock.getTime());
+  const query = useLiveQuery(
+    useCallback(
+      () => listArrivedPayments(services, startTime),
+      [services, startTime]
+    )
+  );
+
+  if (!query.data) {
+    return <QueryStatus query={query} />;
+  }
+  if (query.data.length === 0) {
+    return (
+      <Card>
+        <ListRow
+          icon={Hourglass}
+          title={t('collect.waitingTitle')}
+          description={t('collect.waitingHint')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View>
+      <AppText role="heading" variant="heading" color="moneyIn">
+        {t('collect.arrivedTitle')}
+      </AppText>
+      <AppText variant="small" color="muted">
+        {t('collect.arrivedHint')}
+      </AppText>
+      {query.data.map((row) => (
+        <TransactionCard key={row.id} row={row} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
+import { Button, EmptyState, ErrorText } from '../../ui';
+
+interface CameraDeniedProps {
+  /** False once Android no longer shows its permission prompt. */
+  canRequestAgain: boolean;
+  onRequest(): void;
+}
+
+export function CameraDenied({
+  canRequestAgain,
+  onRequest,
+}: CameraDeniedProps) {
+  const { t } = useTranslation();
+  const { externalApps } = useServices().device;
+  const openingSettings = useAction(() =>
+    externalApps.openSystemSettings('appDetails')
+  );
+  return (
+    <EmptyState
+      icon={CameraOff}
+      title={t('scan.deniedTitle')}
+      hint={t('scan.deniedHint')}
+    >
+      <Button
+        icon={Settings}
+        label={t('common.openSettings')}
+        onPress={openingSettings.runAction}
+      />
+      {canRequestAgain && (
+        <Button
+          variant="secondary"
+          label={t('scan.allowCamera')}
+          onPress={onRequest}
+        />
+      )}
+      <ErrorText message={openingSettings.errorMessage} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,103 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../../theme';
+import { AppText, IconButton } from '../../ui';
+import { ScanNotice } from './ScanNotice';
+
+const FRAME_SIZE = 250;
+const CORNER_SIZE = 40;
+const CORNER_WIDTH = 4;
+const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
+
+interface ViewfinderProps {
+  isCodeRejected: boolean;
+  onBack(): void;
+}
+
+/** Dims the camera preview around a clear square. */
+export function Viewfinder({ isCodeRejected, onBack }: ViewfinderProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const borderColor = isCodeRejected ? colors.danger : colors.accent;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <View style={[styles.shade, { paddingTop: top }]}>
+        <View style={styles.titleBar}>
+          <IconButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            onPress={onBack}
+          />
+          <AppText role="heading" variant="title" style={styles.title}>
+            {t('scan.title')}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.frameRow}>
+        <View style={styles.shade} />
+        <View style={styles.frame}>
+          {CORNERS.map((corner) => (
+            <View
+              key={corner}
+              style={[styles.corner, styles[corner], { borderColor }]}
+            />
+          ))}
+        </View>
+        <View style={styles.shade} />
+      </View>
+      <View style={styles.shade} />
+      <View style={[styles.message, { bottom }]}>
+        {isCodeRejected ? (
+          <ScanNotice
+            icon={TriangleAlert}
+            color="danger"
+            title={t('scan.notUpiTitle')}
+            hint={t('scan.notUpiHint')}
+          />
+        ) : (
+          <AppText isCentered>{t('scan.aimHint')}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { flex: 1, backgroundColor: colors.backdrop },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.tiny,
+  },
+  title: { flex: 1 },
+  frameRow: { flexDirection: 'row' },
+  frame: { width: FRAME_SIZE, height: FRAME_SIZE },
+  corner: { position: 'absolute', width: CORNER_SIZE, height: CORNER_SIZE },
+  topLeft: { borderTopWidth: CORNER_WIDTH, borderLeftWidth: CORNER_WIDTH },
+  topRight: {
+    right: 0,
+    borderTopWidth: CORNER_WIDTH,
+    borderRightWidth: CORNER_WIDTH,
+  },
+  bottomLeft: {
+    bottom: 0,
+    borderBottomWidth: CORNER_WIDTH,
+    borderLeftWidth: CORNER_WIDTH,
+  },
+  bottomRight: {
+    right: 0,
+    bottom: 0,
+    borderBottomWidth: CORNER_WIDTH,
+    borderRightWidth: CORNER_WIDTH,
+  },
+  message: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    minHeight: '25%',
+    padding: spacing.gutter,
+  },
+});
