@@ -102,7 +102,10 @@ export function createHandOverLink(
   }
   const { base, parameters } = splitLink(payee.link);
   const unsigned = parameters.filter(({ key }) => key !== 'sign');
-  const amountIndex = unsigned.findIndex(({ key }) => key === 'am');
+  // Android ends the query at an unencoded `#`, so `am` must come before one.
+  const amountIndex = unsigned.findIndex(
+    ({ key, source }) => key === 'am' || source.includes('#')
+  );
   const pairs = unsigned
     .filter(({ key }) => key !== 'am')
     .map(({ source }) => source);
