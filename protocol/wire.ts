@@ -75,6 +75,7 @@ export function toWireParty(record: WireParty): WireParty {
     rememberedNames: record.rememberedNames?.length
       ? record.rememberedNames
       : undefined,
+    openingBalancePaise: record.openingBalancePaise || undefined,
   };
 }
 
@@ -87,6 +88,7 @@ export function fromWireParty(wire: WireParty): PartyRecord {
     updatedAt: wire.updatedAt,
     deletedAt: wire.deletedAt ?? null,
     rememberedNames: wire.rememberedNames ?? [],
+    openingBalancePaise: wire.openingBalancePaise ?? 0,
   };
 }
 
