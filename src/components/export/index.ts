@@ -1,0 +1,3 @@
+export { ExportCsvButton } from './ExportCsvButton';
+export { PartyStatementButton } from './PartyStatementButton';
+export { ReportPdfButton } from './ReportPdfButton';

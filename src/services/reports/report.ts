@@ -1,0 +1,80 @@
+import type { TimeRange } from '../../types/records';
+import { getPeriodRange, type PeriodUnit } from '../../utils/periods';
+import { getTotals, type Total, type Totals } from '../books/totals';
+import type { Store } from '../store/store';
+
+export interface ReportRequest {
+  unit: PeriodUnit;
+  /** Any time within the current period. */
+  currentTime: number;
+  /** The selected period: 0 is the current one, -1 the one before. */
+  offset: number;
+  barCount: number;
+}
+
+export interface ReportPeriod {
+  offset: number;
+  range: TimeRange;
+  totals: Totals;
+}
+
+export interface Report {
+  unit: PeriodUnit;
+  selected: ReportPeriod;
+  /** The period before `selected`. */
+  previous: ReportPeriod;
+  /** The chart's periods, oldest first. */
+  periods: ReportPeriod[];
+}
+
+export interface Change {
+  differencePaise: number;
+  /** Null when nothing was received in the period before. */
+  percent: number | null;
+}
+
+/** The chart moves back `barCount` periods at a time, so selecting a bar never shifts the bars. */
+export async function getReport(
+  store: Store,
+  { unit, currentTime, offset, barCount }: ReportRequest
+): Promise<Report> {
+  const periods: ReportPeriod[] = [];
+  async function getPeriod(periodOffset: number): Promise<ReportPeriod> {
+    const range = getPeriodRange(unit, currentTime, periodOffset);
+    return (
+      periods.find((period) => period.offset === periodOffset) ?? {
+        offset: periodOffset,
+        range,
+        totals: await getTotals(store, { range }),
+      }
+    );
+  }
+
+  const firstOffset = (Math.ceil(offset / barCount) - 1) * barCount + 1;
+  for (let index = 0; index < barCount; index++) {
+    periods.push(await getPeriod(firstOffset + index));
+  }
+  return {
+    unit,
+    selected: await getPeriod(offset),
+    previous: await getPeriod(offset - 1),
+    periods,
+  };
+}
+
+export function getAveragePaise({ amountPaise, count }: Total): number {
+  return count === 0 ? 0 : Math.round(amountPaise / count);
+}
+
+/** Compares the money received in the selected period with the period before. */
+export function getChange({ selected, previous }: Report): Change {
+  const previousPaise = previous.totals.received.amountPaise;
+  const differencePaise = selected.totals.received.amountPaise - previousPaise;
+  return {
+    differencePaise,
+    percent:
+      previousPaise === 0
+        ? null
+        : Math.round((100 * differencePaise) / previousPaise),
+  };
+}
