@@ -1,1 +1,3 @@
+export { ShopNameField } from './components/ShopNameField';
+export { useShopNameSave } from './hooks/useShopNameSave';
 export { SettingsScreen } from './SettingsScreen';

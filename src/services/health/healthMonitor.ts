@@ -27,7 +27,7 @@ export interface HealthMonitor extends Observable<HealthState> {
 }
 
 /** How long the listener and the service may take to start before they count as stopped. */
-export const START_TIMEOUT_MS = 4 * SECOND_MS;
+export const START_TIMEOUT_MS = 5 * SECOND_MS;
 
 async function readDeviceStatus(device: Device): Promise<DeviceStatus> {
   const [listener, audio, notificationsPermission, smsPermission] =

@@ -1,0 +1,35 @@
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { ShopNameField, useShopNameSave } from '../../settings';
+import { Button, ErrorText } from '../../ui';
+import { useOnboardingStep } from '../hooks/useOnboardingStep';
+import { StepIntro } from './StepIntro';
+import { StepScreen } from './StepScreen';
+
+interface ShopNameStepProps {
+  input: string;
+  onChange(input: string): void;
+}
+
+export function ShopNameStep({ input, onChange }: ShopNameStepProps) {
+  const { t } = useTranslation();
+  const { completeStep } = useOnboardingStep();
+  const save = useShopNameSave(input, completeStep);
+  return (
+    <StepScreen
+      footer={
+        <>
+          <ErrorText message={save.errorMessage} />
+          <Button label={t('common.continue')} onPress={save.runAction} />
+        </>
+      }
+    >
+      <StepIntro icon={Store} title={t('onboarding.shopNameTitle')} />
+      <ShopNameField
+        input={input}
+        onChange={onChange}
+        onSubmit={save.runAction}
+      />
+    </StepScreen>
+  );
+}

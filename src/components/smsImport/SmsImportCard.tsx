@@ -1,0 +1,63 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHealth } from '../../hooks/useHealth';
+import { useObservable } from '../../hooks/useObservable';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { formatDateAndTime } from '../../utils/dateFormat';
+import { RestrictedSettingsHelp, SystemSettingsButton } from '../health';
+import { Button, Card, ErrorText, ListRow } from '../ui';
+import { ImportStatus } from './components/ImportStatus';
+import { useSmsImport } from './hooks/useSmsImport';
+
+/** Renders nothing in a build without SMS permissions. */
+export function SmsImportCard() {
+  const { t } = useTranslation();
+  const { smsImportedUntil } = useSettings();
+  const { status } = useObservable(useServices().smsImporter.progress);
+  const permission = useHealth().health?.smsPermission;
+  const [wasDenied, setWasDenied] = useState(false);
+  const smsImport = useSmsImport({
+    onPermissionDenied: () => setWasDenied(true),
+  });
+  if (permission === 'unavailable') {
+    return null;
+  }
+  return (
+    <Card>
+      <ListRow
+        icon={MessageSquareText}
+        title={t('smsImport.title')}
+        description={
+          smsImportedUntil === null
+            ? t('smsImport.description')
+            : t('smsImport.importedUntil', {
+                time: formatDateAndTime(t, smsImportedUntil),
+              })
+        }
+      />
+      <ImportStatus />
+      <Button
+        isCompact
+        variant={status === 'interrupted' ? 'primary' : 'secondary'}
+        label={t(
+          status === 'interrupted' ? 'smsImport.resume' : 'smsImport.runNow'
+        )}
+        onPress={smsImport.runAction}
+        isBusy={smsImport.isRunning || status === 'running'}
+      />
+      <ErrorText message={smsImport.errorMessage} />
+      {wasDenied && permission !== 'granted' && (
+        <>
+          <ErrorText message={t('smsImport.denied')} />
+          <SystemSettingsButton
+            page="appDetails"
+            label={t('common.openSettings')}
+          />
+          <RestrictedSettingsHelp />
+        </>
+      )}
+    </Card>
+  );
+}

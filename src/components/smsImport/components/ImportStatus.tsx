@@ -1,0 +1,49 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useObservable } from '../../../hooks/useObservable';
+import { useServices } from '../../../hooks/useServices';
+import { spacing } from '../../../theme';
+import { AppText, Icon, ProgressBar } from '../../ui';
+import { formatImportResult } from '../formatImportResult';
+
+/** The progress of the running import, or the result of the last one. */
+export function ImportStatus() {
+  const { t } = useTranslation();
+  const progress = useObservable(useServices().smsImporter.progress);
+  const { status, scannedCount, totalCount } = progress;
+  if (status === 'idle') {
+    return null;
+  }
+  if (status === 'running') {
+    return (
+      <>
+        <ProgressBar
+          label={t('smsImport.title')}
+          fraction={scannedCount / Math.max(totalCount, 1)}
+        />
+        <AppText variant="small" color="secondary">
+          {t('smsImport.progress', { scannedCount, totalCount })}
+        </AppText>
+      </>
+    );
+  }
+  return (
+    <View style={styles.result}>
+      {status === 'finished' ? (
+        <Icon glyph={CircleCheck} color="moneyIn" />
+      ) : (
+        <Icon glyph={TriangleAlert} color="moneyOut" />
+      )}
+      <AppText aria-live="polite" variant="small" style={styles.text}>
+        {formatImportResult(t, progress)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { flexDirection: 'row', gap: spacing.medium },
+  text: { flex: 1 },
+});
