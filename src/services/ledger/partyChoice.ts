@@ -1,8 +1,7 @@
 import type { Party } from '../../types/records';
-import { collapseWhitespace } from '../../utils/text';
 import type { Database } from '../store/store';
 import { writeNewParty } from './partyActions';
-import { requireParty } from './partyQueries';
+import { findPartiesByName, requireParty } from './partyQueries';
 
 /** A party that the owner picked. A new one is stored only with the entry or link that needs it. */
 export type SelectedParty =
@@ -21,13 +20,15 @@ export function selectParty({
   return { kind: 'existing', name, partyId: id };
 }
 
-/** Call it inside `Store.write`. */
-export function loadOrCreateParty(
+/** Call it inside `Store.write`. A new name that a party has taken since it was typed means that party. */
+export async function loadOrCreateParty(
   database: Database,
   selected: SelectedParty,
   now: number
 ): Promise<Party> {
-  return selected.kind === 'existing'
-    ? requireParty(database, selected.partyId)
-    : writeNewParty(database, { name: collapseWhitespace(selected.name) }, now);
+  if (selected.kind === 'existing') {
+    return requireParty(database, selected.partyId);
+  }
+  const [match] = await findPartiesByName(database, selected.name);
+  return match ?? writeNewParty(database, { name: selected.name }, now);
 }
