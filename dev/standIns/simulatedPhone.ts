@@ -85,7 +85,7 @@ function createDevice(
       state.isInForeground ? 'foreground' : 'background'
     ),
     serverUrl: null,
-    encodeGzipBody: (json) => gzipSync(strToU8(json), { level: 1 }),
+    encodeGzipBody: (json) => gzipSync(strToU8(json), { level: 1 }).buffer,
     appVersion: packageJson.version,
     logError: (operation, error) =>
       model.recordOutput({

@@ -27,9 +27,18 @@ export function findPartiesByIds(
   );
 }
 
+/** Removes parties for good. The owner's delete sets `deletedAt` instead. */
+export async function removeParties(
+  { connection }: Database,
+  ids: readonly string[]
+): Promise<void> {
+  await partyCodec.deleteRecords(connection, 'id', ids);
+  await nameCodec.deleteRecords(connection, 'partyId', ids);
+}
+
 /** The only write path for parties: inserts or replaces `records` by id. Call it inside `Store.write`. */
 export async function saveParties(
-  { connection }: Database,
+  database: Database,
   records: readonly Party[]
 ): Promise<void> {
   const ids = records.map((party) => party.id);
@@ -43,10 +52,9 @@ export async function saveParties(
         .filter((nameKey) => nameKey !== '')
         .map((nameKey) => ({ nameKey, partyId: party.id }));
     });
-  await partyCodec.deleteRecords(connection, 'id', ids);
-  await nameCodec.deleteRecords(connection, 'partyId', ids);
-  await partyCodec.insertRecords(connection, records);
-  await nameCodec.insertRecords(connection, names);
+  await removeParties(database, ids);
+  await partyCodec.insertRecords(database.connection, records);
+  await nameCodec.insertRecords(database.connection, names);
 }
 
 export interface NameMatch {

@@ -5,6 +5,7 @@ import { deriveRow, isGroupDeleted } from '../grouping/deriveRow';
 import { findChangedGroups, type StoredGroup } from './regroup';
 import type { Database } from './store';
 import {
+  findHighestLocalId,
   findTransactionsByIds,
   rowCodec,
   transactionCodec,
@@ -27,13 +28,6 @@ function createStoredRow(members: StoredGroup): StoredRow {
   });
 }
 
-async function findHighestLocalId({ connection }: Database): Promise<number> {
-  const [row] = await connection.queryRows(
-    'SELECT coalesce(max(localId), 0) FROM transactions'
-  );
-  return Number(row?.[0]);
-}
-
 /**
  * The only write path for transactions: inserts or replaces `records` by id, regroups
  * around them and rewrites the affected rows. Call it inside `Store.write`, with distinct ids.
@@ -43,6 +37,9 @@ export async function saveTransactions(
   database: Database,
   records: readonly Transaction[]
 ): Promise<SaveResult> {
+  if (records.length === 0) {
+    return { rowCountChange: 0 };
+  }
   const previousVersions = await findTransactionsByIds(
     database,
     records.map((record) => record.id)

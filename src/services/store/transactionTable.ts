@@ -46,3 +46,12 @@ export function findGroupMembers(
     [id]
   );
 }
+
+export async function findHighestLocalId({
+  connection,
+}: Database): Promise<number> {
+  const [row] = await connection.queryRows(
+    'SELECT coalesce(max(localId), 0) FROM transactions'
+  );
+  return Number(row?.[0]);
+}

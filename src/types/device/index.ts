@@ -48,7 +48,7 @@ export interface Device {
    * Returns the body for a request sent with `Content-Encoding: gzip`. React Native
    * compresses a string body itself and strips that header from any other.
    */
-  encodeGzipBody(json: string): string | Uint8Array;
+  encodeGzipBody(json: string): string | ArrayBuffer;
   appVersion: string;
   /** Writes a handled error to the local log. */
   logError(operation: string, error: unknown): void;

@@ -1,0 +1,47 @@
+import { DEVICE_ID_KEY } from '../coreServices';
+import type { Services } from '../createServices';
+import { DEFAULT_SETTINGS } from '../settings/settingsStore';
+import { writeMetadata } from '../store/metadataTable';
+import { clearDirtyQueue } from '../sync/dirtyQueue';
+
+async function eraseStore({ store, deviceId }: Services): Promise<void> {
+  await store.write(async (database) => {
+    const { connection } = database;
+    // Every table but the bundled rules, so that a table added later is erased too.
+    const tables = await connection.queryRows(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'parser_rules'"
+    );
+    for (const [tableName] of tables) {
+      await connection.runStatement(`DELETE FROM ${tableName}`);
+    }
+    await writeMetadata(database, DEVICE_ID_KEY, deviceId);
+  });
+  // Deleted rows remain in free pages and in the write-ahead log until both files are rewritten.
+  await store.read(async ({ connection }) => {
+    await connection.runStatement('VACUUM');
+    await connection.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
+  });
+}
+
+/** Signs out first, so that no deletion is pushed and nothing is pulled back. Keeps the languages. */
+export async function deleteAllData(services: Services): Promise<void> {
+  const { accounts, sync, smsImporter, settings, device } = services;
+  await accounts.signOut();
+  await sync.runBetweenSyncs(() =>
+    smsImporter.runBetweenImports(async () => {
+      const dataDeletedAt = device.clock.getTime();
+      await settings.updateSettings({ dataDeletedAt });
+      await device.eventQueue.clearEvents();
+      await device.fileSystem.clearExportCache();
+      await clearDirtyQueue(device.keyValueStorage);
+      await eraseStore(services);
+      const { language, voiceLang } = settings.getState();
+      await settings.updateSettings({
+        ...DEFAULT_SETTINGS,
+        language,
+        voiceLang,
+        dataDeletedAt,
+      });
+    })
+  );
+}

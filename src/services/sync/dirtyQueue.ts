@@ -1,0 +1,106 @@
+import type { PushRequest } from '../../../protocol/messages';
+import { toWireParty, toWireTransaction } from '../../../protocol/wire';
+import type { KeyValueStorage } from '../../types/device';
+import type { Party, Transaction } from '../../types/records';
+import type { CoreServices } from '../coreServices';
+import { partyCodec } from '../store/partyTable';
+import { selectTransactions } from '../store/transactionTable';
+
+export type PushBatch = Pick<PushRequest, 'transactions' | 'parties'>;
+
+const STORAGE_KEY = 'dirtyQueue';
+// About 60 kB compressed, which a 2G uplink sends within the request timeout.
+const BATCH_SIZE = 1000;
+const IS_UNSYNCED = "syncState <> 'synced'";
+
+function createBatch(
+  transactions: readonly Transaction[],
+  parties: readonly Party[]
+): PushBatch {
+  return {
+    transactions: transactions.map(toWireTransaction),
+    parties: parties.map(toWireParty),
+  };
+}
+
+export function clearDirtyQueue(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
+}
+
+export interface DirtyQueue {
+  /** Returns null once every unsynced record has been offered. A refused record waits for the next run. */
+  takeBatch(): Promise<PushBatch | null>;
+}
+
+/**
+ * The queue of one sync run. AsyncStorage holds the ids of the batch in flight, which an
+ * interrupted run sends first. It refills from `syncState`, so losing it loses nothing.
+ */
+export function openDirtyQueue({
+  store,
+  device: { keyValueStorage },
+}: CoreServices): DirtyQueue {
+  let isFirstBatch = true;
+  let lastPartyId = '';
+  let lastTransaction = { occurredAt: Number.MIN_SAFE_INTEGER, localId: 0 };
+
+  async function readInterruptedBatch(): Promise<PushBatch | null> {
+    const queuedIds = await keyValueStorage.getItem(STORAGE_KEY);
+    if (queuedIds === null) {
+      return null;
+    }
+    const condition = `id IN (SELECT value FROM json_each(?)) AND ${IS_UNSYNCED}`;
+    return store.read(async (database) =>
+      createBatch(
+        await selectTransactions(database, condition, [queuedIds]),
+        await partyCodec.selectRecords(database.connection, condition, [
+          queuedIds,
+        ])
+      )
+    );
+  }
+
+  // Oldest first, so that a restoring phone appends to its books instead of regrouping them.
+  const readNextBatch = () =>
+    store.read(async (database) => {
+      const parties = await partyCodec.selectRecords(
+        database.connection,
+        `${IS_UNSYNCED} AND id > ? ORDER BY id LIMIT ?`,
+        [lastPartyId, BATCH_SIZE]
+      );
+      const transactions = await selectTransactions(
+        database,
+        `${IS_UNSYNCED} AND (occurredAt, localId) > (?, ?) ORDER BY occurredAt, localId LIMIT ?`,
+        [
+          lastTransaction.occurredAt,
+          lastTransaction.localId,
+          BATCH_SIZE - parties.length,
+        ]
+      );
+      lastPartyId = parties.at(-1)?.id ?? lastPartyId;
+      lastTransaction = transactions.at(-1) ?? lastTransaction;
+      return createBatch(transactions, parties);
+    });
+
+  return {
+    async takeBatch() {
+      const interruptedBatch = isFirstBatch
+        ? await readInterruptedBatch()
+        : null;
+      isFirstBatch = false;
+      if (interruptedBatch) {
+        return interruptedBatch;
+      }
+      const batch = await readNextBatch();
+      const ids = [...batch.parties, ...batch.transactions].map(
+        (record) => record.id
+      );
+      if (ids.length === 0) {
+        await clearDirtyQueue(keyValueStorage);
+        return null;
+      }
+      await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(ids));
+      return batch;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import type {
+  WireParty,
+  WireRecord,
+  WireTransaction,
+} from '../../../protocol/messages';
+import { fromWireParty, fromWireTransaction } from '../../../protocol/wire';
+import type { SyncState } from '../../types/records';
+import {
+  findPartiesByIds,
+  removeParties,
+  saveParties,
+} from '../store/partyTable';
+import { saveTransactions } from '../store/saveTransactions';
+import type { Database } from '../store/store';
+import { findTransactionsByIds } from '../store/transactionTable';
+import { removePurgedTransactions } from './tombstones';
+
+/** What sync needs from a table, so that transactions and parties share one implementation. */
+export interface SyncedTable<Wire extends WireRecord> {
+  name: 'transactions' | 'parties';
+  findRecords(
+    database: Database,
+    ids: readonly string[]
+  ): Promise<(Wire & { syncState: SyncState })[]>;
+  saveServerVersions(
+    database: Database,
+    records: readonly Wire[]
+  ): Promise<unknown>;
+  removePurged(
+    database: Database,
+    ids: readonly string[],
+    now: number
+  ): Promise<void>;
+}
+
+const SYNCED = { syncState: 'synced' } as const;
+
+export const TRANSACTIONS_TABLE: SyncedTable<WireTransaction> = {
+  name: 'transactions',
+  findRecords: findTransactionsByIds,
+  saveServerVersions: (database, records) =>
+    saveTransactions(
+      database,
+      records.map((wire) => Object.assign(fromWireTransaction(wire), SYNCED))
+    ),
+  removePurged: removePurgedTransactions,
+};
+
+export const PARTIES_TABLE: SyncedTable<WireParty> = {
+  name: 'parties',
+  findRecords: findPartiesByIds,
+  saveServerVersions: (database, records) =>
+    saveParties(
+      database,
+      records.map((wire) => Object.assign(fromWireParty(wire), SYNCED))
+    ),
+  removePurged: removeParties,
+};
