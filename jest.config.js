@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'unicode-trie',
   'dfa',
   'brotli',
+  '@op-engineering/op-sqlite',
 ];
 
 module.exports = {

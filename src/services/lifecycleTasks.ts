@@ -28,6 +28,7 @@ export function runBackgroundTask(runtime: Runtime): Promise<void> {
     ({ detector }) => detector.processQueue(),
     ({ announcer }) => announcer.waitUntilIdle(),
     ({ smsImporter }) => smsImporter.importAfterGap(),
+    ({ voices }) => voices.refreshVoices(),
     ({ syncScheduler }) => syncScheduler.waitForScheduledSync(),
   ]);
 }
