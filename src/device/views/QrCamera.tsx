@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { Camera, CameraType } from 'react-native-camera-kit';
+import type { QrCameraProps } from '../../types/device';
+
+const SCAN_INTERVAL_MS = 300;
+
+export function QrCamera({ onCodeRead, onError }: QrCameraProps) {
+  return (
+    <Camera
+      style={styles.camera}
+      cameraType={CameraType.Back}
+      scanBarcode
+      allowedBarcodeTypes={['qr']}
+      scanThrottleDelay={SCAN_INTERVAL_MS}
+      onReadCode={({ nativeEvent }) => onCodeRead(nativeEvent.codeStringValue)}
+      onError={onError}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: { flex: 1 },
+});
