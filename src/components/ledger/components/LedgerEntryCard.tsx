@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import type { LedgerEntry } from '../../../services/ledger/balances';
+import { formatShortBalance } from '../../../services/ledger/balanceText';
+import { spacing } from '../../../theme';
+import { formatDateAndTime } from '../../../utils/dateFormat';
+import { formatAmount } from '../../../utils/money';
+import { AppText, Card, Touchable } from '../../ui';
+import { AutoLinkBar } from './AutoLinkBar';
+
+interface LedgerEntryCardProps {
+  entry: LedgerEntry;
+}
+
+export function LedgerEntryCard({ entry }: LedgerEntryCardProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isReceived = entry.direction === 'received';
+  const kind = isReceived
+    ? [t('common.received'), t(`apps.${entry.upiApp}`)].join(' · ')
+    : t('common.creditGiven');
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() =>
+          navigation.push('TransactionDetail', { rowId: entry.id })
+        }
+        style={styles.content}
+      >
+        <View style={styles.line}>
+          <AppText style={styles.label}>{kind}</AppText>
+          <AppText variant="strong" color={isReceived ? 'moneyIn' : 'moneyOut'}>
+            {formatAmount(entry.amountPaise)}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.wrapping]}>
+          <AppText variant="caption" color="muted">
+            {formatDateAndTime(t, entry.occurredAt)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {formatShortBalance(t, entry.runningBalancePaise)}
+          </AppText>
+        </View>
+        {entry.note ? (
+          <AppText variant="small" color="secondary" numberOfLines={2}>
+            {entry.note}
+          </AppText>
+        ) : null}
+      </Touchable>
+      {/* The key resets the bar's state when the list recycles this card. */}
+      {entry.isAutoLinked && <AutoLinkBar key={entry.id} row={entry} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, marginTop: spacing.small },
+  content: { padding: spacing.medium },
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  label: { flex: 1 },
+});
