@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Khanak</string>
+  <string name="app_name" translatable="false">Khanak</string>
 </resources>
