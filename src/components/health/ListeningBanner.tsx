@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useHealth } from '../../hooks/useHealth';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -9,7 +10,19 @@ import { PROBLEM_ICONS } from './problemIcons';
 export function ListeningBanner() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const problem = useHealth().health?.problems[0];
+  const { health, hasFailed } = useHealth();
+  const problem = health?.problems[0];
+  const openHealth = () => navigation.navigate('Health');
+  if (hasFailed) {
+    return (
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('health.checkFailedTitle')}
+        onPress={openHealth}
+      />
+    );
+  }
   if (!problem || PROBLEM_SEVERITIES[problem] === 'advice') {
     return null;
   }
@@ -19,7 +32,7 @@ export function ListeningBanner() {
       icon={PROBLEM_ICONS[problem]}
       title={t(`health.problems.${problem}.title`)}
       message={t(`health.problems.${problem}.effect`)}
-      onPress={() => navigation.navigate('Health')}
+      onPress={openHealth}
     />
   );
 }

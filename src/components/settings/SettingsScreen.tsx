@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { AccountSection, DeleteDataSection } from '../account';
 import { AppText, Screen } from '../ui';
 import { AlertsSection } from './components/AlertsSection';
 import { AppSection } from './components/AppSection';
@@ -15,6 +16,8 @@ export function SettingsScreen() {
       <AlertsSection />
       <AppSection />
       <DetectionSection />
+      <AccountSection />
+      <DeleteDataSection />
       <AppText variant="small" color="muted" isCentered>
         {t('settings.privacy')}
       </AppText>

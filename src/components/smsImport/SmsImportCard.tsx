@@ -24,31 +24,23 @@ export function SmsImportCard() {
   if (permission === 'unavailable') {
     return null;
   }
+  const isGranted = permission === 'granted';
+  const isInterrupted = status === 'interrupted';
   return (
     <Card>
       <ListRow
         icon={MessageSquareText}
         title={t('smsImport.title')}
         description={
-          smsImportedUntil === null
-            ? t('smsImport.description')
-            : t('smsImport.importedUntil', {
+          isGranted && smsImportedUntil !== null
+            ? t('smsImport.importedUntil', {
                 time: formatDateAndTime(t, smsImportedUntil),
               })
+            : t('smsImport.description')
         }
       />
-      <ImportStatus />
-      <Button
-        isCompact
-        variant={status === 'interrupted' ? 'primary' : 'secondary'}
-        label={t(
-          status === 'interrupted' ? 'smsImport.resume' : 'smsImport.runNow'
-        )}
-        onPress={smsImport.runAction}
-        isBusy={smsImport.isRunning || status === 'running'}
-      />
-      <ErrorText message={smsImport.errorMessage} />
-      {wasDenied && permission !== 'granted' && (
+      {isGranted && <ImportStatus />}
+      {wasDenied && !isGranted ? (
         <>
           <ErrorText message={t('smsImport.denied')} />
           <SystemSettingsButton
@@ -57,7 +49,16 @@ export function SmsImportCard() {
           />
           <RestrictedSettingsHelp />
         </>
+      ) : (
+        <Button
+          isCompact
+          variant={isInterrupted ? 'primary' : 'secondary'}
+          label={t(isInterrupted ? 'smsImport.resume' : 'smsImport.runNow')}
+          onPress={smsImport.runAction}
+          isBusy={smsImport.isRunning || status === 'running'}
+        />
       )}
+      <ErrorText message={smsImport.errorMessage} />
     </Card>
   );
 }

@@ -6,7 +6,11 @@ import type { Language } from '../../types/settings';
 import { SECOND_MS } from '../../utils/durations';
 import { createObservable } from '../../utils/observable';
 import type { Services } from '../createServices';
-import { evaluateHealth, type DeviceStatus } from './evaluateHealth';
+import {
+  evaluateHealth,
+  isListeningStarted,
+  type DeviceStatus,
+} from './evaluateHealth';
 import { startListening } from './startListening';
 
 export interface Health extends HealthReport, DeviceStatus {}
@@ -79,6 +83,9 @@ export function createHealthMonitor(services: Services): HealthMonitor {
       resetStartTimer();
       void startListening(services, status.listener).then(refreshHealth);
     }
+    if (isListeningStarted(status.listener)) {
+      clearStartTimer();
+    }
     const report = evaluateHealth({
       ...status,
       settings: settings.getState(),
@@ -110,8 +117,10 @@ export function createHealthMonitor(services: Services): HealthMonitor {
   }
 
   function handleVisibilityChange(): void {
+    // Also set on leaving, so that a disconnect in the background shows no warning before the rebind.
+    isStartPending = true;
     if (isInForeground()) {
-      void restartListening();
+      void refreshHealth();
       // A cold speech engine takes seconds to answer, so the other checks do not wait for it.
       void refreshVoices();
     }

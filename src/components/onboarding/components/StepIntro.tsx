@@ -17,24 +17,19 @@ export function StepIntro({
 }: StepIntroProps) {
   return (
     <View style={styles.intro}>
-      <View style={styles.titleRow}>
-        <Icon glyph={icon} color={iconColor} size={sizes.largeIcon} />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="title"
-          style={styles.title}
-        >
-          {title}
+      <Icon glyph={icon} color={iconColor} size={sizes.largeIcon} />
+      <AppText role="heading" aria-live="polite" variant="title" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="secondary" isCentered>
+          {message}
         </AppText>
-      </View>
-      {message ? <AppText color="secondary">{message}</AppText> : null}
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.small, paddingTop: spacing.tiny },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  title: { flex: 1 },
+  intro: { alignItems: 'center', gap: spacing.small, paddingTop: spacing.tiny },
 });

@@ -21,7 +21,7 @@ export function DetectionSection() {
         />
         <ListRow
           icon={ListChecks}
-          title={t('settings.review')}
+          title={t('review.title')}
           description={t('settings.reviewHint')}
           onPress={() => navigation.navigate('Review')}
         />

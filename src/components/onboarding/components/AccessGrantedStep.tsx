@@ -1,0 +1,48 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../hooks/useAction';
+import { useHealth } from '../../../hooks/useHealth';
+import { useServices } from '../../../hooks/useServices';
+import type { HealthProblem } from '../../../types/health';
+import { ProblemCard, TestAnnouncementButton } from '../../health';
+import { Button, ErrorText } from '../../ui';
+import { useOnboardingStep } from '../hooks/useOnboardingStep';
+import { StepIntro } from './StepIntro';
+import { StepScreen } from './StepScreen';
+
+// Continue and the next step request these two permissions.
+const DEFERRED_PROBLEMS: HealthProblem[] = ['notificationsOff', 'smsOff'];
+
+export function AccessGrantedStep() {
+  const { t } = useTranslation();
+  const { permissions } = useServices().device;
+  const { completeStep } = useOnboardingStep();
+  const problems = useHealth().health?.problems.filter(
+    (problem) => !DEFERRED_PROBLEMS.includes(problem)
+  );
+  const { runAction, errorMessage } = useAction(async () => {
+    await permissions.requestPermission('notifications');
+    await completeStep();
+  });
+  return (
+    <StepScreen
+      footer={
+        <>
+          <ErrorText message={errorMessage} />
+          <Button label={t('common.continue')} onPress={runAction} />
+        </>
+      }
+    >
+      <StepIntro
+        icon={CircleCheck}
+        iconColor="moneyIn"
+        title={t('health.passed.access')}
+        message={t('onboarding.access.granted')}
+      />
+      <TestAnnouncementButton />
+      {problems?.map((problem) => (
+        <ProblemCard key={problem} problem={problem} />
+      ))}
+    </StepScreen>
+  );
+}
