@@ -1,6 +1,7 @@
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { HealthProvider } from './components/health';
 import { LockGate } from './components/lock';
 import { RootNavigator } from './components/navigation';
 import { OnboardingGate } from './components/onboarding';
@@ -24,13 +25,15 @@ export function App({ runtime, views }: AppProps) {
         <DeviceViewsContext value={views}>
           <ServicesProvider runtime={runtime}>
             <ErrorBoundary>
-              <LockGate>
-                <ToastProvider>
-                  <OnboardingGate>
-                    <RootNavigator />
-                  </OnboardingGate>
-                </ToastProvider>
-              </LockGate>
+              <HealthProvider>
+                <LockGate>
+                  <ToastProvider>
+                    <OnboardingGate>
+                      <RootNavigator />
+                    </OnboardingGate>
+                  </ToastProvider>
+                </LockGate>
+              </HealthProvider>
             </ErrorBoundary>
           </ServicesProvider>
         </DeviceViewsContext>

@@ -35,6 +35,7 @@ export async function deleteAllData(services: Services): Promise<void> {
       await device.fileSystem.clearExportCache();
       await clearDirtyQueue(device.keyValueStorage);
       await eraseStore(services);
+      smsImporter.resetProgress();
       const { language, voiceLang } = settings.getState();
       await settings.updateSettings({
         ...DEFAULT_SETTINGS,

@@ -14,6 +14,7 @@ import type { CoreServices } from '../coreServices';
 import { saveReviewItem } from '../review/saveReviewItem';
 import { isDiskFullError } from '../store/storeErrors';
 import { createSighting } from './createSighting';
+import { getDeletionCutoff } from './deletionCutoff';
 import { decodeEvent, getEventTime } from './incomingEvent';
 import { recordSightings } from './recordSightings';
 
@@ -30,7 +31,8 @@ export interface Detector {
 }
 
 const QUEUE_PAGE_SIZE = 50;
-const BACKLOG_AGE_MS = 2 * MINUTE_MS;
+/** A payment older than this is summarised, not announced. */
+export const BACKLOG_AGE_MS = 2 * MINUTE_MS;
 
 export function createDetector(
   core: CoreServices,
@@ -42,13 +44,8 @@ export function createDetector(
   const mutex = new Mutex();
 
   function classifyEvent(event: IncomingEvent): ParseResult {
-    // The tray still holds notifications from before "Delete all data". A `dataDeletedAt`
-    // in the future comes from a clock that has since been corrected, and hides nothing.
-    const { dataDeletedAt } = settings.getState();
-    const isDeleted =
-      dataDeletedAt !== null &&
-      getEventTime(event) < dataDeletedAt &&
-      dataDeletedAt <= device.clock.getTime();
+    // The tray still holds notifications from before "Delete all data".
+    const isDeleted = getEventTime(event) < getDeletionCutoff(core);
     return isDeleted ? { kind: 'ignored' } : parseEvent(event);
   }
 

@@ -12,6 +12,7 @@ import { DAY_MS, SECOND_MS } from '../../utils/durations';
 import { createObservable } from '../../utils/observable';
 import type { CoreServices } from '../coreServices';
 import { createSighting } from '../detection/createSighting';
+import { getDeletionCutoff } from '../detection/deletionCutoff';
 import type { Detector } from '../detection/detector';
 import { validateEvent } from '../detection/incomingEvent';
 import {
@@ -32,6 +33,7 @@ export interface SmsImporter {
   importInbox(): Promise<void>;
   /** Imports when SMS is allowed and the listener has not been connected since the last import. */
   importAfterGap(): Promise<void>;
+  resetProgress(): void;
   /** Runs `operation` while no import is running. */
   runBetweenImports<Result>(operation: () => Promise<Result>): Promise<Result>;
 }
@@ -60,6 +62,8 @@ export function createSmsImporter(
   const mutex = new Mutex();
   const updateProgress = (changes: Partial<ImportProgress>) =>
     progress.setState({ ...progress.getState(), ...changes });
+
+  const resetProgress = () => progress.setState(INITIAL_PROGRESS);
 
   async function storePage(
     messages: readonly SmsEvent[]
@@ -92,7 +96,8 @@ export function createSmsImporter(
   }
 
   async function importRange(range: TimeRange): Promise<void> {
-    progress.setState({ ...INITIAL_PROGRESS, status: 'running' });
+    // The added and merged counts carry over a resume, and over an automatic run beside the owner's.
+    updateProgress({ status: 'running', scannedCount: 0, totalCount: 0 });
     try {
       // Queued live events go first, so that they are announced.
       await detector.processQueue();
@@ -142,8 +147,7 @@ export function createSmsImporter(
   }
 
   async function importAfterGap(): Promise<void> {
-    const { smsImportedUntil, dataDeletedAt, isOnboarded } =
-      settings.getState();
+    const { smsImportedUntil, isOnboarded } = settings.getState();
     const { isConnected, connectedAt } = await device.listener.getStatus();
     const hasGap =
       !isConnected ||
@@ -156,7 +160,7 @@ export function createSmsImporter(
     ) {
       const now = device.clock.getTime();
       await importRange({
-        from: Math.max(getResumeTime(now), dataDeletedAt ?? 0),
+        from: Math.max(getResumeTime(now), getDeletionCutoff(core)),
         to: now - BROADCAST_DELAY_MS,
       });
     }
@@ -164,7 +168,13 @@ export function createSmsImporter(
 
   return {
     progress,
-    importInbox: () => mutex.runExclusive(importInbox),
+    importInbox() {
+      if (progress.getState().status === 'finished') {
+        resetProgress();
+      }
+      return mutex.runExclusive(importInbox);
+    },
+    resetProgress,
     importAfterGap: () => mutex.runExclusive(importAfterGap),
     runBetweenImports: (operation) => mutex.runExclusive(operation),
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 export interface QrCameraProps {
+  isTorchOn?: boolean;
   onCodeRead(code: string): void;
   onError(): void;
 }
