@@ -23,7 +23,8 @@ export default defineConfig({
   webServer: {
     command: 'npm run -s dev -- --built',
     url: `${baseURL}/phone.html`,
-    env: { DEV_PORT: port },
+    // The tests that need PostgreSQL start the real server on a database of their own.
+    env: { DEV_PORT: port, DATABASE_URL: '' },
     timeout: 180_000,
   },
 });

@@ -36,7 +36,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      input: [`${import.meta.dirname}/phone.html`],
+      input: [
+        `${import.meta.dirname}/index.html`,
+        `${import.meta.dirname}/phone.html`,
+      ],
       moduleTypes,
     },
   },

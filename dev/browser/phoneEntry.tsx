@@ -21,8 +21,10 @@ const SAMPLE_SHOP: ShopOptions = {
   rowsPerDay: 30,
 };
 
+const query = new URLSearchParams(location.search);
 const phone = createBrowserPhone(
-  new URLSearchParams(location.search).get('phone') ?? 'counter'
+  query.get('phone') ?? 'counter',
+  query.has('panel')
 );
 window.phone = phone;
 window.loadSampleShop = async (options = SAMPLE_SHOP) =>

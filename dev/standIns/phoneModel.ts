@@ -1,4 +1,8 @@
-import type { ShareRequest, SystemSettingsPage } from '../../src/types/device';
+import type {
+  AuthenticationResult,
+  ShareRequest,
+  SystemSettingsPage,
+} from '../../src/types/device';
 import type { Observable } from '../../src/types/observable';
 import type { Language } from '../../src/types/settings';
 import {
@@ -17,7 +21,11 @@ export type PhoneOutput =
   | { kind: 'upiChooser'; link: string }
   | { kind: 'systemSettings'; page: SystemSettingsPage | 'voiceInstaller' }
   | { kind: 'clipboard'; text: string }
-  | { kind: 'biometricPrompt'; text: string }
+  | {
+      kind: 'biometricPrompt';
+      text: string;
+      answerPrompt?(result: AuthenticationResult): void;
+    }
   | { kind: 'serviceNotification'; text: string }
   | { kind: 'error'; text: string };
 

@@ -27,10 +27,11 @@ export interface PhoneState {
   volume: number;
   installedVoices: Language[];
   isBiometricEnrolled: boolean;
-  authenticationResult: AuthenticationResult;
+  /** `prompt` leaves the answer to the panel's Fingerprint and Cancel buttons. */
+  authenticationResult: AuthenticationResult | 'prompt';
   isRecentsPreviewHidden: boolean;
   hasUpiApp: boolean;
-  isOnline: boolean;
+  isAirplaneMode: boolean;
   isInForeground: boolean;
   /** Added to the wall clock. */
   clockOffsetMs: number;
@@ -43,7 +44,7 @@ export interface PhoneState {
   inboxPagesBeforeFailure: number | null;
   inbox: SmsEvent[];
   queuedEvents: QueuedEvent[];
-  /** The image in front of the camera, as a data URL. */
+  /** The image in front of the camera, as a URL. */
   cameraImage: string | null;
 }
 
@@ -67,7 +68,7 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   authenticationResult: 'success',
   isRecentsPreviewHidden: false,
   hasUpiApp: true,
-  isOnline: true,
+  isAirplaneMode: false,
   isInForeground: true,
   clockOffsetMs: 0,
   elapsedOffsetMs: 0,

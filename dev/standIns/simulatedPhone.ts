@@ -79,7 +79,7 @@ function createDevice(
     security: createDeviceSecurity(model),
     externalApps: createExternalApps(model),
     network: selectState(model, (state) =>
-      state.isOnline ? 'online' : 'offline'
+      state.isAirplaneMode ? 'offline' : 'online'
     ),
     visibility: selectState(model, (state) =>
       state.isInForeground ? 'foreground' : 'background'

@@ -29,8 +29,15 @@ export function createDeviceSecurity({
   return {
     isBiometricEnrolled: async () => getState().isBiometricEnrolled,
     async authenticateOwner({ title }) {
-      recordOutput({ kind: 'biometricPrompt', text: title });
-      return getState().authenticationResult;
+      const { authenticationResult } = getState();
+      const output = { kind: 'biometricPrompt', text: title } as const;
+      if (authenticationResult === 'prompt') {
+        return new Promise((answerPrompt) =>
+          recordOutput({ ...output, answerPrompt })
+        );
+      }
+      recordOutput(output);
+      return authenticationResult;
     },
     setRecentsPreviewHidden: async (isRecentsPreviewHidden) =>
       updateState({ isRecentsPreviewHidden }),

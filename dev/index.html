@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
+    <title>Khanak simulator</title>
+  </head>
+  <body>
+    <script type="module" src="./panel/panelEntry.tsx"></script>
+  </body>
+</html>
