@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { TimeRange } from '../../types/records';
 import { getPeriodRange, type PeriodUnit } from '../../utils/periods';
 import { getTotals, type Total, type Totals } from '../books/totals';
@@ -27,8 +28,10 @@ export interface Report {
   periods: ReportPeriod[];
 }
 
+/** `amountPaise` and `percent` are magnitudes; `trend` is their sign. */
 export interface Change {
-  differencePaise: number;
+  trend: 'more' | 'less' | 'same';
+  amountPaise: number;
   /** Null when nothing was received in the period before. */
   percent: number | null;
 }
@@ -70,11 +73,27 @@ export function getAveragePaise({ amountPaise, count }: Total): number {
 export function getChange({ selected, previous }: Report): Change {
   const previousPaise = previous.totals.received.amountPaise;
   const differencePaise = selected.totals.received.amountPaise - previousPaise;
+  const amountPaise = Math.abs(differencePaise);
+  const trend = differencePaise > 0 ? 'more' : 'less';
   return {
-    differencePaise,
+    trend: differencePaise === 0 ? 'same' : trend,
+    amountPaise,
     percent:
       previousPaise === 0
         ? null
-        : Math.round((100 * differencePaise) / previousPaise),
+        : Math.round((100 * amountPaise) / previousPaise),
   };
+}
+
+/** Returns the offset of the period that contains `time`. */
+export function getPeriodOffset(
+  unit: PeriodUnit,
+  currentTime: number,
+  time: number
+): number {
+  const start = moment(getPeriodRange(unit, time).from);
+  // Rounded, because daylight saving can move a period's start off midnight.
+  return Math.round(
+    start.diff(getPeriodRange(unit, currentTime).from, unit, true)
+  );
 }

@@ -5,10 +5,10 @@ import { textStyles } from './textStyles';
 import type { TextStyle, Typesetter } from './typesetter';
 
 const AXIS_WIDTH = 48;
-const LABEL_GAP = 4;
+const LABEL_GAP = 3;
 const PLOT_HEIGHT = 95;
 /** Room for the amount above a bar of full height. */
-const HEADROOM = 16;
+const HEADROOM = 18;
 
 /** Draws the captured plot with its axes and amounts, and returns the `y` below them. */
 export async function drawChart(
@@ -49,7 +49,14 @@ export async function drawChart(
       style,
       slotWidth
     );
-    page.drawText(amount, x, getY(bar.fraction) - amount.height);
+    const y = getY(bar.fraction) - amount.height - LABEL_GAP;
+    // Clears any grid line that would strike the amount through.
+    const inset = amount.lines[0]?.offset ?? 0;
+    page.fillRectangle(
+      { x: x + inset, y, width: slotWidth - 2 * inset, height: amount.height },
+      'paper'
+    );
+    page.drawText(amount, x, y);
     const label = await prepareText(bar.axisLabels.join(' '), style, slotWidth);
     page.drawText(label, x, labelTop);
     bottom = Math.max(bottom, labelTop + label.height);
