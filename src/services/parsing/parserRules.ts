@@ -2,12 +2,14 @@ import paymentApps from '../../../assets/paymentApps.json';
 import type { ParserRule } from '../../types/parserRule';
 import type { UpiApp } from '../../types/records';
 import {
+  AMOUNT_CREDITED,
   AMOUNT_RECEIVED,
   AMOUNT_RECEIVED_HINDI,
   PAID_YOU,
   RECEIVED_AMOUNT,
   RECEIVED_RUPEES,
   SENT_TO_ACCOUNT,
+  SENT_TO_YOU,
   SENT_TO_YOU_IN_CHAT,
   type Sentence,
 } from './notifications/sentences';
@@ -21,27 +23,35 @@ type Field = ParserRule['field'];
 
 const RECEIVED = [RECEIVED_AMOUNT, AMOUNT_RECEIVED];
 
+const CHAT_STYLE = [SENT_TO_YOU, SENT_TO_YOU_IN_CHAT];
+
 /** Each app's sentences by field. The first match wins, in the order written here. */
 const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
   'com.phonepe.app': {
-    text: [...RECEIVED, SENT_TO_ACCOUNT, PAID_YOU],
+    text: [
+      SENT_TO_ACCOUNT,
+      ...RECEIVED,
+      AMOUNT_CREDITED,
+      PAID_YOU,
+      SENT_TO_YOU,
+    ],
     titleAndText: [SENT_TO_YOU_IN_CHAT],
   },
   'com.phonepe.app.business': {
     text: [...RECEIVED, SENT_TO_ACCOUNT, AMOUNT_RECEIVED_HINDI],
   },
   // The text is the payer's note.
-  'com.google.android.apps.nbu.paisa.user': { title: [PAID_YOU] },
+  'com.google.android.apps.nbu.paisa.user': { title: [PAID_YOU, ...RECEIVED] },
   'com.google.android.apps.nbu.paisa.merchant': {
-    title: [...RECEIVED, PAID_YOU],
-    text: [...RECEIVED, PAID_YOU],
+    title: [PAID_YOU, ...RECEIVED],
+    text: [PAID_YOU, ...RECEIVED],
   },
   'net.one97.paytm': { title: RECEIVED, text: [...RECEIVED, PAID_YOU] },
   'com.paytm.business': {
     text: [...RECEIVED, AMOUNT_RECEIVED_HINDI],
     title: RECEIVED,
   },
-  'in.org.npci.upiapp': { text: RECEIVED },
+  'in.org.npci.upiapp': { text: [...RECEIVED, AMOUNT_CREDITED] },
   'in.amazon.mShop.android.shopping': {
     text: [...RECEIVED, PAID_YOU],
     title: [...RECEIVED, PAID_YOU],
@@ -63,7 +73,7 @@ function createRules(packageName: PackageName): ParserRule[] {
       upiApp: paymentApps[packageName] as UpiApp,
       field: field as Field,
       titlePattern: field === 'text' ? getTitlePattern(packageName) : null,
-      isChatStyle: sentence === SENT_TO_YOU_IN_CHAT,
+      isChatStyle: CHAT_STYLE.includes(sentence),
       ...sentence,
     }))
   );

@@ -1,4 +1,8 @@
-import type { NotificationEvent, ParseResult } from '../../../types/detection';
+import type {
+  NotificationEvent,
+  ParseResult,
+  ReviewReason,
+} from '../../../types/detection';
 import type { ParserRule } from '../../../types/parserRule';
 import type { NonEmptyArray } from '../../../utils/collections';
 import { memoizeByString } from '../../../utils/memoize';
@@ -11,8 +15,8 @@ import {
   parsePrintedAmount,
   type PaymentFacts,
 } from '../paymentFacts';
-import { findAmount } from '../sms/amount';
-import { getTitlePattern, OTHER_SUBJECT } from './titles';
+import { findAmount } from '../findAmount';
+import { getTitlePattern, OTHER_SUBJECT, SUMMARY_OR_REWARD } from './titles';
 
 // Compiled on first use: a cold start pays only for the app that posted.
 const getPattern = memoizeByString(compilePattern);
@@ -24,7 +28,38 @@ const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN =
   /\b(?:received|credited|(?:paid|sent) you|to your bank)\b|प्राप्त|मिले|जमा/i;
 const MONEY = /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|money|payment)\b|भुगतान/i;
-const PAYER_CLAUSE = / from [^\n]{0,120}?(?= (?:has|is|was|as|for) |\n|$)/g;
+const PAYER_CLAUSE = new RegExp(
+  ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`,
+  'gi'
+);
+const TIME_OF_DAY = /\d:\d\d/;
+
+/** "₹25 received" also starts rewards and summaries, so a sentence with no payer needs more evidence. */
+function isNamelessLookAlike(
+  rule: ParserRule,
+  title: string,
+  text: string
+): boolean {
+  return rule.field === 'title'
+    ? !TIME_OF_DAY.test(title)
+    : getPattern(OTHER_SUBJECT).test(text);
+}
+
+/** Returns why a sentence that a rule has read cannot be trusted, or null. */
+function findDoubt(
+  rule: ParserRule,
+  title: string,
+  { amountPaise }: PaymentFacts
+): ReviewReason | null {
+  if (rule.isChatStyle) {
+    return 'chatStyle';
+  }
+  const titleAmount =
+    rule.field === 'text'
+      ? findAmount(title.replace(PAYER_CLAUSE, ''))
+      : undefined;
+  return (titleAmount ?? amountPaise) === amountPaise ? null : 'unreadable';
+}
 
 function applyRule(
   rule: ParserRule,
@@ -42,10 +77,12 @@ function applyRule(
     return null;
   }
   const payer = match[rule.partyGroup] ?? '';
-  // A title such as "₹25 received" also heads cashback and refunds.
-  const isBareTitle = rule.field === 'title' && payer === '';
   const isPayerLast = rule.partyGroup > rule.amountGroup;
-  if (isBareTitle || (isPayerLast && SENTENCE_CONTINUES.test(payer))) {
+  const isOtherSentence =
+    payer === ''
+      ? isNamelessLookAlike(rule, title, text)
+      : isPayerLast && SENTENCE_CONTINUES.test(payer);
+  if (isOtherSentence) {
     return null;
   }
   const readGroup = (group: number | null) =>
@@ -71,16 +108,17 @@ function classifyUnmatched(
   const isAppText = isAppTitle && rules.some((rule) => rule.field === 'text');
   const text = isAppText || isHidden ? event.text : '';
   const appWords = `${title}\n${text}`.replace(PAYER_CLAUSE, '');
+  const amountPaise = findAmount(appWords);
   const looksLikeMoneyIn =
     MONEY_IN.test(appWords) &&
-    MONEY.test(appWords) &&
+    (isAppTitle ? MONEY.test(appWords) : amountPaise !== undefined) &&
     !getPattern(OTHER_SUBJECT).test(appWords);
   if (!isHidden && !looksLikeMoneyIn) {
     return IGNORED;
   }
   return createParseResult(
     {
-      amountPaise: findAmount(appWords) ?? null,
+      amountPaise: amountPaise ?? null,
       partyName: '',
       upiApp: rules[0].upiApp,
       upiRef: null,
@@ -104,7 +142,7 @@ export function parseNotification(
   for (const rule of rules) {
     const facts = applyRule(rule, event);
     if (facts) {
-      return createParseResult(facts, rule.isChatStyle ? 'chatStyle' : null, {
+      return createParseResult(facts, findDoubt(rule, event.title, facts), {
         ...event,
         title: rule.isChatStyle ? '' : event.title,
         text: rule.field === 'text' ? event.text : '',

@@ -1,5 +1,7 @@
 import type { ParserRule } from '../../../types/parserRule';
 import { joinAlternatives } from '../patterns';
+import { CURRENCY, NAME_ABBREVIATION } from '../vocabulary';
+import { SUMMARY_OR_REWARD } from './titles';
 
 /** A pattern with the numbers of its groups. Hermes compiles it as written: no named groups or `\p`. */
 export type Sentence = Pick<
@@ -7,10 +9,9 @@ export type Sentence = Pick<
   'pattern' | 'amountGroup' | 'partyGroup' | 'refGroup' | 'appIdGroup'
 >;
 
-const CURRENCY = '(?:₹|rs\\.?|inr|rupees) ?';
 // Any token, so that a partly readable amount reaches Review and is not cut short.
-const NUMBER = '([^\\sa-z]\\S{0,23}?)(?:/-)?';
-const AMOUNT = `${CURRENCY}${NUMBER}`;
+const NUMBER = '([^\\sa-z.]\\S{0,23}?)(?:/-)?';
+const AMOUNT = `${CURRENCY}\\.? ?${NUMBER}`;
 const APP_NAME =
   '(?:(?:phonepe|google pay|gpay|paytm|bhim|amazon pay|bharatpe)(?: for business| business)?(?: upi| qr)?|upi|qr(?: code)?)';
 const OWN_ACCOUNT =
@@ -20,23 +21,21 @@ const TIME =
   ' (?:at|on) \\d(?:[\\d:/, -]|[ap]m|at|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec){1,24}';
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d]{1,20}\\)';
 const DETAILS = `${joinAlternatives(OWN_ACCOUNT, CHANNEL, TIME, ADDRESS_IN_BRACKETS, ' successfully')}{0,3}`;
-// A count of customers is a summary of the day.
-const PAYER =
-  '(?!\\d+ (?:customer|payment|transaction|order)s?\\b)([^\\n]{1,120}?)';
+const PAYER = `(?!${SUMMARY_OR_REWARD})([^\\n]{1,120}?)`;
 // Greedy, so that a name that imitates the sentence cannot supply the amount.
 const LEADING_PAYER = '(?!(?:you|i|we) )([^\\n:]{1,120})';
 const REFERENCE =
   '(?:[.,]? \\(?(?:upi |bank )?(?:ref(?:erence)?|rrn|utr|txn|transaction|upi)\\.?(?: no| number| id)?[ .:#-]{1,3}(\\d{12})\\)?)?';
 const APP_ID =
   '(?:[.,]? (?:for |with )?(?:txn|transaction|order)(?: id)?[ :]{1,2}([a-z0-9]{8,64}))?';
-const ABBREVIATION =
-  '[ .](?:[a-z]|mr|mrs|ms|dr|md|sk|smt|shri|sri|mohd|pvt|rs|m/s)';
+
 // Whatever follows the sentence is skipped unread: it can be the payer's note.
 const SENTENCE_END = joinAlternatives(
   '[.!]{0,3}(?:$|\\n)',
   '\\.? [·•|] ',
   '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|note|message)\\b',
-  `(?<!${ABBREVIATION})[.!] `
+  ' received on \\d',
+  `[.!] (?<!\\b${NAME_ABBREVIATION}\\. )`
 );
 const ENDING = `${DETAILS}${REFERENCE}${APP_ID}${SENTENCE_END}`;
 const FROM_PAYER = `${DETAILS}(?: from ${PAYER})?${ENDING}`;
@@ -65,6 +64,11 @@ export const AMOUNT_RECEIVED = createAmountFirstSentence(
   `^${PAYMENT_OF}${AMOUNT} (?:payment |has been |is |was )?received${FROM_PAYER}`
 );
 
+/** `₹20 credited to your bank account from Asha Rao`. Without a payer it is a settlement. */
+export const AMOUNT_CREDITED = createAmountFirstSentence(
+  `^${AMOUNT} (?:has been |is |was )?credited${DETAILS} (?:from|by) ${PAYER}${ENDING}`
+);
+
 /** `Received 20.00 Rupees From ASHA RAO.` */
 export const RECEIVED_RUPEES = createAmountFirstSentence(
   `^${RECEIVED} ${NUMBER} rupees?${FROM_PAYER}`
@@ -89,6 +93,12 @@ export const SENT_TO_ACCOUNT = createPayerFirstSentence(
 export const PAID_YOU = createPayerFirstSentence(
   `^${LEADING_PAYER}(?<! has)(?: has)? (?:paid|sent) you ${AMOUNT}(?:${CHANNEL})?${REFERENCE}[.!]?$`,
   3
+);
+
+/** `Asha sent ₹20 to you.` */
+export const SENT_TO_YOU = createPayerFirstSentence(
+  `^${LEADING_PAYER}(?<! has):?(?: has)? sent ${AMOUNT} to you\\.?$`,
+  null
 );
 
 /** The title `Asha Rao: Asha Rao` over the text `sent ₹20 to you.` */

@@ -1,16 +1,24 @@
 import { joinAlternatives } from '../patterns';
 
+/** Stands where a payer would in a summary of the day or a reward. */
+export const SUMMARY_OR_REWARD = joinAlternatives(
+  '\\b\\d{1,5} (?:new )?(?:customer|payment|transaction|order)s?\\b(?! received)',
+  '(?:phonepe|google pay|paytm|amazon pay|bharatpe) (?:cashback|rewards?|refunds?)\\b'
+);
+
 /** Words with which an app says that a notification is about something other than a customer's payment. */
 export const OTHER_SUBJECT = joinAlternatives(
   '\\b(?:refund|revers|settle|cash ?back|reward|scratch|request|mandate|autopay|remind|summary|report|fail|declin|unsuccessful|pending)',
   '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo)s?\\b',
-  '\\b(?:not received|first payment|received your|up ?to)\\b',
+  '\\b(?:not received|first payment|received your|up ?to)\\b|^pay ',
+  SUMMARY_OR_REWARD,
   'अनुरोध|विफल|नहीं|रिफंड|कैशबैक|सेटलमेंट'
 );
 
 /** The titles that an app with chats writes itself. Any other title may be a person's name. */
 const APP_TITLE = `^${joinAlternatives(
   '(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully)?',
+  'received (?:₹|rs\\.?) ?[0-9,.]{1,16}',
   'payment|phonepe|google pay|gpay|paytm|amazon|amazon pay(?: upi)?'
 )}[^a-z0-9:]{0,6}$`;
 

@@ -7,18 +7,21 @@ const NOT_A_PAYMENT = compilePattern(
     'rev|rvsl|rrc|ret|return(?:ed)?|failure|rejected|cancell?ed|expired|chargeback|credited back|re-credited|disputed|compensation',
     'request(?:ed|s)?|mandate|autopay|pending|on hold|(?:will|shall|would|to|not) (?:be|get)|not (?:yet |been )?(?:credited|received)',
     'cash ?back|rewards?|bonus|offer|pre-approved|voucher',
-    'settle(?:ment|d)|payout|upi lite|top-?up',
-    '(?:bob|one)?card|loan|emi|bill|interest|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    'settle(?:ment|d)|payout|upi lite|top-?up|blocked|lien|application|complaint',
+    // SBI's narration of a refund.
+    'upi/ref(?=/)',
+    '(?:bob|one|super)?card|cc|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
     'otp (?:is|for)|is (?:your|the) otp'
   )}\\b`
 );
 const UNDONE_AFTERWARDS = compilePattern(`\\b(?:${UNDONE})\\b`);
 const ADVICE =
-  /\b(?:if|in case|for|never|do not|don't|beware|call|get|not (?:you|u))\b/i;
+  /\b(?:if|in case|for|never|do not|don't|beware|call|get|use|not (?:you|u))\b/i;
 const STATEMENT_END =
   /(?<!\b(?:rs|inr|no|ref|cr|a\/c))[.!](?!\d)|\n|\b(?:never|not (?:you|u)|if not)\b/i;
-const OTHER_RAIL =
-  /\b(?:imps|neft|rtgs|n?ach|ecs|aeps|apbs|dbt|swift|che?q(?:ue)?|cash|atm|cdm)(?![a-z])/i;
+const OTHER_CHANNEL =
+  /\b(?:n?ach|ecs|aeps|apbs|dbt|swift|che?q(?:ue)?|cash|atm|cdm)(?:cr)?(?![a-z])/i;
+const BANK_TRANSFER = /\b(?:imps|neft|rtgs)/i;
 // Payment companies pay out the day's takings and cashback under their own names.
 const PAYMENT_COMPANY = compilePattern(
   '^(?:phonepe|paytm payments? services|one ?97 communications?|google india digital(?: services)?|resilient innovations?|amazon pay india)(?: p(?:vt|rivate))?\\.? (?:ltd|limited)$',
@@ -31,17 +34,25 @@ export function getStatement(bankText: string, lastFactIndex: number): string {
   return offset < 0 ? bankText : bankText.slice(0, lastFactIndex + offset);
 }
 
-/** True for a reversal, refund, request, promise, reward, settlement, card bill or the like. */
-export function isOtherCredit(statement: string, footer: string): boolean {
-  if (NOT_A_PAYMENT.test(statement)) {
-    return true;
-  }
-  const undoneIndex = footer.search(UNDONE_AFTERWARDS);
-  return undoneIndex >= 0 && !ADVICE.test(footer.slice(0, undoneIndex));
+function matchesBeforeAdvice(footer: string, pattern: RegExp): boolean {
+  const index = footer.search(pattern);
+  return index >= 0 && !ADVICE.test(footer.slice(0, index));
 }
 
-export function namesOtherRail(statement: string): boolean {
-  return OTHER_RAIL.test(statement);
+/** True for a reversal, refund, request, promise, reward, settlement, card bill or the like. */
+export function isOtherCredit(statement: string, footer: string): boolean {
+  return (
+    NOT_A_PAYMENT.test(statement) ||
+    matchesBeforeAdvice(footer, UNDONE_AFTERWARDS)
+  );
+}
+
+export function namesOtherRail(statement: string, footer: string): boolean {
+  return (
+    BANK_TRANSFER.test(statement) ||
+    OTHER_CHANNEL.test(statement) ||
+    matchesBeforeAdvice(footer, BANK_TRANSFER)
+  );
 }
 
 export function isPaymentCompany(payerName: string): boolean {

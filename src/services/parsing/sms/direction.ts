@@ -1,9 +1,9 @@
 import { compilePattern } from '../patterns';
 import { PAYER_MARK } from './splitMessage';
-import { ACCOUNT, CURRENCY, YOUR } from './vocabulary';
+import { ACCOUNT, CURRENCY, YOUR } from '../vocabulary';
 
-const CREDIT_VERB =
-  'credited|credit|received|deposited|cr|(?:sent|paid|transferred)(?= (?:you\\b|(?:\\S+ ){0,2}(?:in)?to your\\b))';
+// "Cr" alone also marks a balance.
+const CREDIT_VERB = `credited|credit|received|deposited|cr(?=\\.? ?(?:${CURRENCY}|(?:to|in|with|by|for)\\b|/))|(?:sent|paid|transferred)(?= (?:you\\b|(?:\\S{1,24} ){0,2}(?:in)?to your\\b))`;
 // "Dr" alone is also a title.
 const DEBIT_VERB = `debited|debit|sent|paid|spent|withdrawn|deducted|transferred|dr(?=\\.? ?(?:${CURRENCY}|from|for|with|by|/))`;
 const ACCOUNT_PHRASE = `(?:[a-z&.]+ ){0,5}?(?:${ACCOUNT}|[x*]+\\d)`;

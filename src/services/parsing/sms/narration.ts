@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../../../protocol/records';
-import { extractPayerName, measurePayer } from './payer';
+import { joinAlternatives } from '../patterns';
+import { extractPayerName, measurePayer } from './payerName';
 
 /** A statement line quoted in an SMS, such as `UPI/CR/700811223344/ASHA RAO/SBIN/tea`. */
 export interface Narration {
@@ -7,17 +8,25 @@ export interface Narration {
   /** The narration with only the bank's codes and the reference. */
   bankText: string;
   startIndex: number;
-  /** The end of the payer or the reference. What follows may be the payer's remark. */
   endIndex: number;
+  /** True when the text after `endIndex` may hold the payer's remark. */
+  mayHaveRemark: boolean;
 }
 
-const NARRATION =
-  /\bupi(?:ab| in)?(?:\/((?:[^/\n]{1,60}\/){0,3}?)c?(\d{12})|-((?:[^-\n]{1,60}-){1,5}?)(\d{12})|-(\d{12})(?=-))(?![\d@])/i;
+// Case-sensitive and never after "VPA": a UPI address can imitate the form with hyphens.
+const NARRATION = new RegExp(
+  `\\bUPI(?<!VPA UPI)${joinAlternatives(
+    '(?:AB| IN)?/((?:[^/\\n]{1,60}/){0,3}?)C?',
+    '-((?:[^-\\n]{1,60}-){0,5}?)',
+    ' TXN: ?/'
+  )}(\\d{12})(?![\\d@])`
+);
 const BANK_CODE =
   /^(?:c|cr|credit|d|dr|debit|p2[apm]|upi|trtr|rrn|ref|rev|rvsl|reversal|ret|return|rrc|refund)$/i;
-// The payer's bank, as the first four letters of its IFSC.
-const IFSC_PREFIX =
-  /^(?:[A-Z]{3}[BN]|ICIC|HDFC|KKBK|BKID|PYTM|AIRP|FDRL|IOBA|UCBA|IBKL|IPOS|SIBL|KVBL|TMBL|AUBL|BDBL|JAKA|FINO|JIOP|[A-Z]{4}0[A-Z\d]{6})$/;
+// The payer's bank, as its IFSC or the first four letters of it.
+const IFSC =
+  /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|[A-Z]{4}0[A-Z\d]{6})$/;
+const IFSC_SHAPE = /^[A-Z]{4}$/;
 const TIME_OR_NUMBER = /^[\d:. -]*$/;
 const PAYER_LABEL = /^ ?(?:(?:from|fr|by)[ :]+)?/i;
 
@@ -28,8 +37,13 @@ function isPayerField(field: string): boolean {
 /** Reads the fields after the reference, up to and including the payer. */
 function readTrailingFields(text: string, separator: string) {
   const fields: string[] = [];
+  const isSignature = separator === '-' && measurePayer(text) === 0;
   let length = 0;
-  while (text[length] === separator && !fields.some(isPayerField)) {
+  while (
+    !isSignature &&
+    text[length] === separator &&
+    !fields.some(isPayerField)
+  ) {
     const rest = text.slice(length + 1).replace(PAYER_LABEL, '');
     const field = rest.slice(0, measurePayer(rest));
     fields.push(field);
@@ -43,28 +57,27 @@ export function findNarration(text: string): Narration | null {
   if (!match) {
     return null;
   }
-  const separator = match[2] ? '/' : '-';
-  const reference = match[2] ?? match[4] ?? match[5];
-  const referenceEnd = match.index + match[0].length;
-  const leadingFields = (match[1] ?? match[3] ?? '').split(separator);
-  const trailing = readTrailingFields(
-    text.slice(referenceEnd, referenceEnd + MAX_NAME_LENGTH),
-    separator
-  );
+  const [matchedText, slashFields, hyphenFields, reference] = match;
+  const separator = slashFields === undefined ? '-' : '/';
+  const referenceEnd = match.index + matchedText.length;
+  const rest = text.slice(referenceEnd, referenceEnd + MAX_NAME_LENGTH);
+  const leadingFields = (slashFields ?? hyphenFields ?? '').split(separator);
+  // In `UPI/KVBL/700811223344/ Asha Rao` the space marks the payer, whichever bank precedes.
+  const payerBank = rest.startsWith('/ ') ? IFSC_SHAPE : IFSC;
   const leadingPayer = leadingFields.find(
-    (field) => isPayerField(field) && !IFSC_PREFIX.test(field)
+    (field) => isPayerField(field) && !payerBank.test(field)
   );
   // Where the payer precedes the reference, the remark follows it.
-  const fields = leadingPayer
-    ? leadingFields
-    : [...leadingFields, ...trailing.fields];
-  const codes = fields.filter((field) => BANK_CODE.test(field));
+  const trailing = readTrailingFields(leadingPayer ? '' : rest, separator);
+  const payerField = leadingPayer ?? trailing.fields.find(isPayerField);
+  const codes = [...leadingFields, ...trailing.fields].filter((field) =>
+    BANK_CODE.test(field)
+  );
   return {
-    payerName: extractPayerName(
-      leadingPayer ?? trailing.fields.find(isPayerField) ?? ''
-    ),
-    bankText: `${codes.join('/')}/UPI/${reference}`,
+    payerName: extractPayerName(payerField ?? ''),
+    bankText: ['UPI', ...codes, 'UPI', reference].join('/'),
     startIndex: match.index,
-    endIndex: referenceEnd + (leadingPayer ? 0 : trailing.length),
+    endIndex: referenceEnd + trailing.length,
+    mayHaveRemark: payerField !== undefined,
   };
 }

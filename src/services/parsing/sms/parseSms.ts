@@ -5,7 +5,7 @@ import type {
 } from '../../../types/detection';
 import { normalizeMessage } from '../normalizeMessage';
 import { createParseResult, IGNORED } from '../paymentFacts';
-import { findAmount } from './amount';
+import { findAmount } from '../findAmount';
 import {
   getStatement,
   isOtherCredit,
@@ -17,9 +17,11 @@ import { findReference } from './reference';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
 
-const UPI_SIGN = /upi\b|\b(?:upi|vpa)|@(?!\.[a-z])/i;
+const UPI_SIGN = /upi\b|\b(?:upi|vpa)|@/i;
+const UPI_LABEL = /\bupi ?(?:ref|rrn|[:/\d])/i;
+// Billers print the whole account number, and games credit a wallet.
 const BANK_ACCOUNT =
-  /(?<!wallet )(?:a\/c|\bacc?t?|\baccount)[ .:a-z]{0,14}[x*.]*\d{2}/i;
+  /(?<!wallet )(?:a\/c|\bacc?t?|\baccount)[ .:a-z]{0,14}(?:\d{0,4}[x*.]{1,16}\d{2}|\d{3,4}\b)/i;
 
 /** The one grammar for every bank's SMS. docs/adding-a-bank.md describes its steps. */
 export function parseSms(event: SmsEvent): ParseResult {
@@ -42,9 +44,10 @@ export function parseSms(event: SmsEvent): ParseResult {
     bankText,
     Math.max(verbIndex, reference?.endIndex ?? 0)
   );
+  const footer = bankText.slice(statement.length);
   if (
-    (!reference?.isLabelledUpi && namesOtherRail(statement)) ||
-    isOtherCredit(statement, bankText.slice(statement.length)) ||
+    (!reference?.isLabelledUpi && namesOtherRail(statement, footer)) ||
+    isOtherCredit(statement, footer) ||
     isPaymentCompany(payerName)
   ) {
     return IGNORED;
@@ -60,7 +63,7 @@ export function parseSms(event: SmsEvent): ParseResult {
   } else if (!reference) {
     if (
       amountPaise === undefined ||
-      !UPI_SIGN.test(`${event.sender} ${statement}`)
+      !(UPI_SIGN.test(`${event.sender} ${statement}`) || UPI_LABEL.test(footer))
     ) {
       return IGNORED;
     }

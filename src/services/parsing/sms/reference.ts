@@ -1,5 +1,5 @@
 import { compilePattern } from '../patterns';
-import { REFERENCE_FILLER, REFERENCE_LABEL } from './vocabulary';
+import { REFERENCE_FILLER, REFERENCE_LABEL } from '../vocabulary';
 
 export interface Reference {
   digits: string;

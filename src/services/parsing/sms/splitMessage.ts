@@ -26,9 +26,11 @@ function removeRemark(text: string): string {
 export function splitMessage(message: string): MessageParts {
   const text = removeRemark(message);
   const narration = findNarration(text);
-  const prose = narration ? text.slice(0, narration.startIndex) : text;
+  const prose = narration
+    ? `${text.slice(0, narration.startIndex)};${narration.bankText}${narration.mayHaveRemark ? '' : text.slice(narration.endIndex)}`
+    : text;
   const payer = findPayer(prose);
-  let payerName = payer?.name ?? narration?.payerName ?? '';
+  let payerName = (narration?.payerName || payer?.name) ?? '';
   let bankText = payer
     ? prose.slice(0, payer.startIndex) +
       (payer.name.includes('@') ? '@' : PAYER_MARK) +
@@ -40,7 +42,9 @@ export function splitMessage(message: string): MessageParts {
   }
   return {
     payerName,
-    bankText: bankText + (narration?.bankText ?? ''),
-    textWithoutRemark: narration ? text.slice(0, narration.endIndex) : text,
+    bankText,
+    textWithoutRemark: narration?.mayHaveRemark
+      ? text.slice(0, narration.endIndex)
+      : text,
   };
 }

@@ -1,10 +1,10 @@
-import { compilePattern } from '../patterns';
-import { parsePrintedAmount } from '../paymentFacts';
+import { compilePattern } from './patterns';
+import { parsePrintedAmount } from './paymentFacts';
 import { CURRENCY } from './vocabulary';
 
 const NUMBER = '\\d(?:[\\d,.]{0,24}\\d)?';
 const AMOUNT = new RegExp(
-  `${CURRENCY}\\.?[\\s:]{0,3}(${NUMBER}|\\.\\d\\d)`,
+  `${CURRENCY}\\.?[\\s:]{0,3}(${NUMBER}|\\.\\d\\d?)`,
   'gi'
 );
 const BALANCE_BEFORE =

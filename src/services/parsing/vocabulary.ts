@@ -8,3 +8,6 @@ export const REFERENCE_FILLER =
   '(?:[\\s.:#=/_()-]{0,4}(?:no|num|number|id|is|cr|credit|p2[apm])){0,3}[\\s.:#=/_()-]{0,4}';
 export const BALANCE_LABEL =
   '(?:(?:avl|avbl|avlbl|aval|avail|available|total|clear|clr|current|final|new|updated)\\.? ?)?bal(?:ance)?\\b';
+/** An initial or a short form. The dot after it does not end a name. */
+export const NAME_ABBREVIATION =
+  '(?:[a-z]|mr|mrs|ms|dr|md|sk|smt|shri|sri|mohd|pvt)';

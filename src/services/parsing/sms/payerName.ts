@@ -1,0 +1,59 @@
+import { compilePattern } from '../patterns';
+import { cleanPayerName } from '../paymentFacts';
+import {
+  ACCOUNT,
+  BALANCE_LABEL,
+  NAME_ABBREVIATION,
+  REFERENCE_FILLER,
+  REFERENCE_LABEL,
+  YOUR,
+} from '../vocabulary';
+
+const LEADING_ADDRESS = /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?/i;
+// Each ending needs its object, so that "HOLD ON TAILORS" and "SRI UPI TRADERS" stay whole.
+const NAME_END = compilePattern(
+  '[;,()|"\\n]|\\s-|--|/(?<!\\b[msdwc]/(?=[so]\\b))',
+  `\\.(?<!\\b${NAME_ABBREVIATION}\\.)(?: |$)`,
+  ' (?:on|at|dt|dated)[ .:]{1,2}(?:date[ :]{1,2})?(?:[a-z]{3,9} )?\\d',
+  ' \\d{1,4}[-/:][a-z\\d]{2}',
+  ' (?:via|thru|through|using|vide|having) ',
+  ` (?:by|with) (?:${REFERENCE_LABEL}|imps|neft|rtgs)\\b`,
+  ` (?:in|to|into) (?:${YOUR}|(?:[a-z\\d]+ ){0,3}${ACCOUNT})`,
+  ' a/c\\b',
+  `[ .-](?:(?:${REFERENCE_LABEL}|imps|neft|rtgs)[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
+  `[ .]${BALANCE_LABEL}[ .:-]{0,3}(?:is|in|rs|₹|\\d)`,
+  '[ .](?:not (?:you|u)\\b|if not\\b|never share|do not\\b|call \\d|info ?[:-]|thank you)',
+  '\\. (?:your|for|if|please|team|the) ',
+  '-(?:[a-z& ]{0,24}bank[a-z ]{0,16}|[a-z]{3,4})\\.?$'
+);
+// Case-sensitive: in lower case these words are the bank's, in a name they are capitalised.
+const SENTENCE_CONTINUES =
+  / (?:for|towards|against|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:failed|declined|reversed|refunded|credited|received))\b/;
+const NAME_BEFORE_ADDRESS =
+  /^(?:([^@]* [^@ \d.-]+|[A-Z]{2,})-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
+// Some SMS gateways print the `@` of an address as `_` or `¡`.
+const DAMAGED_ADDRESS = /^([a-z\d._-]+)[_¡]([a-z]{2,12})$/;
+
+export function startsWithAddress(text: string): boolean {
+  return LEADING_ADDRESS.test(text);
+}
+
+/** Returns the length of the name or UPI address that `text` starts with. */
+export function measurePayer(text: string): number {
+  const address = LEADING_ADDRESS.exec(text);
+  if (address) {
+    return address[0].length;
+  }
+  const nameEnd = text.search(NAME_END);
+  const name = nameEnd < 0 ? text : text.slice(0, nameEnd);
+  const sentenceIndex = name.search(SENTENCE_CONTINUES);
+  return sentenceIndex < 0 ? name.length : sentenceIndex;
+}
+
+/** Prefers the name where the bank prints `NAME-address@bank`. */
+export function extractPayerName(payerText: string): string {
+  const match = payerText.includes('@') && NAME_BEFORE_ADDRESS.exec(payerText);
+  return match
+    ? cleanPayerName(match[1] ?? match[2] ?? '')
+    : cleanPayerName(payerText).replace(DAMAGED_ADDRESS, '$1@$2');
+}
