@@ -39,7 +39,7 @@ export function createDetector(
   parseEvent: EventParser,
   announcer: Announcer
 ): Detector {
-  const { device, store, settings, deviceId } = core;
+  const { device, store, deviceId } = core;
   const fault = createObservable<DetectorFault>(null);
   const mutex = new Mutex();
 
