@@ -1,37 +1,35 @@
-import type { SqlValue } from '../../types/device';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { TimeRange, UpiApp } from '../../types/records';
-import { createNameKey } from '../../utils/names';
 
 /** The fields combine: a row must match all that are set. */
 export interface RowFilter {
   range?: TimeRange;
+  /** `none` is cash received: credit given belongs to no app. */
   upiApp?: UpiApp;
   /** As typed: a name, an amount or a reference. */
   search?: string;
   partyId?: string;
 }
 
-export function buildFilterCondition(filter: RowFilter): {
-  sql: string;
-  params: SqlValue[];
-} {
-  const conditions = ['1'];
-  const params: SqlValue[] = [];
-  if (filter.range) {
-    conditions.push('occurredAt >= ? AND occurredAt < ?');
-    params.push(filter.range.from, filter.range.to);
-  }
-  if (filter.upiApp) {
-    conditions.push('upiApp = ?');
-    params.push(filter.upiApp);
-  }
-  if (filter.partyId) {
-    conditions.push('partyId = ?');
-    params.push(filter.partyId);
-  }
-  if (filter.search) {
-    conditions.push('instr(nameKey, ?)');
-    params.push(createNameKey(filter.search));
-  }
-  return { sql: conditions.join(' AND '), params };
+/** Joins the defined `conditions` with AND. */
+export function joinConditions(...conditions: (SQL | undefined)[]): SQL {
+  return and(...conditions) ?? sql`true`;
+}
+
+/** Covers every field except `search`. */
+export function buildFilterCondition({
+  range,
+  upiApp,
+  partyId,
+}: RowFilter): SQL {
+  return joinConditions(
+    range && sql`occurredAt >= ${range.from} AND occurredAt < ${range.to}`,
+    upiApp && sql`upiApp = ${upiApp} AND direction = 'received'`,
+    partyId === undefined ? undefined : sql`partyId = ${partyId}`
+  );
+}
+
+/** Returns Infinity for all dates. */
+export function getRangeDuration({ range }: RowFilter): number {
+  return range ? range.to - range.from : Infinity;
 }

@@ -1,8 +1,17 @@
+import { sql, type SQL } from 'drizzle-orm';
 import type { TransactionRow } from '../../types/records';
-import { findPartiesByIds } from '../store/partyTable';
-import type { Store } from '../store/store';
+import { DAY_MS } from '../../utils/durations';
+import type { Database, Store } from '../store/store';
 import { rowCodec } from '../store/transactionTable';
-import { buildFilterCondition, type RowFilter } from './rowFilter';
+import {
+  buildFilterCondition,
+  getRangeDuration,
+  joinConditions,
+  type RowFilter,
+} from './rowFilter';
+import { ROWS_BY_APP, ROWS_BY_PARTY, ROWS_BY_TIME } from './rowSources';
+import { buildSearchCondition, findRareMatches } from './searchQueries';
+import { parseSearchTerms } from './searchTerms';
 
 export type RowOrder = 'newestFirst' | 'oldestFirst';
 
@@ -30,40 +39,90 @@ export interface RowPage {
   nextCursor: RowCursor | null;
 }
 
+/** Up to this duration, scanning the range costs less than looking matches up first. */
+const MAX_SCANNED_RANGE_MS = 100 * DAY_MS;
+const ORDER_CLAUSES: Record<RowOrder, string> = {
+  newestFirst: 'ORDER BY occurredAt DESC, groupId DESC',
+  oldestFirst: 'ORDER BY occurredAt, groupId',
+};
+
+function chooseOrderedSource({ partyId, upiApp }: RowFilter): SQL {
+  if (partyId !== undefined) {
+    return ROWS_BY_PARTY;
+  }
+  return upiApp ? ROWS_BY_APP : ROWS_BY_TIME;
+}
+
+/** Folds the cursor into the range: given two bounds on one side, SQLite may seek to the farther. */
+function buildPageCondition(
+  filter: RowFilter,
+  { cursor, order }: PageRequest
+): SQL {
+  if (!cursor) {
+    return buildFilterCondition(filter);
+  }
+  const { occurredAt, groupId } = cursor;
+  const { from = Number.MIN_SAFE_INTEGER, to = Number.MAX_SAFE_INTEGER } =
+    filter.range ?? {};
+  const [range, tieBreak] =
+    order === 'newestFirst'
+      ? [{ from, to: Math.min(to, occurredAt + 1) }, sql`groupId < ${groupId}`]
+      : [{ from: Math.max(from, occurredAt), to }, sql`groupId > ${groupId}`];
+  return joinConditions(
+    buildFilterCondition({ ...filter, range }),
+    sql`(occurredAt <> ${occurredAt} OR ${tieBreak})`
+  );
+}
+
+export async function loadListedRows(
+  { connection }: Database,
+  groupIds: readonly number[],
+  order: RowOrder = 'newestFirst'
+): Promise<ListedRow[]> {
+  const rows = await rowCodec.selectRecords(
+    connection,
+    `groupId IN (SELECT value FROM json_each(?)) ${ORDER_CLAUSES[order]}`,
+    [JSON.stringify(groupIds)]
+  );
+  const parties = await connection.queryRows(
+    'SELECT id, name FROM parties WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL',
+    [JSON.stringify(rows.flatMap((row) => row.partyId ?? []))]
+  );
+  const namesById = new Map(parties.map(([id, name]) => [id, String(name)]));
+  return rows.map((row) =>
+    Object.assign(row, { linkedPartyName: namesById.get(row.partyId) ?? null })
+  );
+}
+
 export function listRowPage(
   store: Store,
   filter: RowFilter,
-  { cursor, limit, order }: PageRequest
+  request: PageRequest
 ): Promise<RowPage> {
+  const { limit, order } = request;
+  const terms = parseSearchTerms(filter.search);
+  const isScanLong =
+    filter.partyId === undefined &&
+    getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+  const condition = joinConditions(
+    buildPageCondition(filter, request),
+    terms && buildSearchCondition(terms)
+  );
   return store.read(async (database) => {
-    const { sql, params } = buildFilterCondition(filter);
-    const [operator, direction] =
-      order === 'newestFirst' ? ['<', 'DESC'] : ['>', 'ASC'];
-    const stored = await rowCodec.selectRecords(
-      database.connection,
-      `${cursor ? `(occurredAt, groupId) ${operator} (?, ?) AND` : ''} ${sql}
-       ORDER BY occurredAt ${direction}, groupId ${direction} LIMIT ?`,
-      [
-        ...(cursor ? [cursor.occurredAt, cursor.groupId] : []),
-        ...params,
-        limit + 1,
-      ]
+    const rareMatches =
+      terms && isScanLong ? await findRareMatches(database, terms) : null;
+    const groupIds = await database.orm.values<[number]>(
+      sql`SELECT groupId FROM ${rareMatches ?? chooseOrderedSource(filter)}
+          WHERE ${condition} ${sql.raw(ORDER_CLAUSES[order])} LIMIT ${limit + 1}`
     );
-    const parties = await findPartiesByIds(
+    const rows = await loadListedRows(
       database,
-      stored.flatMap((row) => row.partyId ?? [])
+      groupIds.slice(0, limit).flat(),
+      order
     );
-    const namesById = new Map<string | null, string>(
-      parties
-        .filter((party) => party.deletedAt === null)
-        .map((party) => [party.id, party.name])
-    );
-    const last = stored.length > limit ? stored[limit - 1] : undefined;
+    const last = groupIds.length > limit ? rows[limit - 1] : undefined;
     return {
-      rows: stored.slice(0, limit).map((row) => ({
-        ...row,
-        linkedPartyName: namesById.get(row.partyId) ?? null,
-      })),
+      rows,
       nextCursor: last
         ? { occurredAt: last.occurredAt, groupId: last.groupId }
         : null,

@@ -1,8 +1,22 @@
-import type { SqlValue } from '../../types/device';
-import type { UpiApp } from '../../types/records';
-import { DAY_MS } from '../../utils/durations';
+import { sql } from 'drizzle-orm';
+import { UPI_APPS } from '../../../protocol/records';
+import type { TimeRange, UpiApp } from '../../types/records';
+import { groupByKey } from '../../utils/collections';
 import type { Store } from '../store/store';
-import { buildFilterCondition, type RowFilter } from './rowFilter';
+import {
+  buildFilterCondition,
+  joinConditions,
+  type RowFilter,
+} from './rowFilter';
+import { ROWS_BY_TIME } from './rowSources';
+import { buildSearchCondition } from './searchQueries';
+import { parseSearchTerms } from './searchTerms';
+import {
+  buildSumQueries,
+  ROW_CATEGORY,
+  type Sum,
+  type SumCategory,
+} from './sumQueries';
 
 export interface Total {
   amountPaise: number;
@@ -16,79 +30,79 @@ export interface Totals {
   upi: Total;
   cash: Total;
   creditGiven: Total;
-  /** Money received per app, largest first. `none` is cash. */
+  /** Money received per app, largest first. `none` is cash. Empty when the filter has a search. */
   byApp: (Total & { upiApp: UpiApp })[];
 }
 
-function sumTotals(totals: readonly Total[]): Total {
-  return totals.reduce(
-    (sum, total) => ({
-      amountPaise: sum.amountPaise + total.amountPaise,
-      count: sum.count + total.count,
-    }),
-    { amountPaise: 0, count: 0 }
-  );
-}
-
-/** `sums` holds one `[direction, upiApp, amountPaise, count]` per direction and app. */
-function buildTotals(sums: readonly SqlValue[][]): Totals {
-  const totals = sums.map(([direction, upiApp, amountPaise, count]) => ({
-    direction,
-    upiApp: upiApp as UpiApp,
-    amountPaise: Number(amountPaise),
-    count: Number(count),
-  }));
-  const byApp = totals
-    .filter((total) => total.direction === 'received' && total.count > 0)
-    .map(({ upiApp, amountPaise, count }) => ({ upiApp, amountPaise, count }))
-    .sort((left, right) => right.amountPaise - left.amountPaise);
+function buildTotals(sums: readonly Sum[], { search }: RowFilter): Totals {
+  const sumCategories = (isIncluded: (category: SumCategory) => boolean) =>
+    sums
+      .filter(([category]) => isIncluded(category))
+      .reduce<Total>(
+        (total, [, amountPaise, count]) => ({
+          amountPaise: total.amountPaise + amountPaise,
+          count: total.count + count,
+        }),
+        { amountPaise: 0, count: 0 }
+      );
   return {
-    received: sumTotals(byApp),
-    upi: sumTotals(byApp.filter((total) => total.upiApp !== 'none')),
-    cash: sumTotals(byApp.filter((total) => total.upiApp === 'none')),
-    creditGiven: sumTotals(
-      totals.filter((total) => total.direction === 'given')
+    received: sumCategories((category) => category !== 'creditGiven'),
+    upi: sumCategories(
+      (category) => category !== 'creditGiven' && category !== 'none'
     ),
-    byApp,
+    cash: sumCategories((category) => category === 'none'),
+    creditGiven: sumCategories((category) => category === 'creditGiven'),
+    byApp: (search ? [] : UPI_APPS)
+      .map((upiApp) => ({
+        upiApp,
+        ...sumCategories((category) => category === upiApp),
+      }))
+      .filter((total) => total.count > 0)
+      .sort((left, right) => right.amountPaise - left.amountPaise),
   };
 }
 
-/** Adds whole UTC days from `day_totals` to the rows of the partial day at each end. */
-export async function getTotals(
-  store: Store,
-  filter: RowFilter
-): Promise<Totals> {
-  const { range } = filter;
-  if (!range || filter.search || filter.partyId || filter.upiApp) {
-    const { sql, params } = buildFilterCondition(filter);
+export function getTotals(store: Store, filter: RowFilter): Promise<Totals> {
+  return store.read(async (database) => {
+    const queries = await buildSumQueries(database, filter);
     return buildTotals(
-      await store.read(({ connection }) =>
-        connection.queryRows(
-          `SELECT direction, upiApp, sum(amountPaise), count(*) FROM transaction_rows WHERE ${sql} GROUP BY direction, upiApp`,
-          params
-        )
-      )
+      await database.orm.values<Sum>(sql.join(queries, sql` UNION ALL `)),
+      filter
     );
-  }
-  const firstDay = Math.ceil(range.from / DAY_MS);
-  const endDay = Math.max(firstDay, Math.floor(range.to / DAY_MS));
-  const partialDay =
-    'SELECT direction, upiApp, amountPaise, 1 FROM transaction_rows WHERE occurredAt >= ? AND occurredAt < ?';
-  const sums = await store.read(({ connection }) =>
-    connection.queryRows(
-      `SELECT direction, upiApp, sum(amountPaise), sum(rowCount) FROM (
-         SELECT direction, upiApp, amountPaise, rowCount FROM day_totals WHERE utcDay >= ? AND utcDay < ?
-         UNION ALL ${partialDay} UNION ALL ${partialDay}
-       ) GROUP BY direction, upiApp`,
-      [
-        firstDay,
-        endDay,
-        range.from,
-        Math.min(firstDay * DAY_MS, range.to),
-        endDay * DAY_MS,
-        range.to,
-      ]
+  });
+}
+
+/** Returns the totals of the rows that match `filter` in each of `days`, keyed by the day's `from`. */
+export async function getTotalsByDay(
+  store: Store,
+  { range, ...filter }: RowFilter,
+  days: readonly TimeRange[]
+): Promise<Map<number, Totals>> {
+  const terms = parseSearchTerms(filter.search);
+  const bounds = days.map(({ from, to }) => [
+    Math.max(from, range?.from ?? from),
+    Math.min(to, range?.to ?? to),
+  ]);
+  const condition = joinConditions(
+    sql`occurredAt >= day.value ->> 0 AND occurredAt < day.value ->> 1`,
+    buildFilterCondition(filter),
+    terms && buildSearchCondition(terms)
+  );
+  const sums = await store.read(({ orm }) =>
+    orm.values<[dayIndex: number, ...Sum]>(
+      sql`SELECT day.key, ${ROW_CATEGORY}, sum(amountPaise), count(*)
+          FROM json_each(${JSON.stringify(bounds)}) AS day CROSS JOIN ${ROWS_BY_TIME}
+          WHERE ${condition} GROUP BY 1, 2`
     )
   );
-  return buildTotals(sums);
+  const sumsByDayIndex = groupByKey(sums, ([dayIndex]) => dayIndex);
+  return new Map(
+    days.map((day, dayIndex) => [
+      day.from,
+      buildTotals(
+        sumsByDayIndex.get(dayIndex)?.map(([, ...sum]) => sum) ?? [],
+        filter
+      ),
+    ])
+  );
 }

@@ -73,7 +73,10 @@ export const transactions = sqliteTable(
   ]
 );
 
-/** One row per group that is not deleted. Derived from `transactions`. */
+/**
+ * One row per group that is not deleted. Derived from `transactions`. Its triggers, reference
+ * indexes and search summaries, which drizzle cannot express, are in `0001_triggers.sql`.
+ */
 export const transactionRows = sqliteTable(
   'transaction_rows',
   {
@@ -85,9 +88,27 @@ export const transactionRows = sqliteTable(
   },
   (table) => [
     index('rows_by_time').on(table.occurredAt),
+    index('rows_by_name').on(table.nameKey),
+    // These two cover the sums and searches that use them, which then never read the table.
     index('rows_by_party')
-      .on(table.partyId, table.occurredAt)
+      .on(
+        table.partyId,
+        table.occurredAt,
+        table.groupId,
+        table.direction,
+        table.upiApp,
+        table.amountPaise
+      )
       .where(sql`partyId is not null`),
+    index('rows_by_app').on(
+      table.upiApp,
+      table.direction,
+      table.occurredAt,
+      table.groupId,
+      table.nameKey,
+      table.partyId,
+      table.amountPaise
+    ),
   ]
 );
 

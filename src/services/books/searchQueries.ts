@@ -1,0 +1,78 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../store/store';
+import { ROWS_BY_PARTY } from './rowSources';
+import type { SearchTerms } from './searchTerms';
+
+/** Beyond this many matches, a scan in time order fills a page sooner than sorting them all. */
+const MAX_RARE_MATCH_COUNT = 2000;
+
+// `instr` has no wildcards, so `%` and `_` stay text.
+function buildNameKeyCondition({ nameKey, isShortNumber }: SearchTerms): SQL {
+  const containsKey = sql`instr(nameKey, ${nameKey})`;
+  return isShortNumber
+    ? sql`(${containsKey} AND ' ' || nameKey || ' ' GLOB ${`*[^0-9]${nameKey}[^0-9]*`})`
+    : containsKey;
+}
+
+function buildPartyIdQuery(terms: SearchTerms): SQL {
+  return sql`SELECT partyId FROM party_names WHERE ${buildNameKeyCondition(terms)}`;
+}
+
+/** Matches the payer or the linked party, in `transaction_rows` and in `payer_totals`. */
+export function buildNameCondition(terms: SearchTerms): SQL {
+  return sql`(${buildNameKeyCondition(terms)} OR (partyId <> '' AND partyId IN (${buildPartyIdQuery(terms)})))`;
+}
+
+/**
+ * Selects the rows whose reference ends with `reference` (4 characters or more) or starts
+ * with it (6 or more, because the first digits encode the date).
+ */
+function buildReferenceQuery(reference: string): SQL {
+  const bySuffix = sql`SELECT groupId FROM transaction_rows INDEXED BY rows_by_reference_suffix
+    WHERE upiRef IS NOT NULL AND lower(substr(upiRef, -4)) = substr(${reference}, -4)
+      AND lower(substr(upiRef, ${-reference.length})) = ${reference}`;
+  const byPrefix = sql`SELECT groupId FROM transaction_rows INDEXED BY rows_by_reference_prefix
+    WHERE upiRef IS NOT NULL AND lower(substr(upiRef, 1, 6)) = substr(${reference}, 1, 6)
+      AND lower(substr(upiRef, 1, ${reference.length})) = ${reference}`;
+  return sql`${bySuffix} UNION ALL ${byPrefix}`;
+}
+
+export function buildSearchCondition(terms: SearchTerms): SQL {
+  const { amountPaise, reference } = terms;
+  const alternatives = [buildNameCondition(terms)];
+  if (amountPaise !== null) {
+    alternatives.push(sql`amountPaise = ${amountPaise}`);
+  }
+  if (reference !== null) {
+    alternatives.push(sql`groupId IN (${buildReferenceQuery(reference)})`);
+  }
+  return sql`(${sql.join(alternatives, sql` OR `)})`;
+}
+
+/** Returns a FROM clause of all the rows that match `terms`, or null when there are many. */
+export async function findRareMatches(
+  { orm }: Database,
+  terms: SearchTerms
+): Promise<SQL | null> {
+  const { amountPaise, reference } = terms;
+  // Cheapest first: the limit ends the query early.
+  const queries = [
+    ...(amountPaise === null
+      ? []
+      : [
+          // A `groupId` is the `localId` of a sighting with the row's amount.
+          sql`SELECT localId FROM transactions WHERE amountPaise = ${amountPaise}`,
+        ]),
+    ...(reference === null ? [] : [buildReferenceQuery(reference)]),
+    sql`SELECT groupId FROM ${ROWS_BY_PARTY} WHERE partyId IN (${buildPartyIdQuery(terms)})`,
+    sql`SELECT groupId FROM (SELECT DISTINCT nameKey FROM payer_totals WHERE ${buildNameKeyCondition(terms)})
+        CROSS JOIN transaction_rows INDEXED BY rows_by_name USING (nameKey)`,
+  ];
+  const matches = await orm.values<[number]>(
+    sql`${sql.join(queries, sql` UNION ALL `)} LIMIT ${MAX_RARE_MATCH_COUNT + 1}`
+  );
+  return matches.length > MAX_RARE_MATCH_COUNT
+    ? null
+    : sql`(SELECT * FROM transaction_rows NOT INDEXED
+           WHERE groupId IN (SELECT value FROM json_each(${JSON.stringify(matches.flat())})))`;
+}
