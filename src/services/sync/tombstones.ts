@@ -100,4 +100,13 @@ export async function removePurgedTransactions(
   ]);
   await transactionCodec.deleteRecords(database.connection, 'id', ids);
   await saveTransactions(database, survivors);
+  // The server's tombstone may have listed sightings that this phone's version does not. Offering them finds out.
+  const relatedIds = members.flatMap(({ id, separatedIds }) => [
+    id,
+    ...(separatedIds ?? []),
+  ]);
+  await database.connection.runStatement(
+    "UPDATE transactions SET syncState = 'dirty' WHERE syncState = 'synced' AND id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(relatedIds)]
+  );
 }
