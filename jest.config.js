@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'unicode-trie',
   'dfa',
   'brotli',
+  'cookie',
   '@op-engineering/op-sqlite',
 ];
 
