@@ -1,21 +1,22 @@
 import { useCallback, useState } from 'react';
-import type { RowFilter } from '../services/books/rowFilter';
 import {
-  listRowPage,
-  type ListedRow,
-  type RowCursor,
-  type RowOrder,
-} from '../services/books/rowList';
+  markPossibleRepeats,
+  type MarkedRow,
+} from '../services/books/possibleRepeats';
+import type { RowFilter } from '../services/books/rowFilter';
+import { listRowPage, type RowCursor } from '../services/books/rowList';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
-const MAX_WINDOW_SIZE = 4 * PAGE_SIZE;
-const NO_ROWS: ListedRow[] = [];
+const MAX_WINDOW_SIZE = 3 * PAGE_SIZE;
+const NO_ROWS: MarkedRow[] = [];
 
 export interface RowPages {
   /** A sliding window of at most `MAX_WINDOW_SIZE` rows. */
-  rows: ListedRow[];
+  rows: MarkedRow[];
+  /** True when the window has dropped rows from its start. */
+  hasPrevious: boolean;
   /** For `QueryStatus`. */
   query: LiveQuery<unknown>;
   /** For the list's `onEndReached`. */
@@ -32,10 +33,7 @@ interface RowWindow {
 }
 
 /** Lists the rows that match `filter`, which must be memoized. A commit re-reads only the window. */
-export function useRowPages(
-  filter: RowFilter,
-  order: RowOrder = 'newestFirst'
-): RowPages {
+export function useRowPages(filter: RowFilter): RowPages {
   const { store } = useServices();
   const firstWindow: RowWindow = { filter, cursors: [], limit: PAGE_SIZE };
   const [rowWindow, setRowWindow] = useState(firstWindow);
@@ -46,30 +44,48 @@ export function useRowPages(
   const cursor = cursors[cursors.length - 1];
 
   const query = useLiveQuery(
-    useCallback(
-      () => listRowPage(store, filter, { cursor, limit, order }),
-      [store, filter, cursor, limit, order]
-    )
+    useCallback(async () => {
+      const page = await listRowPage(store, filter, {
+        cursor,
+        limit,
+        order: 'newestFirst',
+      });
+      return {
+        rows: await markPossibleRepeats(store, page.rows),
+        hasPrevious: cursor !== undefined,
+        hasNext: page.nextCursor !== null,
+      };
+    }, [store, filter, cursor, limit])
   );
-  const rows = query.data?.rows ?? NO_ROWS;
+  const { rows = NO_ROWS, hasPrevious = false, hasNext } = query.data ?? {};
+  if (!query.isStale && hasPrevious && rows.length === 0) {
+    setRowWindow(firstWindow);
+  }
+
+  // A full window drops two pages for the one that it gains, because FlashList
+  // keeps its scroll position only when the number of items changes.
+  const isFull = limit === MAX_WINDOW_SIZE;
+  const nextLimit = isFull ? limit - PAGE_SIZE : limit + PAGE_SIZE;
 
   function loadMore(): void {
-    const firstPageEnd = rows[PAGE_SIZE - 1];
-    if (query.isStale || !query.data?.nextCursor || !firstPageEnd) {
+    if (query.isStale || !hasNext) {
       return;
     }
-    setRowWindow(
-      limit < MAX_WINDOW_SIZE
-        ? { filter, cursors, limit: limit + PAGE_SIZE }
-        : { filter, cursors: [...cursors, firstPageEnd], limit }
+    const pageEnds = rows.filter(
+      (_row, index) => (index + 1) % PAGE_SIZE === 0
     );
+    setRowWindow({
+      filter,
+      cursors: isFull ? [...cursors, ...pageEnds.slice(0, 2)] : cursors,
+      limit: nextLimit,
+    });
   }
 
   function loadPrevious(): void {
-    if (!query.isStale && cursor) {
-      setRowWindow({ filter, cursors: cursors.slice(0, -1), limit });
+    if (!query.isStale && hasPrevious) {
+      setRowWindow({ filter, cursors: cursors.slice(0, -1), limit: nextLimit });
     }
   }
 
-  return { rows, query, loadMore, loadPrevious };
+  return { rows, hasPrevious, query, loadMore, loadPrevious };
 }

@@ -1,67 +1,91 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useServices } from '../../hooks/useServices';
+import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { listRowPage } from '../../services/books/rowList';
-import { getTotals } from '../../services/books/totals';
-import { spacing } from '../../theme';
-import { TransactionCard } from '../transactions';
-import { AppText, EmptyState, HeroCard, QueryStatus, Screen } from '../ui';
+import { useTotals } from '../../hooks/useTotals';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { RestoreProgress } from '../account';
+import { EntrySheet } from '../entries';
+import { ListeningBanner } from '../health';
+import { ReviewBanner } from '../review';
+import { RowList, TransactionCard } from '../transactions';
+import { Button, ButtonRow, EmptyState, Screen } from '../ui';
+import { TodayCard } from './components/TodayCard';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { store } = useServices();
+  const navigation = useRootNavigation();
   const { shopName } = useSettings();
-  const range = useToday();
-  const query = useLiveQuery(
-    useCallback(
-      async () => ({
-        totals: await getTotals(store, { range }),
-        rows: await listRowPage(store, { range }, { limit: 200, order: 'newestFirst' }).then((page) => page.rows),
-      }),
-      [store, range]
-    )
-  );
+  const today = useToday();
+  const filter = useMemo(() => ({ range: today }), [today]);
+  const totalsQuery = useTotals(filter);
+  const totals = totalsQuery.data;
+  const [isAddingEntry, setIsAddingEntry] = useState(false);
+  const [buttonHeight, setButtonHeight] = useState<number>(sizes.touchTarget);
 
   return (
     <Screen title={shopName || t('common.appName')} isScrollable={false}>
-      {query.data ? (
-        <FlashList
-          data={query.data.rows}
-          keyExtractor={(row) => row.id}
-          renderItem={({ item }) => <TransactionCard row={item} />}
-          contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <HeroCard
-              label={t('home.receivedToday')}
-              amountPaise={query.data.totals.received.amountPaise}
-            >
-              <AppText color="secondary">
-                {t('common.paymentCount', {
-                  count: query.data.totals.received.count,
-                })}
-              </AppText>
-            </HeroCard>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              title={t('home.emptyTitle')}
-              hint={t('home.emptyHint')}
-            />
-          }
+      <RowList
+        filter={filter}
+        bottomInset={buttonHeight + spacing.medium}
+        headerQuery={totalsQuery}
+        header={
+          <>
+            <ListeningBanner />
+            <ReviewBanner />
+            <RestoreProgress />
+            {totals && <TodayCard totals={totals} />}
+            <ButtonRow>
+              <Button
+                variant="moneyIn"
+                icon={QrCode}
+                label={t('collect.title')}
+                onPress={() => navigation.navigate('Collect')}
+              />
+              <Button
+                variant="moneyOut"
+                icon={ScanLine}
+                label={t('scan.title')}
+                onPress={() => navigation.navigate('ScanAndPay')}
+              />
+            </ButtonRow>
+          </>
+        }
+        emptyState={
+          <EmptyState title={t('home.emptyTitle')} hint={t('home.emptyHint')} />
+        }
+        renderRow={(row) => <TransactionCard row={row} />}
+      />
+      <View
+        style={styles.floatingButton}
+        onLayout={({ nativeEvent }) =>
+          setButtonHeight(nativeEvent.layout.height)
+        }
+      >
+        <Button
+          isCompact
+          icon={Plus}
+          label={t('home.addEntry')}
+          onPress={() => setIsAddingEntry(true)}
         />
-      ) : (
-        <QueryStatus query={query} />
-      )}
+      </View>
+      {isAddingEntry && <EntrySheet onClose={() => setIsAddingEntry(false)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.medium,
+    maxWidth: '80%',
+    borderRadius: radii.button,
+    boxShadow: `0 2px 12px ${colors.backdrop}`,
+  },
 });

@@ -1,4 +1,4 @@
 export { TransactionDetailScreen } from './TransactionDetailScreen';
 export { TransactionsScreen } from './TransactionsScreen';
+export { RowList } from './components/RowList';
 export { TransactionCard } from './components/TransactionCard';
-export { DateRangeSheet } from './components/DateRangeSheet';

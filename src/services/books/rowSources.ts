@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 // FROM clauses for `transaction_rows`. Each names its index, because the
 // planner has no statistics and cannot tell a rare name from a common one.

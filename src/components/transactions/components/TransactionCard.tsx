@@ -1,49 +1,114 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { spacing } from '../../../theme';
-import type { TransactionRow } from '../../../types/records';
+import type { ListedRow } from '../../../services/books/rowList';
+import { colors, radii, sizes, spacing } from '../../../theme';
 import { formatTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
-import { AppBadge, AppText, Card } from '../../ui';
+import { AppBadge, AppText, Card, Icon, Touchable } from '../../ui';
+import { getRowName } from '../rowName';
 
 interface TransactionCardProps {
-  row: TransactionRow;
+  row: ListedRow & { isPossibleRepeat?: boolean };
+  isReferenceShown?: boolean;
+  /** Offered to screen readers, which cannot swipe. */
+  onDelete?(): void;
 }
 
-export function TransactionCard({ row }: TransactionCardProps) {
+export function TransactionCard({
+  row,
+  isReferenceShown = false,
+  onDelete,
+}: TransactionCardProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isReceived = row.direction === 'received';
   const kind = isReceived ? t(`apps.${row.upiApp}`) : t('common.creditGiven');
+  const remarks = [
+    isReferenceShown &&
+      row.upiRef &&
+      t('transactions.reference', { reference: row.upiRef }),
+    row.source !== 'manual' &&
+      row.linkedPartyName &&
+      t('transactions.linkedParty', { name: row.linkedPartyName }),
+    row.note,
+  ].filter(Boolean);
+
   return (
-    <Card
+    <Touchable
+      testID="transaction-card"
       onPress={() =>
         navigation.navigate('TransactionDetail', { rowId: row.id })
       }
-      style={styles.card}
+      accessibilityActions={
+        onDelete && [{ name: 'delete', label: t('common.delete') }]
+      }
+      onAccessibilityAction={onDelete}
     >
-      <AppBadge upiApp={row.upiApp} />
-      <View style={styles.details}>
-        <AppText variant="strong" numberOfLines={1}>
-          {row.partyName || t('common.unknownPayer')}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {[formatTime(t, row.occurredAt), kind].join(' · ')}
-        </AppText>
-      </View>
-      <AppText variant="strong" color={isReceived ? 'moneyIn' : 'moneyOut'}>
-        {formatAmount(row.amountPaise)}
-      </AppText>
-    </Card>
+      <Card style={styles.card}>
+        {isReceived ? (
+          <AppBadge upiApp={row.upiApp} />
+        ) : (
+          <View style={styles.creditBadge}>
+            <Icon glyph={ArrowUpRight} color="onBright" />
+          </View>
+        )}
+        <View style={styles.fill}>
+          <View style={styles.headline}>
+            <AppText variant="strong" numberOfLines={2} style={styles.name}>
+              {getRowName(t, row)}
+            </AppText>
+            <AppText
+              variant="strong"
+              color={isReceived ? 'moneyIn' : 'moneyOut'}
+            >
+              {formatAmount(row.amountPaise)}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="muted">
+            {[formatTime(t, row.occurredAt), kind].join(' · ')}
+          </AppText>
+          {remarks.length > 0 && (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {remarks.join(' · ')}
+            </AppText>
+          )}
+          {row.isPossibleRepeat && (
+            <View style={styles.mark}>
+              <Icon
+                glyph={TriangleAlert}
+                color="moneyOut"
+                size={sizes.smallIcon}
+              />
+              <AppText variant="label" color="moneyOut" style={styles.fill}>
+                {t('transactions.possibleRepeat')}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  creditBadge: {
+    width: sizes.badge,
+    height: sizes.badge,
     alignItems: 'center',
-    marginTop: spacing.small,
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.moneyOut,
   },
-  details: { flex: 1 },
+  fill: { flex: 1 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.small,
+  },
+  name: { flex: 1, minWidth: '40%' },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

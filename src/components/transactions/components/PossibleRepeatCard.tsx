@@ -1,0 +1,72 @@
+import Merge from 'lucide-react-native/icons/merge';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
+import { joinRows } from '../../../services/books/rowActions';
+import type { ListedRow } from '../../../services/books/rowList';
+import { colors } from '../../../theme';
+import { formatDateAndTime } from '../../../utils/dateFormat';
+import { formatAmount } from '../../../utils/money';
+import {
+  AppBadge,
+  Button,
+  Card,
+  ErrorText,
+  ListRow,
+  useShowToast,
+} from '../../ui';
+import { getRowName } from '../rowName';
+
+interface PossibleRepeatCardProps {
+  rowId: string;
+  original: ListedRow;
+}
+
+export function PossibleRepeatCard({
+  rowId,
+  original,
+}: PossibleRepeatCardProps) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useShowToast();
+  const joining = useAction(async () => {
+    await joinRows(services, original.id, rowId);
+    showToast({ message: t('transactionDetail.joinDone') });
+  });
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={TriangleAlert}
+        iconColor="moneyOut"
+        title={t('transactions.possibleRepeat')}
+        description={t('transactionDetail.repeatHint')}
+      />
+      <ListRow
+        title={[
+          formatAmount(original.amountPaise),
+          getRowName(t, original),
+        ].join(' · ')}
+        description={[
+          formatDateAndTime(t, original.occurredAt),
+          t(`apps.${original.upiApp}`),
+        ].join(' · ')}
+        trailing={<AppBadge upiApp={original.upiApp} />}
+      />
+      <Button
+        isCompact
+        icon={Merge}
+        label={t('transactionDetail.join')}
+        onPress={joining.runAction}
+        isBusy={joining.isRunning}
+      />
+      <ErrorText message={joining.errorMessage} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: colors.moneyOut },
+});

@@ -1,0 +1,147 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useLiveQuery, type LiveQuery } from '../../../hooks/useLiveQuery';
+import { useRowPages } from '../../../hooks/useRowPages';
+import { useServices } from '../../../hooks/useServices';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useToday } from '../../../hooks/useToday';
+import type { MarkedRow } from '../../../services/books/possibleRepeats';
+import type { RowFilter } from '../../../services/books/rowFilter';
+import { getTotalsByDay } from '../../../services/books/totals';
+import { colors, spacing } from '../../../theme';
+import { QueryStatus } from '../../ui';
+import { buildListLayout, type ListItem } from '../listItems';
+import { DayHeading } from './DayHeading';
+
+/** In screen heights. */
+const PRELOAD_DISTANCE = 1.5;
+
+interface RowListProps {
+  /** Must be memoized. */
+  filter: RowFilter;
+  header: ReactNode;
+  /** The query behind `header`. The list shows one error state for it and its own. */
+  headerQuery: LiveQuery<unknown>;
+  emptyState: ReactNode;
+  renderRow(row: MarkedRow): ReactNode;
+  isGroupedByDay?: boolean;
+  /** Room under the last row for a floating button. */
+  bottomInset?: number;
+}
+
+const getItemKey = (item: ListItem) => item.key;
+const getItemType = (item: ListItem) => item.type;
+
+/** The live list of the rows that match `filter`, newest first. */
+export function RowList({
+  filter,
+  header,
+  headerQuery,
+  emptyState,
+  renderRow,
+  isGroupedByDay = false,
+  bottomInset = 0,
+}: RowListProps) {
+  const { store } = useServices();
+  const today = useToday();
+  const { isRefreshing, refresh } = useSyncRefresh();
+  const { rows, hasPrevious, query, loadMore, loadPrevious } =
+    useRowPages(filter);
+  const { items, days, dayIndices } = useMemo(
+    () => buildListLayout(rows, { hasPrevious, isGroupedByDay }),
+    [rows, hasPrevious, isGroupedByDay]
+  );
+  const { data: totalsByDay } = useLiveQuery(
+    useCallback(
+      async () =>
+        days.length > 0 ? getTotalsByDay(store, filter, days) : null,
+      [store, filter, days]
+    )
+  );
+
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter]);
+
+  const status = {
+    hasFailed: query.hasFailed || headerQuery.hasFailed,
+    reload() {
+      query.reload();
+      headerQuery.reload();
+    },
+  };
+
+  function renderItem({ item, target }: ListRenderItemInfo<ListItem>) {
+    if (item.type === 'header') {
+      return (
+        <View style={styles.header}>
+          {header}
+          {status.hasFailed && <QueryStatus query={status} />}
+        </View>
+      );
+    }
+    if (item.type === 'day' || target === 'StickyHeader') {
+      return (
+        <DayHeading
+          day={item.day}
+          today={today}
+          totals={totalsByDay?.get(item.day.from)}
+        />
+      );
+    }
+    return <View style={styles.row}>{renderRow(item.row)}</View>;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="row-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      stickyHeaderIndices={dayIndices}
+      onEndReached={loadMore}
+      onEndReachedThreshold={PRELOAD_DISTANCE}
+      onStartReached={loadPrevious}
+      onStartReachedThreshold={PRELOAD_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.field}
+        />
+      }
+      ListFooterComponent={
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: bottomInset + spacing.medium },
+          ]}
+        >
+          {rows.length === 0 &&
+            !status.hasFailed &&
+            (query.isStale ? <QueryStatus query={status} /> : emptyState)}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.medium,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.medium,
+  },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.small },
+  footer: { paddingHorizontal: spacing.gutter },
+});

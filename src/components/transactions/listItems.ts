@@ -1,0 +1,49 @@
+import type { MarkedRow } from '../../services/books/possibleRepeats';
+import type { TimeRange } from '../../types/records';
+import { getPeriodRange } from '../../utils/periods';
+
+export type ListItem =
+  | { type: 'header'; key: string }
+  | { type: 'day'; key: string; day: TimeRange }
+  | { type: 'row'; key: string; day: TimeRange; row: MarkedRow };
+
+interface ListLayout {
+  items: ListItem[];
+  /** The local days that have a heading. */
+  days: TimeRange[];
+  /** The index of the first item of each of `days`. */
+  dayIndices: number[];
+}
+
+/**
+ * FlashList holds its first visible item still. At the top that is the header, so a new payment
+ * shows below it. After dropped rows it must be a row, so the first day gets no heading item.
+ */
+export function buildListLayout(
+  rows: readonly MarkedRow[],
+  {
+    hasPrevious,
+    isGroupedByDay,
+  }: { hasPrevious: boolean; isGroupedByDay: boolean }
+): ListLayout {
+  const items: ListItem[] = hasPrevious
+    ? []
+    : [{ type: 'header', key: 'header' }];
+  const days: TimeRange[] = [];
+  const dayIndices: number[] = [];
+  let day: TimeRange | undefined;
+  for (const row of rows) {
+    if (!day || row.occurredAt < day.from) {
+      day = getPeriodRange('day', row.occurredAt);
+      if (isGroupedByDay) {
+        days.push(day);
+        dayIndices.push(items.length);
+        if (items.length > 0) {
+          items.push({ type: 'day', key: `day:${day.from}`, day });
+        }
+      }
+    }
+    items.push({ type: 'row', key: `row:${row.groupId}`, day, row });
+  }
+  return { items, days, dayIndices };
+}
