@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useHealth } from '../../hooks/useHealth';
 import { useSettings } from '../../hooks/useSettings';
-import { HealthProvider } from '../health';
 import { AccessRevokedModal } from './AccessRevokedModal';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
@@ -9,7 +8,8 @@ interface OnboardingGateProps {
   children: ReactNode;
 }
 
-function GatedContent({ children }: OnboardingGateProps) {
+/** Shows onboarding on the first run, and its access step whenever access is off. */
+export function OnboardingGate({ children }: OnboardingGateProps) {
   const { isOnboarded } = useSettings();
   const hasAccess = useHealth().health?.listener.hasAccess;
   const [isAccessSkipped, setIsAccessSkipped] = useState(false);
@@ -29,14 +29,5 @@ function GatedContent({ children }: OnboardingGateProps) {
         <AccessRevokedModal onSkip={skipAccess} />
       )}
     </>
-  );
-}
-
-/** Shows onboarding on the first run, and its access step whenever access is off. */
-export function OnboardingGate({ children }: OnboardingGateProps) {
-  return (
-    <HealthProvider>
-      <GatedContent>{children}</GatedContent>
-    </HealthProvider>
   );
 }

@@ -20,7 +20,7 @@ export interface DeviceStatus {
   smsPermission: PermissionStatus;
 }
 
-export interface HealthConditions extends DeviceStatus {
+interface HealthConditions extends DeviceStatus {
   settings: Settings;
   /** Null until the speech engine has answered. */
   installedVoices: Language[] | null;
@@ -112,7 +112,7 @@ const CHECKS: Record<
     ),
   battery: ({ listener }) =>
     listener.isBatteryOptimized ? 'batteryLimited' : 'passed',
-  // Before Android 13 the permission is `unavailable`, and posting needs none.
+  // Where the permission does not exist, posting needs none.
   notifications: ({ notificationsPermission }) =>
     ['granted', 'unavailable'].includes(notificationsPermission)
       ? 'passed'

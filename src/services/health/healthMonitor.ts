@@ -13,11 +13,9 @@ import {
 } from './evaluateHealth';
 import { startListening } from './startListening';
 
-export interface Health extends HealthReport, DeviceStatus {}
-
 export interface HealthState {
   /** Null until the phone's status has been read, and after a failed read. */
-  health: Health | null;
+  health: (HealthReport & DeviceStatus) | null;
   hasFailed: boolean;
 }
 

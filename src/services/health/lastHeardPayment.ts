@@ -1,11 +1,11 @@
 import type { TransactionRow } from '../../types/records';
-import { DAY_MS, MINUTE_MS } from '../../utils/durations';
+import { DAY_MS } from '../../utils/durations';
 import type { CoreServices } from '../coreServices';
+import { BACKLOG_AGE_MS } from '../detection/detector';
 import { rowCodec } from '../store/transactionTable';
 
 /** Bounds the search on a phone whose rows all came from sync. */
 export const LAST_HEARD_DAY_COUNT = 7;
-const BACKLOG_AGE_MS = 2 * MINUTE_MS;
 
 /** Returns the newest row that this phone detected live: not typed, imported or synced. */
 export async function findLastHeardPayment({

@@ -31,7 +31,11 @@ describe('problems', () => {
   test.each<[string, Partial<PhoneState>, Partial<Settings>]>([
     ['a healthy phone', {}, {}],
     ['a build without SMS', { smsPermission: 'unavailable' }, {}],
-    ['Android 12', { notificationsPermission: 'unavailable' }, {}],
+    [
+      'a phone without the permission to post',
+      { notificationsPermission: 'unavailable' },
+      {},
+    ],
     ['voice without sound', {}, { soundOn: false }],
     [
       'a missing voice that is off',

@@ -226,6 +226,20 @@ describe('importAfterGap', () => {
     expect(phone.listSpokenTexts()).toEqual(['Received rupees 250 from Ravi']);
   });
 
+  test("keeps the counts of the owner's import", async () => {
+    const phone = await startPhone({ inbox, isListenerAlive: false });
+    await Promise.all([phone.importInbox(), phone.importAfterGap()]);
+
+    expect(phone.progress.getState().addedCount).toBe(1);
+  });
+
+  test('ignores a dataDeletedAt in the future', async () => {
+    const phone = await startPhone({ inbox }, { dataDeletedAt: NOW + DAY_MS });
+    await phone.importAfterGap();
+
+    expect(await phone.listRows()).toHaveLength(1);
+  });
+
   test('skips messages from before "Delete all data"', async () => {
     const phone = await startPhone(
       { inbox: [createSmsWithAge(3 * HOUR_MS, '700800000001'), ...inbox] },
