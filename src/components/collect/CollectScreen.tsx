@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { parseAmountInput } from '../../utils/money';
-import { AmountField, IconButton, Screen } from '../ui';
+import { AmountField, Button, Screen } from '../ui';
 import { ArrivedPayments } from './components/ArrivedPayments';
 import { CollectSetup } from './components/CollectSetup';
 import { ShopQrCard } from './components/ShopQrCard';
@@ -28,9 +28,11 @@ export function CollectScreen() {
       title={t('collect.title')}
       onBack={goBack}
       actions={
-        <IconButton
+        <Button
+          isCompact
+          variant="link"
           icon={Pencil}
-          label={t('collect.changeUpiId')}
+          label={t('shopUpiId.label')}
           onPress={() => setIsEditingUpiId(true)}
         />
       }

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useServices } from '../../../hooks/useServices';
 import { listArrivedPayments } from '../../../services/upi/arrivedPayments';
+import { useReviewItems } from '../../review/hooks/useReviewItems';
+import { ReviewBanner } from '../../review/ReviewBanner';
 import { TransactionCard } from '../../transactions/components/TransactionCard';
 import { AppText, Card, ListRow, QueryStatus } from '../../ui';
 
@@ -19,32 +21,37 @@ export function ArrivedPayments() {
       [services, startTime]
     )
   );
+  const hasNewReviewItem = useReviewItems().data?.some(
+    ({ occurredAt }) => occurredAt >= startTime
+  );
 
   if (!query.data) {
     return <QueryStatus query={query} />;
   }
-  if (query.data.length === 0) {
-    return (
-      <Card>
-        <ListRow
-          icon={Hourglass}
-          title={t('collect.waitingTitle')}
-          description={t('collect.waitingHint')}
-        />
-      </Card>
-    );
-  }
   return (
-    <View>
-      <AppText role="heading" variant="heading" color="moneyIn">
-        {t('collect.arrivedTitle')}
-      </AppText>
-      <AppText variant="small" color="muted">
+    <>
+      {hasNewReviewItem && <ReviewBanner />}
+      {query.data.length === 0 ? (
+        <Card>
+          <ListRow
+            icon={Hourglass}
+            title={t('collect.waitingTitle')}
+            description={t('collect.waitingHint')}
+          />
+        </Card>
+      ) : (
+        <View>
+          <AppText role="heading" variant="heading" color="moneyIn">
+            {t('collect.arrivedTitle')}
+          </AppText>
+          {query.data.map((row) => (
+            <TransactionCard key={row.id} row={row} />
+          ))}
+        </View>
+      )}
+      <AppText variant="small" color="muted" isCentered>
         {t('collect.arrivedHint')}
       </AppText>
-      {query.data.map((row) => (
-        <TransactionCard key={row.id} row={row} />
-      ))}
-    </View>
+    </>
   );
 }

@@ -87,6 +87,14 @@ export function PayeeSheet({ payee, onClose, onDone }: PayeeSheetProps) {
       footer={
         <>
           <ErrorText message={handOver.errorMessage} />
+          {outcome === 'noApp' && (
+            <ScanNotice
+              icon={TriangleAlert}
+              color="danger"
+              title={t('scan.noAppTitle')}
+              hint={t('scan.noAppHint')}
+            />
+          )}
           <Button
             variant="moneyOut"
             icon={ArrowUpRight}
@@ -105,18 +113,9 @@ export function PayeeSheet({ payee, onClose, onDone }: PayeeSheetProps) {
         hint={getAmountHint(t, payee, form.amountPaise)}
         selectTextOnFocus
       />
-      {outcome === 'noApp' ? (
-        <ScanNotice
-          icon={TriangleAlert}
-          color="danger"
-          title={t('scan.noAppTitle')}
-          hint={t('scan.noAppHint')}
-        />
-      ) : (
-        <AppText variant="small" color="secondary">
-          {t('scan.checkNameHint')}
-        </AppText>
-      )}
+      <AppText variant="small" color="secondary">
+        {t('scan.checkNameHint')}
+      </AppText>
     </Sheet>
   );
 }

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 60,
     padding: spacing.tiny,
   },
   title: { flex: 1 },

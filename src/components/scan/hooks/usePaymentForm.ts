@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import {
@@ -28,6 +29,7 @@ export function usePaymentForm(payee: UpiPayee) {
   const handOver = useAction(async () => {
     setIsSubmitted(true);
     if (amountError === null) {
+      Keyboard.dismiss();
       const link = createHandOverLink(payee, amountPaise);
       setOutcome(
         await externalApps.openUpiChooser(link, t('scan.chooserTitle'))
