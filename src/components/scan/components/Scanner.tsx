@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceViews } from '../../../hooks/useDeviceViews';
 import { useObservable } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
 import { colors } from '../../../theme';
-import { ContentHiddenContext } from '../../ui';
+import { Button, ContentHiddenContext } from '../../ui';
 import { useScanResult } from '../hooks/useScanResult';
 import { PayeeSheet } from './PayeeSheet';
 import { Viewfinder } from './Viewfinder';
@@ -16,6 +19,7 @@ interface ScannerProps {
 }
 
 export function Scanner({ onBack, onCameraError }: ScannerProps) {
+  const { t } = useTranslation();
   const { QrCamera } = useDeviceViews();
   const visibility = useObservable(useServices().device.visibility);
   const isFocused = useIsFocused();
@@ -24,13 +28,32 @@ export function Scanner({ onBack, onCameraError }: ScannerProps) {
     useScanResult();
   const isScanning =
     payee === null && isFocused && visibility === 'foreground' && !isHidden;
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  // The torch goes out with the camera.
+  if (isTorchOn && !isScanning) {
+    setIsTorchOn(false);
+  }
 
   return (
     <View style={styles.screen}>
       {isScanning && (
-        <QrCamera onCodeRead={handleCodeRead} onError={onCameraError} />
+        <QrCamera
+          isTorchOn={isTorchOn}
+          onCodeRead={handleCodeRead}
+          onError={onCameraError}
+        />
       )}
-      <Viewfinder isCodeRejected={isCodeRejected} onBack={onBack} />
+      <Viewfinder isCodeRejected={isCodeRejected} onBack={onBack}>
+        {isScanning && (
+          <Button
+            isCompact
+            variant={isTorchOn ? 'primary' : 'secondary'}
+            icon={isTorchOn ? FlashlightOff : Flashlight}
+            label={isTorchOn ? t('scan.turnTorchOff') : t('scan.turnTorchOn')}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        )}
+      </Viewfinder>
       {payee && (
         <PayeeSheet payee={payee} onClose={dismissPayee} onDone={onBack} />
       )}

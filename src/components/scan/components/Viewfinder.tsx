@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +16,16 @@ const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 interface ViewfinderProps {
   isCodeRejected: boolean;
   onBack(): void;
+  /** Controls at the foot, within reach of a thumb. */
+  children?: ReactNode;
 }
 
 /** Dims the camera preview around a clear square. */
-export function Viewfinder({ isCodeRejected, onBack }: ViewfinderProps) {
+export function Viewfinder({
+  isCodeRejected,
+  onBack,
+  children,
+}: ViewfinderProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const borderColor = isCodeRejected ? colors.danger : colors.accent;
@@ -31,7 +38,12 @@ export function Viewfinder({ isCodeRejected, onBack }: ViewfinderProps) {
             label={t('common.back')}
             onPress={onBack}
           />
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {t('scan.title')}
           </AppText>
         </View>
@@ -60,6 +72,7 @@ export function Viewfinder({ isCodeRejected, onBack }: ViewfinderProps) {
         ) : (
           <AppText isCentered>{t('scan.aimHint')}</AppText>
         )}
+        <View style={styles.controls}>{children}</View>
       </View>
     </View>
   );
@@ -98,7 +111,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    minHeight: '25%',
+    gap: spacing.gutter,
     padding: spacing.gutter,
   },
+  controls: { alignItems: 'center' },
 });
