@@ -47,8 +47,13 @@ export function ShopQrCard({ amountPaise, isAmountInvalid }: ShopQrCardProps) {
           <ShopQrCode amountPaise={amountPaise} size={size} />
         </View>
       )}
-      <AppText variant="small" color="secondary" isCentered>
-        {[shopName, shopUpiId].filter(Boolean).join(' · ')}
+      <AppText
+        variant="small"
+        color="secondary"
+        isCentered
+        style={styles.payee}
+      >
+        {[shopName, shopUpiId].filter(Boolean).join('\n')}
       </AppText>
     </View>
   );
@@ -68,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.field,
   },
+  payee: { alignSelf: 'stretch' },
   hint: { padding: spacing.gutter },
 });
