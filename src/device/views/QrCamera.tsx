@@ -4,11 +4,12 @@ import type { QrCameraProps } from '../../types/device';
 
 const SCAN_INTERVAL_MS = 300;
 
-export function QrCamera({ onCodeRead, onError }: QrCameraProps) {
+export function QrCamera({ isTorchOn, onCodeRead, onError }: QrCameraProps) {
   return (
     <Camera
       style={styles.camera}
       cameraType={CameraType.Back}
+      torchMode={isTorchOn ? 'on' : 'off'}
       scanBarcode
       allowedBarcodeTypes={['qr']}
       scanThrottleDelay={SCAN_INTERVAL_MS}

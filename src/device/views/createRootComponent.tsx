@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { captureRef } from 'react-native-view-shot';
 import { App } from '../../App';
 import type { Runtime } from '../../services/runtime';
 import type { DeviceViews } from '../../types/device';
@@ -9,11 +10,7 @@ const views: DeviceViews = {
   QrCamera,
   pickDate,
   captureView: (view, format = 'png') =>
-    require('react-native-view-shot').captureRef(view, {
-      format,
-      quality: 0.95,
-      result: 'base64',
-    }),
+    captureRef(view, { format, quality: 0.95, result: 'base64' }),
 };
 
 export function createRootComponent(runtime: Runtime): ComponentType {
