@@ -13,7 +13,10 @@ export function QrCamera({ isTorchOn, onCodeRead, onError }: QrCameraProps) {
       scanBarcode
       allowedBarcodeTypes={['qr']}
       scanThrottleDelay={SCAN_INTERVAL_MS}
-      onReadCode={({ nativeEvent }) => onCodeRead(nativeEvent.codeStringValue)}
+      // codeStringValue is null for a binary code, despite its declared type.
+      onReadCode={({ nativeEvent }) =>
+        onCodeRead(nativeEvent.codeStringValue ?? '')
+      }
       onError={onError}
     />
   );
