@@ -6,6 +6,7 @@ import {
   AMOUNT_RECEIVED,
   AMOUNT_RECEIVED_HINDI,
   PAID_YOU,
+  RECEIVED_ACROSS_FIELDS,
   RECEIVED_AMOUNT,
   RECEIVED_RUPEES,
   SENT_TO_ACCOUNT,
@@ -25,7 +26,7 @@ const RECEIVED = [RECEIVED_AMOUNT, AMOUNT_RECEIVED];
 
 const CHAT_STYLE = [SENT_TO_YOU, SENT_TO_YOU_IN_CHAT];
 
-/** Each app's sentences by field. The first match wins, in the order written here. */
+/** Each app's sentences by field. The first match wins, so a title that states the payment outranks any text. */
 const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
   'com.phonepe.app': {
     text: [
@@ -35,10 +36,11 @@ const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
       PAID_YOU,
       SENT_TO_YOU,
     ],
-    titleAndText: [SENT_TO_YOU_IN_CHAT],
+    titleAndText: [RECEIVED_ACROSS_FIELDS, SENT_TO_YOU_IN_CHAT],
   },
   'com.phonepe.app.business': {
     text: [...RECEIVED, SENT_TO_ACCOUNT, AMOUNT_RECEIVED_HINDI],
+    titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
   // The text is the payer's note.
   'com.google.android.apps.nbu.paisa.user': { title: [PAID_YOU, ...RECEIVED] },
@@ -48,21 +50,22 @@ const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
   },
   'net.one97.paytm': { title: RECEIVED, text: [...RECEIVED, PAID_YOU] },
   'com.paytm.business': {
-    text: [...RECEIVED, AMOUNT_RECEIVED_HINDI],
     title: RECEIVED,
+    text: [...RECEIVED, AMOUNT_RECEIVED_HINDI],
+    titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
   'in.org.npci.upiapp': { text: [...RECEIVED, AMOUNT_CREDITED] },
   'in.amazon.mShop.android.shopping': {
-    text: [...RECEIVED, PAID_YOU],
-    title: [...RECEIVED, PAID_YOU],
+    title: [PAID_YOU, ...RECEIVED],
+    text: [PAID_YOU, ...RECEIVED],
   },
   'com.amazon.in.payments.merchant.app.android': {
-    text: [...RECEIVED, PAID_YOU],
-    title: [...RECEIVED, PAID_YOU],
+    title: [PAID_YOU, ...RECEIVED],
+    text: [PAID_YOU, ...RECEIVED],
   },
   'com.bharatpe.app': {
+    title: [RECEIVED_RUPEES, ...RECEIVED],
     text: [RECEIVED_RUPEES, ...RECEIVED],
-    title: [RECEIVED_RUPEES],
   },
 };
 

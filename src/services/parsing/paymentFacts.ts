@@ -15,6 +15,7 @@ export const IGNORED: ParseResult = { kind: 'ignored' };
 const PRINTED_AMOUNT =
   /^(?=.)(?:\d{0,12}|\d{1,3}(?:,\d{2,3}){0,3},\d{3})(?:\.\d{1,2})?$/;
 const NUMBER_ONLY = /^[\dx*•+ .-]*$/i;
+const IN_BRACKETS = /^\(([^()]*)\)$/;
 const NAME_ENDINGS = ' .,:-';
 
 /** Returns null unless all of `text` is a well-formed amount. */
@@ -30,7 +31,7 @@ export function cleanPayerName(text: string): string {
   while (end > 0 && NAME_ENDINGS.includes(text.charAt(end - 1))) {
     end -= 1;
   }
-  const name = text.slice(0, end).trim();
+  const name = text.slice(0, end).trim().replace(IN_BRACKETS, '$1');
   return NUMBER_ONLY.test(name) ? '' : name;
 }
 

@@ -8,29 +8,30 @@ import { saveClaims } from './claims';
 import { selectWaitingItems } from './listReviewItems';
 import { closeItems, updateItem, type ReviewItem } from './reviewTable';
 
-/** Replaces `item` with a sighting of `payment`, without an announcement. */
+/** Replaces `item` with a sighting of `payment`, without an announcement. Returns true if that added a row. */
 export async function recordItem(
   database: Database,
   { device, deviceId }: CoreServices,
   item: ReviewItem,
   payment: ParsedPayment
-): Promise<void> {
+): Promise<boolean> {
   const sighting = createSighting(
     item.retainedEvent,
     payment,
     deviceId,
     device.clock.getTime()
   );
-  await recordSightings(database, [sighting]);
+  const { addedCount } = await recordSightings(database, [sighting]);
   await saveClaims(database, [{ item, sighting }]);
+  return addedCount > 0;
 }
 
-/** Records the item as a payment. Does nothing if it was closed or cleared in the meantime. */
+/** Records the item as a payment. Returns false if the payment already had a row. */
 export async function addReviewItem(
   core: CoreServices,
   itemId: string,
   details: Pick<ParsedPayment, 'amountPaise' | 'partyName'>
-): Promise<void> {
+): Promise<boolean> {
   const { amountPaise } = details;
   if (
     !Number.isInteger(amountPaise) ||
@@ -41,12 +42,13 @@ export async function addReviewItem(
       `amountPaise must be an integer from 1 to ${MAX_RECORD_PAISE}, got ${amountPaise}`
     );
   }
-  await core.store.write(async (database) => {
+  return core.store.write(async (database) => {
     const items = await selectWaitingItems(database, core);
     const item = items.find(({ id }) => id === itemId);
-    if (item) {
-      await recordItem(database, core, item, { ...item, ...details });
-    }
+    return (
+      item !== undefined &&
+      recordItem(database, core, item, { ...item, ...details })
+    );
   });
 }
 

@@ -32,9 +32,10 @@ const PAYER_CLAUSE = new RegExp(
   ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`,
   'gi'
 );
+const SETTLEMENT_TARGET = /your bank account/i;
 const TIME_OF_DAY = /\d:\d\d/;
 
-/** "₹25 received" also starts rewards and summaries, so a sentence with no payer needs more evidence. */
+/** "₹25 received" also starts rewards, summaries and settlements, so a sentence with no payer needs more evidence. */
 function isNamelessLookAlike(
   rule: ParserRule,
   title: string,
@@ -42,7 +43,7 @@ function isNamelessLookAlike(
 ): boolean {
   return rule.field === 'title'
     ? !TIME_OF_DAY.test(title)
-    : getPattern(OTHER_SUBJECT).test(text);
+    : getPattern(OTHER_SUBJECT).test(text) || SETTLEMENT_TARGET.test(text);
 }
 
 /** Returns why a sentence that a rule has read cannot be trusted, or null. */
@@ -145,7 +146,7 @@ export function parseNotification(
       return createParseResult(facts, findDoubt(rule, event.title, facts), {
         ...event,
         title: rule.isChatStyle ? '' : event.title,
-        text: rule.field === 'text' ? event.text : '',
+        text: rule.isChatStyle || rule.field === 'title' ? '' : event.text,
       });
     }
   }

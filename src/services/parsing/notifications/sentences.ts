@@ -23,7 +23,8 @@ const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d]{1,20}\\)';
 const DETAILS = `${joinAlternatives(OWN_ACCOUNT, CHANNEL, TIME, ADDRESS_IN_BRACKETS, ' successfully')}{0,3}`;
 const PAYER = `(?!${SUMMARY_OR_REWARD})([^\\n]{1,120}?)`;
 // Greedy, so that a name that imitates the sentence cannot supply the amount.
-const LEADING_PAYER = '(?!(?:you|i|we) )([^\\n:]{1,120})';
+const LEADING_PAYER =
+  "(?!(?:you|i|we) (?:have |paid |sent )|pay .{1,150} for ')([^\\n:]{1,120})";
 const REFERENCE =
   '(?:[.,]? \\(?(?:upi |bank )?(?:ref(?:erence)?|rrn|utr|txn|transaction|upi)\\.?(?: no| number| id)?[ .:#-]{1,3}(\\d{12})\\)?)?';
 const APP_ID =
@@ -62,6 +63,11 @@ export const RECEIVED_AMOUNT = createAmountFirstSentence(
 /** `₹20 received from Asha Rao at 3:05 PM` */
 export const AMOUNT_RECEIVED = createAmountFirstSentence(
   `^${PAYMENT_OF}${AMOUNT} (?:payment |has been |is |was )?received${FROM_PAYER}`
+);
+
+/** The title `₹20 received` over the text `from Asha Rao` */
+export const RECEIVED_ACROSS_FIELDS = createAmountFirstSentence(
+  `^(?:received |(?=[^\\n]{1,32} received\\n))${AMOUNT}(?: received)?\\nfrom ${PAYER}${ENDING}`
 );
 
 /** `₹20 credited to your bank account from Asha Rao`. Without a payer it is a settlement. */

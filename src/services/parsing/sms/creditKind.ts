@@ -11,8 +11,10 @@ const NOT_A_PAYMENT = compilePattern(
     // SBI's narration of a refund.
     'upi/ref(?=/)',
     '(?:bob|one|super)?card|cc|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    'fastag|demat|ppf|policy|premium|gift',
     'otp (?:is|for)|is (?:your|the) otp'
-  )}\\b`
+  )}\\b`,
+  'वापस|रिफंड|विफल|असफल|ब्याज|कैशबैक|कार्ड|ऋण|सब्सिडी'
 );
 const UNDONE_AFTERWARDS = compilePattern(`\\b(?:${UNDONE})\\b`);
 const ADVICE =

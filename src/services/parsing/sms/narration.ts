@@ -22,7 +22,7 @@ const NARRATION = new RegExp(
   )}(\\d{12})(?![\\d@])`
 );
 const BANK_CODE =
-  /^(?:c|cr|credit|d|dr|debit|p2[apm]|upi|trtr|rrn|ref|rev|rvsl|reversal|ret|return|rrc|refund)$/i;
+  /^(?:c|cr|credit|d|dr|debit|p2[apm]|upi|trtr|transfer|rrn|ref|rev|rvsl|reversal|ret|return|rrc|refund)$/i;
 // The payer's bank, as its IFSC or the first four letters of it.
 const IFSC =
   /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|[A-Z]{4}0[A-Z\d]{6})$/;

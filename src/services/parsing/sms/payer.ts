@@ -10,7 +10,7 @@ export interface PayerSpan {
 }
 
 const LEAD_IN =
-  /\b(?:from|frm|(by)|(linked)(?: to| with)?|(?:sender|payer|remitter)(?: name)?)[\s:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|sender)[\s:-]{1,3})?/gi;
+  /\b(?:from|frm|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|sender)[\s:-]{1,3})?/gi;
 const SUBJECT = compilePattern(
   `^((?:dear [^,]{1,40}, )?)(?!you\\b|money\\b|payment\\b|${CURRENCY})([^,:;\\n]{1,60}?) (?:has )?(?:sent|paid|transferred) (?:you )?${CURRENCY}`
 );
@@ -33,16 +33,16 @@ const OWN_ACCOUNT_LENGTH = 48;
 
 function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
   const { input: text, index } = leadIn;
-  const [leadInText, byWord, linkedWord] = leadIn;
+  const [leadInText, byWord, addressLabel] = leadIn;
   const startIndex = index + leadInText.length;
   const candidate = text.slice(startIndex, startIndex + MAX_NAME_LENGTH);
   const isAddress = startsWithAddress(candidate);
   const isOtherPhrase = isAddress
-    ? linkedWord &&
+    ? addressLabel &&
       OWN_ACCOUNT_BEFORE.test(
         text.slice(Math.max(index - OWN_ACCOUNT_LENGTH, 0), index)
       )
-    : linkedWord ||
+    : addressLabel ||
       (byWord && AMOUNT_START.test(candidate)) ||
       ACCOUNT_OR_PHONE.test(candidate);
   if (isOtherPhrase) {

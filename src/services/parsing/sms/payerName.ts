@@ -9,7 +9,8 @@ import {
   YOUR,
 } from '../vocabulary';
 
-const LEADING_ADDRESS = /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?/i;
+const LEADING_ADDRESS =
+  /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?(?: ?\((?!upi\)|[a-z ]*bank)([a-z][a-z .'&]+)\))?/i;
 // Each ending needs its object, so that "HOLD ON TAILORS" and "SRI UPI TRADERS" stay whole.
 const NAME_END = compilePattern(
   '[;,()|"\\n]|\\s-|--|/(?<!\\b[msdwc]/(?=[so]\\b))',
@@ -50,10 +51,12 @@ export function measurePayer(text: string): number {
   return sentenceIndex < 0 ? name.length : sentenceIndex;
 }
 
-/** Prefers the name where the bank prints `NAME-address@bank`. */
+/** Prefers the name where the bank prints `NAME-address@bank` or `address@bank (NAME)`. */
 export function extractPayerName(payerText: string): string {
-  const match = payerText.includes('@') && NAME_BEFORE_ADDRESS.exec(payerText);
-  return match
-    ? cleanPayerName(match[1] ?? match[2] ?? '')
-    : cleanPayerName(payerText).replace(DAMAGED_ADDRESS, '$1@$2');
+  if (!payerText.includes('@')) {
+    return cleanPayerName(payerText).replace(DAMAGED_ADDRESS, '$1@$2');
+  }
+  const match =
+    NAME_BEFORE_ADDRESS.exec(payerText) ?? LEADING_ADDRESS.exec(payerText);
+  return cleanPayerName(match?.[1] ?? match?.[2] ?? payerText);
 }

@@ -14,8 +14,6 @@ export const PAYER_MARK = '§';
 const REMARK_LABEL =
   /\b(?:(?:payer )?(?:remarks?|rmks?)|note|msg|message|comments?|purpose) ?(?:[:"']|- )(?! ?upi\/)|\bpayer remark/i;
 const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+/gi;
-const LABELLED_ADDRESS =
-  /(?<!\b(?:your|ur|to) )\b(?:vpa|upi id)[ :-]{1,3}([\w.*-]{1,100}@[a-z0-9]+)/i;
 
 function removeRemark(text: string): string {
   const remarkIndex = text.search(REMARK_LABEL);
@@ -30,18 +28,17 @@ export function splitMessage(message: string): MessageParts {
     ? `${text.slice(0, narration.startIndex)};${narration.bankText}${narration.mayHaveRemark ? '' : text.slice(narration.endIndex)}`
     : text;
   const payer = findPayer(prose);
-  let payerName = (narration?.payerName || payer?.name) ?? '';
+
   let bankText = payer
     ? prose.slice(0, payer.startIndex) +
       (payer.name.includes('@') ? '@' : PAYER_MARK) +
       prose.slice(payer.endIndex)
     : prose;
   if (/\w@/.test(bankText)) {
-    payerName ||= LABELLED_ADDRESS.exec(bankText)?.[1] ?? '';
     bankText = bankText.replace(ADDRESS, '@');
   }
   return {
-    payerName,
+    payerName: (narration?.payerName || payer?.name) ?? '',
     bankText,
     textWithoutRemark: narration?.mayHaveRemark
       ? text.slice(0, narration.endIndex)
