@@ -41,7 +41,8 @@ export type AmountResult =
 
 const MAX_INPUT_LENGTH = 64;
 const CURRENCY = '(?:₹|rupees?|rs|inr|रुपये|रुपए|रु|रू|રૂ|ரூ|రూ|ರೂ|টাকা)';
-// The dot in `Rs.50` ends the abbreviation; the dot in `₹.50` does too, as shops write it.
+// The dot in `Rs.50` ends the abbreviation, but `₹.50` can mean 50 rupees or 50 paise.
+const AMBIGUOUS_DOT = /^\s*₹\.\d{1,2}\s*$/;
 const PREFIX = new RegExp(`^${CURRENCY}\\.?\\s*`, 'i');
 const SUFFIX = new RegExp(`\\s*(?:/[-=]?|${CURRENCY}\\.?)$`, 'i');
 const NUMBER = /^([\d, ]*)(?:\.(\d*))?$/;
@@ -74,7 +75,7 @@ export function parseAmountInput(
   if (whole === '' && fraction === '') {
     return rejectAmount('notANumber');
   }
-  if (!VALID_GROUPING.test(whole)) {
+  if (!VALID_GROUPING.test(whole) || AMBIGUOUS_DOT.test(input)) {
     return rejectAmount('ambiguousSeparator');
   }
   if (fraction.length > 2) {
