@@ -93,7 +93,7 @@ export async function exportCsv(
       encodeLines(rows.map((row) => listCells(row, labels)))
     );
     writtenCount += rows.length;
-    await job.advanceTo(Math.min(writtenCount / rowCount, 1));
+    await job.advanceTo(writtenCount / rowCount);
   });
   return path;
 }

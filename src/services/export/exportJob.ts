@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from '../../utils/async';
 
 /** A live payment waits at most this long, plus one step, for the JavaScript thread. */
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 12;
 
 export interface ExportOptions {
   /** Receives a fraction from 0 to 1. */
@@ -18,18 +18,12 @@ export class ExportCancelledError extends Error {
 
 /** Paces a long export. */
 export interface ExportJob {
-  /** Call between steps. Once the time slice is used up, reports `fraction` and yields. */
+  /** Call between steps. Once the time slice is used up, reports progress and yields. */
+  yieldIfDue(): Promise<void>;
+  /** Records `fraction` as the progress, then calls `yieldIfDue`. */
   advanceTo(fraction: number): Promise<void>;
   /** Returns a job whose fractions 0 to 1 map to `start` to `end` of this one. */
   createStage(start: number, end: number): ExportJob;
-}
-
-function wrapJob(advanceTo: ExportJob['advanceTo']): ExportJob {
-  return {
-    advanceTo,
-    createStage: (start, end) =>
-      wrapJob((fraction) => advanceTo(start + fraction * (end - start))),
-  };
 }
 
 export function createExportJob({
@@ -37,14 +31,33 @@ export function createExportJob({
   signal,
 }: ExportOptions): ExportJob {
   let sliceStart = Date.now();
-  return wrapJob(async (fraction) => {
+  let progress = 0;
+
+  async function yieldIfDue(): Promise<void> {
     if (Math.abs(Date.now() - sliceStart) >= TIME_SLICE_MS) {
-      onProgress?.(fraction);
+      onProgress?.(progress);
       await yieldToEventLoop();
       sliceStart = Date.now();
     }
     if (signal?.aborted) {
       throw new ExportCancelledError();
     }
-  });
+  }
+
+  function createStage(start: number, end: number): ExportJob {
+    // Rows recorded during the export can push a fraction past 1.
+    const scaleFraction = (fraction: number) =>
+      start + Math.min(fraction, 1) * (end - start);
+    return {
+      yieldIfDue,
+      advanceTo(fraction) {
+        progress = Math.max(progress, scaleFraction(fraction));
+        return yieldIfDue();
+      },
+      createStage: (from, to) =>
+        createStage(scaleFraction(from), scaleFraction(to)),
+    };
+  }
+
+  return createStage(0, 1);
 }

@@ -26,7 +26,7 @@ export async function exportPdf(
 
   // The libraries load on first use, one per time slice.
   const { encodeToBase64 } = await import('pdf-lib');
-  await job.advanceTo(0.2);
+  await job.yieldIfDue();
   installTextDecoder();
   const { renderStatement } = await import('./pdf/renderStatement');
   const bytes = await renderStatement(

@@ -35,7 +35,7 @@ export interface Summary {
 }
 
 export interface DayTotals {
-  dayStart: number;
+  range: TimeRange;
   totals: Totals;
 }
 
@@ -85,7 +85,7 @@ export function readRows(
     const rows: ListedRow[] = [];
     await forEachRowPage(store, filter, (page) => {
       rows.push(...page);
-      return job.advanceTo(Math.min(rows.length / rowCount, 1));
+      return job.advanceTo(rows.length / rowCount);
     });
     return rows;
   });
@@ -109,9 +109,9 @@ export function readDays(
     while (time !== undefined) {
       const day = getPeriodRange('day', time);
       const totals = await getTotals(store, narrowFilter(day));
-      days.push({ dayStart: day.from, totals });
+      days.push({ range: day, totals });
       readCount += countRows(totals);
-      await job.advanceTo(Math.min(readCount / rowCount, 1));
+      await job.advanceTo(readCount / rowCount);
       time = await findFirstRowTime(store, narrowFilter({ from: day.to, to }));
     }
     return days;

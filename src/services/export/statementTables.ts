@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Direction } from '../../types/records';
-import { formatDate, formatWeekday } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/formatCount';
 import { formatAmount } from '../../utils/money';
 import type { ListedRow } from '../books/rowList';
 import type { Totals } from '../books/totals';
 import { getBalanceChange } from '../ledger/balances';
+import { formatPeriod } from '../reports/periodLabels';
 import type { ExportJob } from './exportJob';
 import { createRowLabels } from './rowLabels';
 import type { Column, Table, TableRow } from './statement';
@@ -160,10 +160,7 @@ export async function buildDayTable(
 ): Promise<Table> {
   const { upi, cash, received, creditGiven } = createColumns(t);
   const rows = await formatEntries(entries, job, (day) => ({
-    cells: [
-      `${formatDate(t, day.dayStart)}, ${formatWeekday(t, day.dayStart)}`,
-      ...listTotalCells(day.totals),
-    ],
+    cells: [formatPeriod(t, 'day', day.range), ...listTotalCells(day.totals)],
   }));
   const totalCells = [t('export.pdf.total'), ...listTotalCells(totals)];
   return {

@@ -74,8 +74,7 @@ export async function renderStatement(
   readFont: FileSystem['readFont'],
   job: ExportJob
 ): Promise<Uint8Array> {
-  await job.advanceTo(0);
-  const fonts = createFontSet(readFont);
+  const fonts = createFontSet(readFont, job);
   const typesetter = createTypesetter(fonts);
   const firstPage = createPageCanvas();
   const y = await drawHeading(firstPage, typesetter, statement);

@@ -3,12 +3,12 @@ import { fontFamilies } from '../../../theme';
 export const BASE_FAMILY = fontFamilies.en;
 
 const SCRIPTS = [
-  { family: fontFamilies.hi, block: '\\u0900-\\u097f' },
-  { family: fontFamilies.bn, block: '\\u0980-\\u09ff' },
-  { family: fontFamilies.gu, block: '\\u0a80-\\u0aff' },
-  { family: fontFamilies.ta, block: '\\u0b80-\\u0bff' },
-  { family: fontFamilies.te, block: '\\u0c00-\\u0c7f' },
-  { family: fontFamilies.kn, block: '\\u0c80-\\u0cff' },
+  { family: fontFamilies.hi, tag: 'dev2', block: '\\u0900-\\u097f' },
+  { family: fontFamilies.bn, tag: 'bng2', block: '\\u0980-\\u09ff' },
+  { family: fontFamilies.gu, tag: 'gjr2', block: '\\u0a80-\\u0aff' },
+  { family: fontFamilies.ta, tag: 'tml2', block: '\\u0b80-\\u0bff' },
+  { family: fontFamilies.te, tag: 'tel2', block: '\\u0c00-\\u0c7f' },
+  { family: fontFamilies.kn, tag: 'knd2', block: '\\u0c80-\\u0cff' },
 ].map((script) => ({ ...script, pattern: new RegExp(`[${script.block}]`) }));
 
 // A joiner stays with the run before it, whose conjuncts it controls.
@@ -35,9 +35,14 @@ export function splitScriptRuns(text: string): ScriptRun[] {
   }));
 }
 
-export function listRequiredFamilies(text: string): string[] {
-  const scripts = SCRIPTS.filter(({ pattern }) => pattern.test(text));
-  return [BASE_FAMILY, ...scripts.map(({ family }) => family)];
+/** `tag` is the OpenType script tag, absent for the base font, whose text is not shaped. */
+export function listRequiredScripts(
+  text: string
+): { family: string; tag?: string }[] {
+  return [
+    { family: BASE_FAMILY },
+    ...SCRIPTS.filter(({ pattern }) => pattern.test(text)),
+  ];
 }
 
 // A character with its marks and the consonants that a virama joins to it. The

@@ -3,7 +3,12 @@ import type { PaperColor } from '../paperColors';
 import type { FontSet, FontWeight } from './fontSet';
 import { encodeUtf16Hex, roundNumber } from './pdfSyntax';
 import { splitSyllables } from './scriptRuns';
-import { createWordShaper, type ShapedWord } from './wordShaper';
+import {
+  createWordShaper,
+  mergeSpans,
+  type GlyphSpan,
+  type ShapedWord,
+} from './wordShaper';
 
 // Leaves room for the vowel signs above and below Indian scripts.
 const LINE_HEIGHT_EM = 1.45;
@@ -19,11 +24,11 @@ export interface TextStyle {
   alignment?: 'left' | 'center' | 'right';
 }
 
-interface Line {
+export interface Line {
   /** Distance from the block's left edge, in points. */
   offset: number;
-  /** The operators that show the line's glyphs. */
-  operators: string;
+  /** One per `TJ` operator. */
+  spans: GlyphSpan[];
   /** What a reader copies, as UTF-16 hex. Null when the glyphs already say it. */
   actualText: string | null;
 }
@@ -76,6 +81,14 @@ function joinText(words: readonly ShapedWord[]): string {
   return words.map((word) => word.text).join('');
 }
 
+function shapeWords(text: string, shapeWord: ShapeWord): ShapedWord[] {
+  const words = (text.match(/\S+/g) ?? []).map(shapeWord);
+  // Emoji are not drawn, so text with nothing else would leave no mark to see or copy.
+  return words.some((word) => word.width > 0)
+    ? words
+    : words.map((word) => ({ ...shapeWord('\ufffd'), text: word.text }));
+}
+
 function splitLongWord(
   word: ShapedWord,
   maxWidth: number,
@@ -87,21 +100,6 @@ function splitLongWord(
   );
 }
 
-function buildOperators(words: readonly ShapedWord[]): string {
-  let operators = '';
-  let textState = '';
-  for (const word of words) {
-    for (const span of word.spans) {
-      if (span.textState !== textState) {
-        operators += `${textState && ')]TJ'}${span.textState}[(`;
-        textState = span.textState;
-      }
-      operators += span.codes;
-    }
-  }
-  return textState && `${operators})]TJ`;
-}
-
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 function wrapText(
@@ -111,13 +109,11 @@ function wrapText(
   shapeWord: ShapeWord
 ): TextBlock {
   const maxWidth = width / style.fontSize;
-  const words = (text.match(/\S+/g) ?? [])
-    .map(shapeWord)
-    .flatMap((word) =>
-      word.width * MIN_FONT_SCALE > maxWidth
-        ? splitLongWord(word, maxWidth, shapeWord)
-        : word
-    );
+  const words = shapeWords(text, shapeWord).flatMap((word) =>
+    word.width * MIN_FONT_SCALE > maxWidth
+      ? splitLongWord(word, maxWidth, shapeWord)
+      : word
+  );
   const lineWidth = Math.max(
     maxWidth,
     findMaximum(words, (word) => word.width)
@@ -131,7 +127,7 @@ function wrapText(
     offset:
       lineWords.reduce((rest, word) => rest - word.width * fontSize, width) *
       ALIGNMENT_FRACTIONS[style.alignment ?? 'left'],
-    operators: buildOperators(lineWords),
+    spans: mergeSpans(lineWords.flatMap((word) => word.spans)),
     // Shaping reorders and merges letters, so the glyphs of an Indian script copy wrongly.
     actualText: lineWords.every((word) => word.isPlain)
       ? null

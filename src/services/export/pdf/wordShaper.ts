@@ -51,31 +51,40 @@ function formatAdjustment(units: number): string {
   return units === 0 ? '' : `)${units}(`;
 }
 
+/** Joins neighbouring spans that have the same text state. */
+export function mergeSpans(spans: readonly GlyphSpan[]): GlyphSpan[] {
+  const merged: GlyphSpan[] = [];
+  for (const { textState, codes, width } of spans) {
+    const previous = merged[merged.length - 1];
+    if (previous?.textState === textState) {
+      previous.codes += codes;
+      previous.width += width;
+    } else {
+      merged.push({ textState, codes, width });
+    }
+  }
+  return merged;
+}
+
 function shapeIndicRun(font: SubsetFont, text: string): GlyphSpan[] {
   const { glyphs, positions } = layOutGlyphs(font.font, text);
-  const spans: GlyphSpan[] = [];
-  glyphs.forEach((glyph, index) => {
+  const spans = glyphs.map((glyph, index) => {
     const {
       xAdvance = glyph.advanceWidth,
       xOffset = 0,
       yOffset = 0,
     } = positions[index] ?? {};
-    // TJ subtracts each adjustment from the current position.
-    const codes =
-      formatAdjustment(-xOffset) +
-      font.includeGlyph(glyph) +
-      formatAdjustment(xOffset + glyph.advanceWidth - xAdvance);
-    const textState = formatTextState(font, yOffset);
-    const width = xAdvance / UNITS_PER_EM;
-    const previous = spans[spans.length - 1];
-    if (previous?.textState === textState) {
-      previous.codes += codes;
-      previous.width += width;
-    } else {
-      spans.push({ textState, codes, width });
-    }
+    return {
+      textState: formatTextState(font, yOffset),
+      // TJ subtracts each adjustment from the current position.
+      codes:
+        formatAdjustment(-xOffset) +
+        font.includeGlyph(glyph) +
+        formatAdjustment(xOffset + glyph.advanceWidth - xAdvance),
+      width: xAdvance / UNITS_PER_EM,
+    };
   });
-  return spans;
+  return mergeSpans(spans);
 }
 
 /** Returns a cached function that shapes one word. Its fonts must have been loaded. */

@@ -1,0 +1,116 @@
+import { expect, test, type Page } from '@playwright/test';
+import {
+  listAccessibilityViolations,
+  listOutputs,
+  openPhone,
+  openTab,
+  readSharedFile,
+  updatePhoneState,
+} from '../support/browserPhone';
+import { readPdfLines } from '../support/pdfText';
+
+function tapButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
+}
+
+async function listSharedFileNames(page: Page) {
+  const shares = await listOutputs(page, 'share');
+  return shares.map(({ request }) => request.file?.path.split('/').at(-1));
+}
+
+/** Suspends the next export just before it creates its file. */
+function suspendNextExport(page: Page) {
+  return page.evaluateHandle(() => {
+    const { fileSystem } = window.phone;
+    const { createExportFile } = fileSystem;
+    const suspension = new Promise<() => void>((onSuspended) => {
+      fileSystem.createExportFile = async (fileName) => {
+        fileSystem.createExportFile = createExportFile;
+        await new Promise<void>((resume) => onSuspended(resume));
+        return createExportFile(fileName);
+      };
+    });
+    return { resumeExport: async () => (await suspension)() };
+  });
+}
+
+test.beforeEach(async ({ page }) => {
+  await openPhone(page, {
+    state: { fixedTime: Date.parse('2027-01-29T15:00+05:30') },
+  });
+  await openTab(page, 'Reports');
+});
+
+test('a cancelled export is not shared', async ({ page }) => {
+  const suspended = await suspendNextExport(page);
+  await tapButton(page, 'Export PDF');
+  await expect(
+    page.getByRole('progressbar', { name: 'Making your PDF' })
+  ).toBeVisible();
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+
+  await tapButton(page, 'Cancel');
+  await suspended.evaluate(({ resumeExport }) => resumeExport());
+  await tapButton(page, 'Previous day');
+  await expect(page.getByRole('radio', { name: /^Thu, 28 Jan/ })).toBeChecked();
+  await tapButton(page, 'Export PDF');
+
+  await expect
+    .poll(() => listSharedFileNames(page))
+    .toEqual(['Khanak_Tulsi-Kirana_2027-01-28.pdf']);
+});
+
+test('a failed export names the cause and can be retried', async ({ page }) => {
+  await updatePhoneState(page, { storageFault: 'diskFull' });
+  await tapButton(page, 'Export PDF');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
+    'storage is full'
+  );
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+
+  await updatePhoneState(page, { storageFault: 'none' });
+  await tapButton(page, 'Try again');
+
+  await expect
+    .poll(() => listSharedFileNames(page))
+    .toEqual(['Khanak_Tulsi-Kirana_2027-01-29.pdf']);
+});
+
+test.describe('a month of 5,001 rows', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.evaluate(() =>
+      window.loadSampleShop({ seed: 3, rowCount: 5001, partyCount: 5 })
+    );
+    await page.getByRole('radio', { name: 'Month', exact: true }).click();
+    await expect(page.getByRole('radio', { name: /^Jan 2027/ })).toBeChecked();
+    await tapButton(page, 'Export PDF');
+    await expect(
+      page.getByText('These dates have 5,001 entries')
+    ).toBeVisible();
+  });
+
+  test('exports a narrower range picked in the sheet', async ({ page }) => {
+    expect(await listAccessibilityViolations(page)).toEqual([]);
+    await tapButton(page, 'Choose fewer days');
+    await page.getByRole('dialog').getByText('This week').click();
+
+    expect(readPdfLines(await readSharedFile(page))[0]).toContain(
+      '25 Jan 2027 – 31 Jan 2027'
+    );
+  });
+
+  test('offers the day-by-day summary', async ({ page }) => {
+    await tapButton(page, 'Day-by-day summary');
+
+    expect(readPdfLines(await readSharedFile(page))[0]).toContain(
+      'Day-by-day summary'
+    );
+  });
+
+  test('offers the CSV', async ({ page }) => {
+    await tapButton(page, 'Export CSV');
+
+    const csv = Buffer.from(await readSharedFile(page)).toString();
+    expect(csv.match(/^"2027-01-/gm)).toHaveLength(5001);
+  });
+});
