@@ -1,0 +1,67 @@
+import { startNodePhone } from '../../../dev/node/nodePhone';
+import {
+  deleteRow,
+  editRow,
+  joinRows,
+  restoreRow,
+  splitSighting,
+} from '../../../src/services/books/rowActions';
+import { createBankSms, createPhonePeNotification } from '../../support/events';
+import { listAllRows } from '../../support/storeContents';
+
+let phone;
+let smsId;
+
+const listRows = () => listAllRows(phone.services.store);
+const postNotification = () =>
+  phone.postNotification(createPhonePeNotification());
+
+beforeEach(async () => {
+  phone = await startNodePhone();
+  await phone.receiveSms(createBankSms({ payer: '' }));
+  [{ id: smsId }] = await listRows();
+});
+
+test('a new sighting does not undo an edit', async () => {
+  await editRow(phone.services, smsId, {
+    partyName: 'Milkman',
+    note: 'January',
+  });
+  await postNotification();
+
+  expect(await listRows()).toMatchObject([
+    { source: 'notification', partyName: 'Milkman', note: 'January' },
+  ]);
+});
+
+test('a new sighting does not undo a delete', async () => {
+  await deleteRow(phone.services, smsId);
+  await postNotification();
+
+  expect(await listRows()).toEqual([]);
+});
+
+test('undo restores a row that gained a sighting while it was deleted', async () => {
+  await deleteRow(phone.services, smsId);
+  await postNotification();
+  await restoreRow(phone.services, smsId);
+
+  expect(await listRows()).toMatchObject([{ source: 'notification' }]);
+});
+
+test('a split overrides the older edit that pinned the two sightings', async () => {
+  await postNotification();
+  await editRow(phone.services, smsId, { note: 'January' });
+  await splitSighting(phone.services, smsId);
+
+  expect(await listRows()).toHaveLength(2);
+});
+
+test('a join overrides an older split', async () => {
+  await postNotification();
+  await splitSighting(phone.services, smsId);
+  const [firstRow, secondRow] = await listRows();
+  await joinRows(phone.services, firstRow.id, secondRow.id);
+
+  expect(await listRows()).toHaveLength(1);
+});
