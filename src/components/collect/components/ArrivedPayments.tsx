@@ -1,14 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useServices } from '../../../hooks/useServices';
 import { listArrivedPayments } from '../../../services/upi/arrivedPayments';
 import { useReviewItems } from '../../review/hooks/useReviewItems';
 import { ReviewBanner } from '../../review/ReviewBanner';
 import { TransactionCard } from '../../transactions/components/TransactionCard';
-import { AppText, Card, ListRow, QueryStatus } from '../../ui';
+import { AppText, Card, ListRow, QueryStatus, Section } from '../../ui';
 
 /** Lists the payments detected since it was mounted. */
 export function ArrivedPayments() {
@@ -40,14 +39,11 @@ export function ArrivedPayments() {
           />
         </Card>
       ) : (
-        <View>
-          <AppText role="heading" variant="heading" color="moneyIn">
-            {t('collect.arrivedTitle')}
-          </AppText>
+        <Section title={t('collect.arrivedTitle')}>
           {query.data.map((row) => (
             <TransactionCard key={row.id} row={row} />
           ))}
-        </View>
+        </Section>
       )}
       <AppText variant="small" color="muted" isCentered>
         {t('collect.arrivedHint')}
