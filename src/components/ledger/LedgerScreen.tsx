@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useToday } from '../../hooks/useToday';
 import { getLedgerTotals } from '../../services/ledger/balances';
 import { listParties, type PartySort } from '../../services/ledger/partyList';
@@ -22,7 +22,7 @@ export function LedgerScreen() {
   const { store } = useServices();
   const navigation = useRootNavigation();
   const today = useToday();
-  const { isRefreshing, refresh } = useSyncRefresh();
+  const refreshControl = useSyncRefreshControl();
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<PartySort>('amount');
   const [isAdding, setIsAdding] = useState(false);
@@ -68,8 +68,8 @@ export function LedgerScreen() {
           contentContainerStyle={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          refreshing={isRefreshing}
-          onRefresh={refresh}
+
+          refreshControl={refreshControl}
           ListHeaderComponent={
             hasParties ? (
               <LedgerHeader

@@ -1,19 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
-import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import type { Direction } from '../../types/records';
 import { DirectionButtons, EntrySheet } from '../entries';
 import { EmptyState, IconButton, QueryStatus, Screen } from '../ui';
 import { DeletePartyDialog } from './components/DeletePartyDialog';
-import { LedgerEntryCard } from './components/LedgerEntryCard';
-import { OpeningBalanceCard } from './components/OpeningBalanceCard';
-import { PartyHeader } from './components/PartyHeader';
+import { PartyEntryList } from './components/PartyEntryList';
 import { PartySheet } from './components/PartySheet';
 import { usePartyLedger } from './hooks/usePartyLedger';
 
@@ -27,7 +21,6 @@ export function PartyDetailScreen({
   const { ledger, query, loadMore, loadPrevious } = usePartyLedger(
     route.params.partyId
   );
-  const { isRefreshing, refresh } = useSyncRefresh();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
 
@@ -46,8 +39,7 @@ export function PartyDetailScreen({
     );
   }
 
-  const { party, balancePaise, entries, offeredRows } = ledger;
-  const hasOpeningBalance = party.openingBalancePaise !== 0;
+  const { party, balancePaise } = ledger;
   return (
     <Screen
       title={party.name}
@@ -69,36 +61,10 @@ export function PartyDetailScreen({
       }
       footer={<DirectionButtons onPress={setOverlay} />}
     >
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <LedgerEntryCard entry={item} />}
-        contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
+      <PartyEntryList
+        ledger={ledger}
         onEndReached={loadMore}
         onStartReached={loadPrevious}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        ListHeaderComponent={
-          <PartyHeader
-            party={party}
-            balancePaise={balancePaise}
-            offeredRows={offeredRows}
-          />
-        }
-        ListEmptyComponent={
-          hasOpeningBalance ? null : (
-            <EmptyState
-              title={t('party.emptyTitle')}
-              hint={t('party.emptyHint')}
-            />
-          )
-        }
-        ListFooterComponent={
-          hasOpeningBalance ? (
-            <OpeningBalanceCard balancePaise={party.openingBalancePaise} />
-          ) : null
-        }
       />
       {(overlay === 'received' || overlay === 'given') && (
         <EntrySheet party={party} direction={overlay} onClose={closeOverlay} />
@@ -117,7 +83,3 @@ export function PartyDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.small },
-});

@@ -6,7 +6,7 @@ import {
   type PartyChoice,
 } from '../../../services/ledger/partyChoice';
 import { spacing } from '../../../theme';
-import { AppText, ErrorText, TextField } from '../../ui';
+import { AppText, TextField } from '../../ui';
 import { PartySuggestions } from './PartySuggestions';
 import { SelectedPartyCard } from './SelectedPartyCard';
 
@@ -14,7 +14,7 @@ interface PartyFieldProps {
   choice: PartyChoice;
   onChange(choice: PartyChoice): void;
   error?: string;
-  /** Parties with a name like this one are suggested first. */
+  /** Suggested as a new party, after the parties with a name like it. */
   payerName?: string;
 }
 
@@ -25,37 +25,36 @@ export function PartyField({
   payerName,
 }: PartyFieldProps) {
   const { t } = useTranslation();
-  // The error and suggestions come before the input, where the keyboard cannot cover them.
-  return (
-    <View style={styles.field}>
-      <AppText variant="small" color="secondary">
-        {t('partyField.label')}
-      </AppText>
-      <ErrorText message={error} />
-      {choice.kind === 'text' ? (
-        <View style={styles.search}>
-          <PartySuggestions
-            search={choice.name}
-            payerName={payerName}
-            onSelect={onChange}
-          />
-          <TextField
-            label={t('partyField.label')}
-            isLabelHidden
-            placeholder={t('partyField.placeholder')}
-            value={choice.name}
-            onChangeText={(name) => onChange({ kind: 'text', name })}
-            maxLength={MAX_NAME_LENGTH}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        </View>
-      ) : (
+  if (choice.kind !== 'text') {
+    return (
+      <View style={styles.field}>
+        <AppText variant="small" color="secondary">
+          {t('partyField.label')}
+        </AppText>
         <SelectedPartyCard
           selected={choice}
           onClear={() => onChange(NO_PARTY)}
         />
-      )}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.search}>
+      <TextField
+        label={t('partyField.label')}
+        placeholder={t('partyField.placeholder')}
+        value={choice.name}
+        onChangeText={(name) => onChange({ kind: 'text', name })}
+        error={error}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <PartySuggestions
+        search={choice.name}
+        payerName={payerName}
+        onSelect={onChange}
+      />
     </View>
   );
 }

@@ -19,7 +19,7 @@ import { createNameKey } from '../../../utils/names';
 import { collapseWhitespace } from '../../../utils/text';
 import { Chip, QueryStatus } from '../../ui';
 
-const SUGGESTION_LIMIT = 5;
+const SUGGESTION_LIMIT = 6;
 
 interface PartySuggestionsProps {
   search: string;
@@ -29,11 +29,12 @@ interface PartySuggestionsProps {
 
 export function PartySuggestions({
   search,
-  payerName,
+  payerName = '',
   onSelect,
 }: PartySuggestionsProps) {
   const { t } = useTranslation();
   const { store } = useServices();
+  const name = collapseWhitespace(search) || payerName;
   const query = useLiveQuery(
     useCallback(
       async () => ({
@@ -42,16 +43,15 @@ export function PartySuggestions({
           payerName,
           limit: SUGGESTION_LIMIT,
         }),
-        isNameTaken: (await findNameConflict(store, search)) !== null,
+        isNameTaken: (await findNameConflict(store, name)) !== null,
       }),
-      [store, search, payerName]
+      [store, search, payerName, name]
     )
   );
   if (!query.data) {
     return query.hasFailed ? <QueryStatus query={query} /> : null;
   }
   const { parties, isNameTaken } = query.data;
-  const name = collapseWhitespace(search);
   const canAddParty = !isNameTaken && createNameKey(name) !== '';
   if (parties.length === 0 && !canAddParty) {
     return null;

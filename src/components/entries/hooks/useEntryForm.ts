@@ -16,6 +16,8 @@ import { createId } from '../../../utils/ids';
 import { formatAmount } from '../../../utils/money';
 import { useShowToast } from '../../ui';
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 interface EntryFormOptions {
   initialForm: EntryForm;
   /** The entry to correct. */
@@ -49,6 +51,11 @@ export function useEntryForm({
   }
 
   const submission = useAction(async (direction: Direction) => {
+    // The sheet absorbs the second tap of a double tap, which would otherwise
+    // reach the button beneath it and open an empty form.
+    const doubleTapTimeout = new Promise<void>((resolve) =>
+      setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS)
+    );
     const result = await parseEntryForm(services.store, form.values, direction);
     if (!result.isValid) {
       form.setErrors(result.errors);
@@ -59,6 +66,7 @@ export function useEntryForm({
       entryId ?? newEntryId,
       result.fields
     );
+    await doubleTapTimeout;
     showToast({ message: await describeSavedEntry(entry) });
     onSaved();
   });
