@@ -17,12 +17,15 @@ export interface RowPages {
   rows: MarkedRow[];
   /** True when the window has dropped rows from its start. */
   hasPrevious: boolean;
+  /** The filter that `rows` match. It lags `filter` until the query ends. */
+  loadedFilter: RowFilter | undefined;
   /** For `QueryStatus`. */
   query: LiveQuery<unknown>;
   /** For the list's `onEndReached`. */
   loadMore(): void;
   /** For the list's `onStartReached`: reloads rows that the window has dropped. */
   loadPrevious(): void;
+  loadFirstPage(): void;
 }
 
 interface RowWindow {
@@ -52,6 +55,7 @@ export function useRowPages(filter: RowFilter): RowPages {
       });
       return {
         rows: await markPossibleRepeats(store, page.rows),
+        filter,
         hasPrevious: cursor !== undefined,
         hasNext: page.nextCursor !== null,
       };
@@ -87,5 +91,13 @@ export function useRowPages(filter: RowFilter): RowPages {
     }
   }
 
-  return { rows, hasPrevious, query, loadMore, loadPrevious };
+  return {
+    rows,
+    hasPrevious,
+    loadedFilter: query.data?.filter,
+    query,
+    loadMore,
+    loadPrevious,
+    loadFirstPage: () => setRowWindow(firstWindow),
+  };
 }

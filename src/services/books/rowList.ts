@@ -9,7 +9,7 @@ import {
   joinConditions,
   type RowFilter,
 } from './rowFilter';
-import { ROWS_BY_APP, ROWS_BY_PARTY, ROWS_BY_TIME } from './rowSources';
+import { chooseTimeOrderedSource } from './rowSources';
 import { buildSearchCondition, findRareMatches } from './searchQueries';
 import { parseSearchTerms } from './searchTerms';
 
@@ -45,13 +45,6 @@ const ORDER_CLAUSES: Record<RowOrder, string> = {
   newestFirst: 'ORDER BY occurredAt DESC, groupId DESC',
   oldestFirst: 'ORDER BY occurredAt, groupId',
 };
-
-function chooseOrderedSource({ partyId, upiApp }: RowFilter): SQL {
-  if (partyId !== undefined) {
-    return ROWS_BY_PARTY;
-  }
-  return upiApp ? ROWS_BY_APP : ROWS_BY_TIME;
-}
 
 /** Folds the cursor into the range: given two bounds on one side, SQLite may seek to the farther. */
 function buildPageCondition(
@@ -112,7 +105,7 @@ export function listRowPage(
     const rareMatches =
       terms && isScanLong ? await findRareMatches(database, terms) : null;
     const groupIds = await database.orm.values<[number]>(
-      sql`SELECT groupId FROM ${rareMatches ?? chooseOrderedSource(filter)}
+      sql`SELECT groupId FROM ${rareMatches ?? chooseTimeOrderedSource(filter)}
           WHERE ${condition} ${sql.raw(ORDER_CLAUSES[order])} LIMIT ${limit + 1}`
     );
     const rows = await loadListedRows(

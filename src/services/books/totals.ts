@@ -8,7 +8,7 @@ import {
   joinConditions,
   type RowFilter,
 } from './rowFilter';
-import { ROWS_BY_TIME } from './rowSources';
+import { chooseTimeOrderedSource } from './rowSources';
 import { buildSearchCondition } from './searchQueries';
 import { parseSearchTerms } from './searchTerms';
 import {
@@ -91,7 +91,7 @@ export async function getTotalsByDay(
   const sums = await store.read(({ orm }) =>
     orm.values<[dayIndex: number, ...Sum]>(
       sql`SELECT day.key, ${ROW_CATEGORY}, sum(amountPaise), count(*)
-          FROM json_each(${JSON.stringify(bounds)}) AS day CROSS JOIN ${ROWS_BY_TIME}
+          FROM json_each(${JSON.stringify(bounds)}) AS day CROSS JOIN ${chooseTimeOrderedSource(filter)}
           WHERE ${condition} GROUP BY 1, 2`
     )
   );

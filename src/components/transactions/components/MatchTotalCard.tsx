@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Totals } from '../../../services/books/totals';
 import { colors, radii, spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatCount';
 import { formatAmount } from '../../../utils/money';
 import { AppText } from '../../ui';
 
@@ -19,7 +20,10 @@ export function MatchTotalCard({
       <AppText variant="small" color="muted" isCentered>
         {[
           t('transactions.total'),
-          t('common.paymentCount', { count: received.count }),
+          t('common.paymentCount', {
+            count: received.count,
+            replace: { count: formatCount(received.count) },
+          }),
         ].join(' · ')}
       </AppText>
       <AppText variant="title" isCentered maxFontSizeMultiplier={1.3}>

@@ -1,9 +1,17 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useLiveQuery, type LiveQuery } from '../../../hooks/useLiveQuery';
 import { useRowPages } from '../../../hooks/useRowPages';
@@ -50,8 +58,15 @@ export function RowList({
   const { store } = useServices();
   const today = useToday();
   const { isRefreshing, refresh } = useSyncRefresh();
-  const { rows, hasPrevious, query, loadMore, loadPrevious } =
-    useRowPages(filter);
+  const {
+    rows,
+    hasPrevious,
+    loadedFilter,
+    query,
+    loadMore,
+    loadPrevious,
+    loadFirstPage,
+  } = useRowPages(filter);
   const { items, days, dayIndices } = useMemo(
     () => buildListLayout(rows, { hasPrevious, isGroupedByDay }),
     [rows, hasPrevious, isGroupedByDay]
@@ -67,7 +82,17 @@ export function RowList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [filter]);
+  }, [filter, loadedFilter]);
+
+  // Pressing the open tab returns to the newest row, which the window may have dropped.
+  const tabPressRef = useRef<{ scrollToTop(): void }>(null);
+  useImperativeHandle(tabPressRef, () => ({
+    scrollToTop() {
+      loadFirstPage();
+      listRef.current?.scrollToTop();
+    },
+  }));
+  useScrollToTop(tabPressRef);
 
   const status = {
     hasFailed: query.hasFailed || headerQuery.hasFailed,

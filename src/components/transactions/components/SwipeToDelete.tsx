@@ -61,7 +61,12 @@ export function SwipeToDelete({
             </AppText>
           </View>
         )}
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+        <Animated.View
+          style={[
+            isSwiping && styles.swiped,
+            { transform: [{ translateX: offset }] },
+          ]}
+        >
           {children}
         </Animated.View>
       </View>
@@ -70,6 +75,12 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
+  // Releasing a swipe is not a tap on the row.
+  swiped: {
+    pointerEvents: 'none',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
   backdrop: {
     position: 'absolute',
     inset: 0,
