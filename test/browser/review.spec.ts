@@ -41,7 +41,7 @@ test('an over-limit payment counts only after the owner adds it', async ({
   await openReview(page);
   await pressButton(page, 'Add');
   await pressButton(page, 'Add payment');
-  await pressButton(page, 'Back to Home');
+  await pressButton(page, 'Done');
 
   await expect(page.getByTestId('hero-amount')).toHaveText('₹1,25,000.00');
   await expect(page.getByText('1 message to review')).toBeHidden();

@@ -1,13 +1,19 @@
 import SearchCheck from 'lucide-react-native/icons/search-check';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServices } from '../../hooks/useServices';
+import { countReviewItems } from '../../services/review/listReviewItems';
 import { Banner } from '../ui';
-import { useReviewItems } from './hooks/useReviewItems';
 
 export function ReviewBanner() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const count = useReviewItems().data?.length ?? 0;
+  const services = useServices();
+  const { data: count = 0 } = useLiveQuery(
+    useCallback(() => countReviewItems(services), [services])
+  );
   return count === 0 ? null : (
     <Banner
       tone="info"

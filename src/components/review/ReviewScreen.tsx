@@ -79,10 +79,7 @@ export function ReviewScreen() {
               title={t('review.emptyTitle')}
               hint={t('review.emptyHint', { days: RETENTION_DAYS })}
             >
-              <Button
-                label={t('review.backToHome')}
-                onPress={navigation.goBack}
-              />
+              <Button label={t('common.done')} onPress={navigation.goBack} />
             </EmptyState>
           }
         />

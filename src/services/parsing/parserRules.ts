@@ -17,7 +17,7 @@ import {
 import { getTitlePattern } from './notifications/titles';
 
 /** Raise it with every change to the rules or the SMS grammar. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;
 
 type PackageName = keyof typeof paymentApps;
 type Field = ParserRule['field'];

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
-import { MINUTE_MS } from '../../utils/durations';
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { createSighting } from '../detection/createSighting';
 import { hasConflictingIdentifier } from '../grouping/clusters';
 import {
@@ -34,7 +34,9 @@ function createProbe(item: ReviewItem, deviceId: string): Transaction {
   return createSighting(item.retainedEvent, payment, deviceId, item.occurredAt);
 }
 
-function getSearchWindow(probe: Transaction): number[] {
+function getSearchWindow(
+  probe: Transaction
+): [amountPaise: number, from: number, to: number] {
   const { amountPaise, occurredAt } = probe;
   return amountPaise === UNKNOWN_AMOUNT
     ? [
@@ -43,6 +45,25 @@ function getSearchWindow(probe: Transaction): number[] {
         occurredAt + NARROW_WINDOW_MS,
       ]
     : [amountPaise, getEarliestMatchTime(probe), occurredAt + LATE_WINDOW_MS];
+}
+
+function getHourIndex(time: number): number {
+  return Math.floor(time / HOUR_MS);
+}
+
+function listCandidates<Item extends Transaction>(
+  probe: Transaction,
+  byHour: ReadonlyMap<number, Item[]>
+): Item[] {
+  const [amountPaise, from, to] = getSearchWindow(probe);
+  const candidates: Item[] = [];
+  for (let hour = getHourIndex(from); hour <= getHourIndex(to); hour += 1) {
+    candidates.push(...(byHour.get(hour) ?? []));
+  }
+  return candidates.filter(
+    (sighting) =>
+      amountPaise === UNKNOWN_AMOUNT || sighting.amountPaise === amountPaise
+  );
 }
 
 function scoreSighting(probe: Transaction, sighting: Transaction): number {
@@ -102,14 +123,13 @@ export async function findClaims(
   const candidates = await selectTransactions(database, CANDIDATE_CONDITION, [
     JSON.stringify(probes.map(({ probe }) => getSearchWindow(probe))),
   ]);
-  const byAmount = groupByKey(candidates, (sighting) => sighting.amountPaise);
+  const byHour = groupByKey(candidates, (sighting) =>
+    getHourIndex(sighting.occurredAt)
+  );
   const byGroup = groupByKey(candidates, (sighting) => sighting.groupId);
 
   const pairs = probes.flatMap(({ item, probe }) =>
-    (item.amountPaise === null
-      ? candidates
-      : (byAmount.get(item.amountPaise) ?? [])
-    )
+    listCandidates(probe, byHour)
       .filter((sighting) => scoreSighting(probe, sighting) > MatchScore.none)
       .map((sighting) => ({
         item,

@@ -1,25 +1,51 @@
 import type { CoreServices } from '../coreServices';
 import type { Database } from '../store/store';
 import { findClaims } from './findClaims';
-import { selectOpenItems, type ReviewItem } from './reviewTable';
+import {
+  countOpenItems,
+  selectOpenItems,
+  type ReviewItem,
+} from './reviewTable';
+
+// Home reads after every commit, so the work is bounded. `refreshReviewItems` clears older items.
+const MAX_ITEMS_MATCHED_PER_READ = 100;
 
 /** Matches on every read, so an item clears however its payment arrives: live, imported or synced. */
-export async function selectWaitingItems(
+async function findClearedIds(
   database: Database,
   { device, deviceId }: CoreServices
+): Promise<Set<string>> {
+  const newestItems = await selectOpenItems(
+    database,
+    device.clock.getTime(),
+    MAX_ITEMS_MATCHED_PER_READ
+  );
+  const claims = await findClaims(database, newestItems, deviceId);
+  return new Set(claims.map((claim) => claim.item.id));
+}
+
+export async function selectWaitingItems(
+  database: Database,
+  core: CoreServices
 ): Promise<ReviewItem[]> {
-  const items = await selectOpenItems(database, device.clock.getTime());
-  const claims = await findClaims(database, items, deviceId);
-  const clearedItems = new Set(claims.map((claim) => claim.item));
-  return items.filter((item) => !clearedItems.has(item));
+  const clearedIds = await findClearedIds(database, core);
+  const items = await selectOpenItems(database, core.device.clock.getTime());
+  return items.filter((item) => !clearedIds.has(item.id));
 }
 
 /** Returns the items that wait for the owner, newest first. */
-export async function listReviewItems(
-  core: CoreServices
-): Promise<ReviewItem[]> {
-  const items = await core.store.read((database) =>
-    selectWaitingItems(database, core)
-  );
-  return items.reverse();
+export function listReviewItems(core: CoreServices): Promise<ReviewItem[]> {
+  return core.store.read((database) => selectWaitingItems(database, core));
+}
+
+export function countReviewItems(core: CoreServices): Promise<number> {
+  return core.store.read(async (database) => {
+    const openCount = await countOpenItems(
+      database,
+      core.device.clock.getTime()
+    );
+    return openCount === 0
+      ? 0
+      : openCount - (await findClearedIds(database, core)).size;
+  });
 }

@@ -1,6 +1,8 @@
 import {
   and,
   between,
+  count,
+  desc,
   eq,
   gte,
   inArray,
@@ -30,21 +32,36 @@ export function hasIdPrefix(prefix: string): SQL {
   return between(reviewItems.id, `${prefix}:`, `${prefix};`);
 }
 
-/** Returns the items that are neither closed nor expired, oldest first. */
-export async function selectOpenItems(
+function isOpen(now: number): SQL | undefined {
+  return and(
+    isNotNull(reviewItems.doubtfulPayment),
+    gte(reviewItems.occurredAt, getExpiryTime(now))
+  );
+}
+
+export async function countOpenItems(
   { orm }: Database,
   now: number
+): Promise<number> {
+  const [row] = await orm
+    .select({ itemCount: count() })
+    .from(reviewItems)
+    .where(isOpen(now));
+  return row?.itemCount ?? 0;
+}
+
+/** Returns the items that are neither closed nor expired, newest first. */
+export async function selectOpenItems(
+  { orm }: Database,
+  now: number,
+  limit = Number.MAX_SAFE_INTEGER
 ): Promise<ReviewItem[]> {
   const rows = await orm
     .select()
     .from(reviewItems)
-    .where(
-      and(
-        isNotNull(reviewItems.doubtfulPayment),
-        gte(reviewItems.occurredAt, getExpiryTime(now))
-      )
-    )
-    .orderBy(reviewItems.occurredAt, reviewItems.id);
+    .where(isOpen(now))
+    .orderBy(desc(reviewItems.occurredAt), reviewItems.id)
+    .limit(limit);
   return rows.flatMap(({ doubtfulPayment, ...columns }) =>
     doubtfulPayment ? { ...doubtfulPayment, ...columns } : []
   );

@@ -6,6 +6,7 @@ import type {
 import type { ParserRule } from '../../../types/parserRule';
 import type { NonEmptyArray } from '../../../utils/collections';
 import { memoizeByString } from '../../../utils/memoize';
+import { findAmount } from '../findAmount';
 import { normalizeMessage } from '../normalizeMessage';
 import { compilePattern } from '../patterns';
 import {
@@ -15,8 +16,13 @@ import {
   parsePrintedAmount,
   type PaymentFacts,
 } from '../paymentFacts';
-import { findAmount } from '../findAmount';
-import { getTitlePattern, OTHER_SUBJECT, SUMMARY_OR_REWARD } from './titles';
+import { CURRENCY } from '../vocabulary';
+import {
+  CONSUMER_APPS,
+  getTitlePattern,
+  OTHER_SUBJECT,
+  SUMMARY_OR_REWARD,
+} from './titles';
 
 // Compiled on first use: a cold start pays only for the app that posted.
 const getPattern = memoizeByString(compilePattern);
@@ -24,6 +30,7 @@ const getPattern = memoizeByString(compilePattern);
 // Case-sensitive: in lower case these words continue the app's sentence and are no part of a name.
 const SENTENCE_CONTINUES =
   / (?:has|have|is|was|will|could|as|for|towards) |[A-Z].* (?:failed|declined|reversed|refunded|pending)$/;
+const EARLIER_SENTENCE = compilePattern(`${CURRENCY}\\.? ?\\d.*[.!,·•|] `);
 const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN =
   /\b(?:received|credited|(?:paid|sent) you|to your bank)\b|प्राप्त|मिले|जमा/i;
@@ -33,9 +40,13 @@ const PAYER_CLAUSE = new RegExp(
   'gi'
 );
 const SETTLEMENT_TARGET = /your bank account/i;
+const OWN_PAYMENT = /^payment of/i;
 const TIME_OF_DAY = /\d:\d\d/;
 
-/** "₹25 received" also starts rewards, summaries and settlements, so a sentence with no payer needs more evidence. */
+/**
+ * "₹25 received" also starts rewards, summaries, settlements and receipts,
+ * so a sentence with no payer needs more evidence.
+ */
 function isNamelessLookAlike(
   rule: ParserRule,
   title: string,
@@ -43,7 +54,9 @@ function isNamelessLookAlike(
 ): boolean {
   return rule.field === 'title'
     ? !TIME_OF_DAY.test(title)
-    : getPattern(OTHER_SUBJECT).test(text) || SETTLEMENT_TARGET.test(text);
+    : getPattern(OTHER_SUBJECT).test(text) ||
+        SETTLEMENT_TARGET.test(text) ||
+        (CONSUMER_APPS.has(rule.packageName) && OWN_PAYMENT.test(text));
 }
 
 /** Returns why a sentence that a rule has read cannot be trusted, or null. */
@@ -65,7 +78,7 @@ function findDoubt(
 function applyRule(
   rule: ParserRule,
   { title, text }: NotificationEvent
-): PaymentFacts | null {
+): { facts: PaymentFacts; sentence: string } | null {
   if (
     rule.titlePattern !== null &&
     !getPattern(rule.titlePattern).test(title)
@@ -78,23 +91,41 @@ function applyRule(
     return null;
   }
   const payer = match[rule.partyGroup] ?? '';
-  const isPayerLast = rule.partyGroup > rule.amountGroup;
+  const notAName =
+    rule.partyGroup > rule.amountGroup ? SENTENCE_CONTINUES : EARLIER_SENTENCE;
   const isOtherSentence =
     payer === ''
       ? isNamelessLookAlike(rule, title, text)
-      : isPayerLast && SENTENCE_CONTINUES.test(payer);
+      : notAName.test(payer);
   if (isOtherSentence) {
     return null;
   }
   const readGroup = (group: number | null) =>
     group === null ? null : (match[group] ?? null);
-  return {
+  const facts = {
     amountPaise: parsePrintedAmount(match[rule.amountGroup] ?? ''),
     partyName: cleanPayerName(payer),
     upiApp: rule.upiApp,
     upiRef: readGroup(rule.refGroup),
     appTransactionId: readGroup(rule.appIdGroup),
   };
+  return { facts, sentence: match[0].trim() };
+}
+
+/** Keeps the title and the matched sentence, and nothing of a chat-style line. */
+function createRetainedEvent(
+  event: NotificationEvent,
+  rule: ParserRule,
+  sentence: string
+): NotificationEvent {
+  const texts = {
+    title: '',
+    text: sentence,
+    titleAndText: sentence.slice(event.title.length + 1),
+  };
+  return rule.isChatStyle
+    ? { ...event, title: '', text: '' }
+    : { ...event, text: texts[rule.field] };
 }
 
 /** Sends a notification that no rule reads to Review when the app's own words suggest money in. */
@@ -141,13 +172,14 @@ export function parseNotification(
     text: normalizeMessage(rawEvent.text),
   };
   for (const rule of rules) {
-    const facts = applyRule(rule, event);
-    if (facts) {
-      return createParseResult(facts, findDoubt(rule, event.title, facts), {
-        ...event,
-        title: rule.isChatStyle ? '' : event.title,
-        text: rule.isChatStyle || rule.field === 'title' ? '' : event.text,
-      });
+    const match = applyRule(rule, event);
+    if (match) {
+      const { facts, sentence } = match;
+      return createParseResult(
+        facts,
+        findDoubt(rule, event.title, facts),
+        createRetainedEvent(event, rule, sentence)
+      );
     }
   }
   return classifyUnmatched(event, rules);

@@ -18,7 +18,7 @@ const OWN_ACCOUNT =
   ' (?:in|to|into|on) your [^\\n]{0,48}?(?:account|a/c|balance|wallet|qr|bank)(?: ?[(-]? ?[x*]*\\d{2,6}\\)?)?';
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}`;
 const TIME =
-  ' (?:at|on) \\d(?:[\\d:/, -]|[ap]m|at|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec){1,24}';
+  ' (?:at|on) \\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6})(?!\\d)){1,6}(?: ?[ap]m)?';
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d]{1,20}\\)';
 const DETAILS = `${joinAlternatives(OWN_ACCOUNT, CHANNEL, TIME, ADDRESS_IN_BRACKETS, ' successfully')}{0,3}`;
 const PAYER = `(?!${SUMMARY_OR_REWARD})([^\\n]{1,120}?)`;
@@ -91,7 +91,7 @@ export const AMOUNT_RECEIVED_HINDI: Sentence = {
 
 /** `ASHA RAO has sent ₹20 to your bank account UCO Bank-4410` */
 export const SENT_TO_ACCOUNT = createPayerFirstSentence(
-  `^${LEADING_PAYER}(?<! has)(?: has)? sent ${AMOUNT} to your (?:bank )?(?:account|a/c)[^\\n]{0,80}?${REFERENCE}\\.?(?:$|\\n)`,
+  `^${LEADING_PAYER}(?<! has)(?: has)? sent ${AMOUNT} to your (?:bank )?(?:account|a/c)[^\\n]{0,80}?${REFERENCE}${SENTENCE_END}`,
   3
 );
 

@@ -10,7 +10,7 @@ export const SUMMARY_OR_REWARD = joinAlternatives(
 export const OTHER_SUBJECT = joinAlternatives(
   '\\b(?:refund|revers|settle|cash ?back|reward|scratch|request|mandate|autopay|remind|summary|report|fail|declin|unsuccessful|pending)',
   '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo)s?\\b',
-  '\\b(?:not received|first payment|received your|up ?to)\\b|^pay ',
+  '\\b(?:not received|first payment|received (?:your|by)|up ?to)\\b|^pay ',
   SUMMARY_OR_REWARD,
   'अनुरोध|विफल|नहीं|रिफंड|कैशबैक|सेटलमेंट'
 );
@@ -25,8 +25,8 @@ const APP_TITLE = `^${joinAlternatives(
 /** Any title that names no other subject before the payer's name. */
 const NEUTRAL_TITLE = `^(?!(?:(?! from )[^]){0,200}?${OTHER_SUBJECT})`;
 
-// Their notifications also carry chats, or a shop's orders and adverts.
-const PACKAGES_WITH_CHATS = new Set([
+/** Their notifications also carry chats and the owner's own purchases. */
+export const CONSUMER_APPS = new Set([
   'com.phonepe.app',
   'com.google.android.apps.nbu.paisa.user',
   'net.one97.paytm',
@@ -35,5 +35,5 @@ const PACKAGES_WITH_CHATS = new Set([
 
 /** Returns the pattern of the titles under which the text is the app's own. */
 export function getTitlePattern(packageName: string): string {
-  return PACKAGES_WITH_CHATS.has(packageName) ? APP_TITLE : NEUTRAL_TITLE;
+  return CONSUMER_APPS.has(packageName) ? APP_TITLE : NEUTRAL_TITLE;
 }

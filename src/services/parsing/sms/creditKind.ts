@@ -10,7 +10,8 @@ const NOT_A_PAYMENT = compilePattern(
     'settle(?:ment|d)|payout|upi lite|top-?up|blocked|lien|application|complaint',
     // SBI's narration of a refund.
     'upi/ref(?=/)',
-    '(?:bob|one|super)?card|cc|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    '(?:bob|one|super)?card|cc(?! a/c)|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    'closure|proceeds|sweep|redemption|disburs(?:al|ed|ement)|fd|rd',
     'fastag|demat|ppf|policy|premium|gift',
     'otp (?:is|for)|is (?:your|the) otp'
   )}\\b`,

@@ -27,7 +27,7 @@ const BANK_CODE =
 const IFSC =
   /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|[A-Z]{4}0[A-Z\d]{6})$/;
 const IFSC_SHAPE = /^[A-Z]{4}$/;
-const TIME_OR_NUMBER = /^[\d:. -]*$/;
+const TIME_OR_NUMBER = /^ ?\d[\d:. -]*$/;
 const PAYER_LABEL = /^ ?(?:(?:from|fr|by)[ :]+)?/i;
 
 function isPayerField(field: string): boolean {
@@ -61,7 +61,9 @@ export function findNarration(text: string): Narration | null {
   const separator = slashFields === undefined ? '-' : '/';
   const referenceEnd = match.index + matchedText.length;
   const rest = text.slice(referenceEnd, referenceEnd + MAX_NAME_LENGTH);
-  const leadingFields = (slashFields ?? hyphenFields ?? '').split(separator);
+  const leadingFields = (slashFields ?? hyphenFields ?? '')
+    .split(separator)
+    .slice(0, -1);
   // In `UPI/KVBL/700811223344/ Asha Rao` the space marks the payer, whichever bank precedes.
   const payerBank = rest.startsWith('/ ') ? IFSC_SHAPE : IFSC;
   const leadingPayer = leadingFields.find(

@@ -10,17 +10,19 @@ export interface PayerSpan {
 }
 
 const LEAD_IN =
-  /\b(?:from|frm|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|sender)[\s:-]{1,3})?/gi;
+  /\b(?:from|frm|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|sender)[\s:-]{1,3}|upi:(?=[a-z])|(?:a\/c|account) [x*\d]{4,20}\/)?/gi;
 const SUBJECT = compilePattern(
   `^((?:dear [^,]{1,40}, )?)(?!you\\b|money\\b|payment\\b|${CURRENCY})([^,:;\\n]{1,60}?) (?:has )?(?:sent|paid|transferred) (?:you )?${CURRENCY}`
 );
 const ACCOUNT_OR_PHONE = compilePattern(
-  `^(?:the )?(?:${YOUR}|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|of\\b|[x*.\\d]{2}))`,
+  `^(?:the )?(?:${YOUR} (?:[a-z\\d&]+ ){0,4}(?:${ACCOUNT}|vpa|upi|wallet|card)|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|of\\b|[x*.\\d]{2}))`,
   '^mob(?:ile)?[ .:]*(?:bk|banking|no|number|[x*+\\d]+)\\b',
   `^(?:[a-z]+ ){0,3}bank ${ACCOUNT}`
 );
 // "By" also introduces the amount and the channel.
 const AMOUNT_START = compilePattern(`^${CURRENCY}[\\s.:]{0,3}(?:\\d|rs\\b)`);
+const NAME_WITH_AMOUNT =
+  /^RS ?\d+ (?!(?:ON|FROM|BY|VIA|THRU|THROUGH|TOWARDS|FOR|IN|AT|DT|UPI|REF|RRN)\b)[A-Z\d]/;
 const CHANNEL = compilePattern(
   '^(?:[a-z]+[ -])?upi$',
   '^(?:upi|bhim|imps|neft|rtgs|n?ach|ecs|transfer|trf|clearing|clg|che?q(?:ue)?|cash|atm|bank|you|u|reversal|refund|interest|cashback|way)(?:$|inward|[^a-z ]| (?:\\d|(?:of|from|for|by|no|ref|rrn|txn|upi|cr|credit|transfer|transaction|payment|deposit|mode|reversal|refund)\\b))'
@@ -43,14 +45,20 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
         text.slice(Math.max(index - OWN_ACCOUNT_LENGTH, 0), index)
       )
     : addressLabel ||
-      (byWord && AMOUNT_START.test(candidate)) ||
+      (byWord &&
+        AMOUNT_START.test(candidate) &&
+        !NAME_WITH_AMOUNT.test(candidate)) ||
       ACCOUNT_OR_PHONE.test(candidate);
   if (isOtherPhrase) {
     return null;
   }
   const payerText = candidate.slice(0, measurePayer(candidate));
   const name = extractPayerName(payerText);
-  return name === '' || (!isAddress && (byWord ? CHANNEL : RAIL).test(name))
+  const isChannel =
+    !isAddress &&
+    (byWord ? CHANNEL : RAIL).test(name) &&
+    !candidate.startsWith(' thru UPI', payerText.length);
+  return name === '' || isChannel
     ? null
     : { name, startIndex, endIndex: startIndex + payerText.length };
 }

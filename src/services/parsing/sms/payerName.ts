@@ -13,7 +13,9 @@ const LEADING_ADDRESS =
   /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?(?: ?\((?!upi\)|[a-z ]*bank)([a-z][a-z .'&]+)\))?/i;
 // Each ending needs its object, so that "HOLD ON TAILORS" and "SRI UPI TRADERS" stay whole.
 const NAME_END = compilePattern(
-  '[;,()|"\\n]|\\s-|--|/(?<!\\b[msdwc]/(?=[so]\\b))',
+  '\\((?![a-z .&]{1,30}\\))|\\)(?<!\\([a-z .&]{1,30}\\))',
+  '\\([a-z .&]{0,30}(?:bank|upi|imps|neft|refund|revers)',
+  '[;,|"\\n]|\\s-|--|/(?<!\\b[msdwc]/(?=[so]\\b))',
   `\\.(?<!\\b${NAME_ABBREVIATION}\\.)(?: |$)`,
   ' (?:on|at|dt|dated)[ .:]{1,2}(?:date[ :]{1,2})?(?:[a-z]{3,9} )?\\d',
   ' \\d{1,4}[-/:][a-z\\d]{2}',
@@ -21,15 +23,15 @@ const NAME_END = compilePattern(
   ` (?:by|with) (?:${REFERENCE_LABEL}|imps|neft|rtgs)\\b`,
   ` (?:in|to|into) (?:${YOUR}|(?:[a-z\\d]+ ){0,3}${ACCOUNT})`,
   ' a/c\\b',
-  `[ .-](?:(?:${REFERENCE_LABEL}|imps|neft|rtgs)[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
+  `[ .-](?:(?:imps|neft|rtgs)[ -])?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
   `[ .]${BALANCE_LABEL}[ .:-]{0,3}(?:is|in|rs|₹|\\d)`,
   '[ .](?:not (?:you|u)\\b|if not\\b|never share|do not\\b|call \\d|info ?[:-]|thank you)',
   '\\. (?:your|for|if|please|team|the) ',
-  '-(?:[a-z& ]{0,24}bank[a-z ]{0,16}|[a-z]{3,4})\\.?$'
+  '-(?:[a-z& ]{0,24}bank[a-z ]{0,16}|sbi|pnb|bob|c?boi|iob|kvb|tmb|cub|ippb|jpbl)\\.?$'
 );
 // Case-sensitive: in lower case these words are the bank's, in a name they are capitalised.
 const SENTENCE_CONTINUES =
-  / (?:for|towards|against|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:failed|declined|reversed|refunded|credited|received))\b/;
+  / (?:for (?:UPI|order|refund|reversal|failed)|towards|against|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:for|failed|declined|reversed|refunded|credited|received))\b/;
 const NAME_BEFORE_ADDRESS =
   /^(?:([^@]* [^@ \d.-]+|[A-Z]{2,})-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
 // Some SMS gateways print the `@` of an address as `_` or `¡`.

@@ -3,7 +3,7 @@ import { findPayer } from './payer';
 
 export interface MessageParts {
   payerName: string;
-  /** The bank's own words: the message without the payer, UPI addresses and the remark. */
+  /** The bank's own words: the message without names, UPI addresses and the remark. */
   bankText: string;
   textWithoutRemark: string;
 }
@@ -13,6 +13,7 @@ export const PAYER_MARK = '§';
 
 const REMARK_LABEL =
   /\b(?:(?:payer )?(?:remarks?|rmks?)|note|msg|message|comments?|purpose) ?(?:[:"']|- )(?! ?upi\/)|\bpayer remark/i;
+const OWNER_GREETING = /^(?:Dear|Hi) (?![A-Z ]*UPI)[A-Z .&/]{2,40},/;
 const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+/gi;
 
 function removeRemark(text: string): string {
@@ -39,7 +40,7 @@ export function splitMessage(message: string): MessageParts {
   }
   return {
     payerName: (narration?.payerName || payer?.name) ?? '',
-    bankText,
+    bankText: bankText.replace(OWNER_GREETING, ''),
     textWithoutRemark: narration?.mayHaveRemark
       ? text.slice(0, narration.endIndex)
       : text,
