@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHealth, useHealthMonitor } from '../../hooks/useHealth';
 import type { RootScreenProps } from '../../types/navigation';
@@ -7,6 +7,7 @@ import { BatterySteps } from './components/BatterySteps';
 import { LastHeardPayment } from './components/LastHeardPayment';
 import { PassedChecks } from './components/PassedChecks';
 import { ProblemCard } from './components/ProblemCard';
+import { RestrictedSettingsHelp } from './components/RestrictedSettingsHelp';
 import { StatusCard } from './components/StatusCard';
 import { TestAnnouncementButton } from './components/TestAnnouncementButton';
 
@@ -37,7 +38,10 @@ export function HealthScreen({ navigation }: RootScreenProps<'Health'>) {
       {health && (
         <>
           {health.problems.map((problem) => (
-            <ProblemCard key={problem} problem={problem} />
+            <Fragment key={problem}>
+              <ProblemCard problem={problem} />
+              {problem === 'accessOff' && <RestrictedSettingsHelp />}
+            </Fragment>
           ))}
           <LastHeardPayment />
           <BatterySteps manufacturer={health.listener.manufacturer} />

@@ -9,7 +9,6 @@ import { colors, spacing, type ColorName } from '../../../theme';
 import type { HealthProblem, ProblemSeverity } from '../../../types/health';
 import { AppText, Button, Card, ErrorText, Icon } from '../../ui';
 import { PROBLEM_ICONS } from '../problemIcons';
-import { RestrictedSettingsHelp } from './RestrictedSettingsHelp';
 import { SystemSettingsButton } from './SystemSettingsButton';
 
 const SEVERITY_COLORS: Record<ProblemSeverity, ColorName> = {
@@ -50,7 +49,6 @@ export function ProblemCard({ problem }: ProblemCardProps) {
         isBusy={fix.isRunning}
       />
       <ErrorText message={fix.errorMessage} />
-      {problem === 'accessOff' && <RestrictedSettingsHelp />}
       {problem === 'listenerStopped' && (
         <>
           <AppText variant="small" color="secondary">
