@@ -60,6 +60,19 @@ test('a cancelled export is not shared', async ({ page }) => {
     .toEqual(['Khanak_Tulsi-Kirana_2027-01-28.pdf']);
 });
 
+test('a tap outside the progress dialog does not cancel the export', async ({
+  page,
+}) => {
+  const suspended = await suspendNextExport(page);
+  await tapButton(page, 'Export PDF');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(10, 10);
+  await suspended.evaluate(({ resumeExport }) => resumeExport());
+
+  await expect.poll(() => listSharedFileNames(page)).toHaveLength(1);
+});
+
 test('a failed export names the cause and can be retried', async ({ page }) => {
   await updatePhoneState(page, { storageFault: 'diskFull' });
   await tapButton(page, 'Export PDF');

@@ -7,6 +7,7 @@ import {
 } from '../../../src/services/export';
 import { addParty } from '../../../src/services/ledger/partyActions';
 import { rowCodec } from '../../../src/services/store/transactionTable';
+import { yieldToEventLoop } from '../../../src/utils/async';
 import { DAY_MS } from '../../../src/utils/durations';
 import { getPeriodRange } from '../../../src/utils/periods';
 import { createPhonePeNotification } from '../../support/events';
@@ -150,19 +151,20 @@ describe('with 5,000 rows today and one three days ago', () => {
   });
 });
 
-test('a payment that arrives during an export is announced before the export ends', async () => {
+test('a payment that arrives during an export is announced before the pages are finished', async () => {
   const phone = await startReportPhone(createPayments(3000));
-  const onProgress = jest
-    .fn()
-    .mockImplementationOnce(() =>
-      setTimeout(() =>
-        phone.postNotification(
-          createPhonePeNotification({ postedAt: CURRENT_TIME })
-        )
-      )
-    );
-  await exportPdf(phone.services, { range: TODAY }, { onProgress });
+  const onProgress = jest.fn();
+  const exporting = exportPdf(phone.services, { range: TODAY }, { onProgress });
+
+  await yieldToEventLoop();
+  await phone.postNotification(
+    createPhonePeNotification({ postedAt: CURRENT_TIME })
+  );
+  const [fractionWhenAnnounced] = onProgress.mock.lastCall;
+  await exporting;
+
   expect(phone.listSpokenTexts()).toEqual(['Received rupees 250 from Ravi']);
+  expect(fractionWhenAnnounced).toBeLessThan(0.8);
 });
 
 describe("a party's statement", () => {

@@ -7,6 +7,9 @@ interface ExportStatusProps {
   exporter: Exporter;
 }
 
+/** The second tap of a double tap lands outside the dialog, and must not cancel the export. */
+function ignoreCloseRequest(): void {}
+
 /** The dialog or sheet for the exporter's state. */
 export function ExportStatus({ exporter }: ExportStatusProps) {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function ExportStatus({ exporter }: ExportStatusProps) {
         <Dialog
           title={title}
           message={t('export.progressHint')}
-          onClose={dismissExport}
+          onClose={ignoreCloseRequest}
         >
           <ProgressBar label={title} fraction={state.fraction} />
           {cancelButton}
