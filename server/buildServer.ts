@@ -26,6 +26,20 @@ export interface ServerOptions extends Pick<
   logLevel?: LogLevel;
 }
 
+/** A keep-alive connection that is busy when shutdown begins would otherwise hold the server open. */
+function closeBusyConnectionsAtShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
+}
+
 /** Builds the API without listening. The caller closes `store` after closing the server. */
 export async function buildServer({
   store,
@@ -54,6 +68,7 @@ export async function buildServer({
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
   registerErrorReplies(app);
+  closeBusyConnectionsAtShutdown(app);
 
   app.get('/health', async (request) => {
     try {

@@ -32,6 +32,11 @@ export function registerErrorReplies(app: FastifyInstance): void {
     if (code === 'server_error') {
       request.log.error({ err: error }, 'Request failed');
     }
+    if (code === 'too_large') {
+      // Closing mid-upload would reset the connection before the client reads the refusal.
+      reply.removeHeader('connection');
+      request.raw.unpipe().resume();
+    }
     const body: ErrorReply = { error: code, message, ...extras.fields };
     reply
       .code(ERROR_STATUS_CODES[code])

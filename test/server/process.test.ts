@@ -50,6 +50,7 @@ test('SIGTERM finishes the push in flight, then exits with 0', async () => {
     );
   });
   expect(response.data.transactions.accepted).toEqual([transaction.id]);
+  expect(response.headers.connection).toBe('close');
   expect(await server.process.waitForExit()).toBe(0);
 });
 

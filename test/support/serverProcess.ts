@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { serverSettingsSchema } from '../../server/settings';
 import { waitUntil } from './waitUntil';
 
-const PROJECT_DIRECTORY = join(__dirname, '../..');
+const PROJECT_DIRECTORY = join(__filename, '../../..');
 const LISTENING_MESSAGE = /listening at (http:\/\/[\d.:]+)"/;
 // Blank means unset, so no setting leaks in from the developer's shell.
 const BLANK_SETTINGS = Object.fromEntries(
