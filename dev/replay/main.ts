@@ -44,6 +44,11 @@ async function runReplay(): Promise<number> {
     await readFile(resolveArgumentPath(inputPath), 'utf8')
   );
   errors.forEach((error) => console.error(`${inputPath}: ${error}`));
+  if (cases.length === 0) {
+    throw new Error(
+      `${inputPath} has no case: expected one JSON object a line`
+    );
+  }
   const lastEventCase = cases
     .filter((replayCase) => 'events' in replayCase)
     .at(-1);
