@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import SqliteDatabase from 'better-sqlite3';
 import type { Services } from '../../src/services/createServices';
 import type { SqlConnection, SqlValue } from '../../src/types/device';
@@ -45,6 +46,12 @@ export async function startNodePhone({
     openDatabase: () => openNodeDatabase(databasePath),
     readFont: (fileName) => readFile(path.join(FONT_DIRECTORY, fileName)),
     ...options,
+    // The phone compresses natively, so Node does too.
+    overrides: {
+      encodeGzipBody: (json) =>
+        new Uint8Array(gzipSync(json, { level: 1 })).buffer,
+      ...options.overrides,
+    },
   });
   return { ...phone, services: await phone.runtime.getServices() };
 }

@@ -5,6 +5,7 @@ import { createTransaction } from '../../src/services/store/recordChanges';
 import { saveTransactions } from '../../src/services/store/saveTransactions';
 import type { Party, Transaction, UpiApp } from '../../src/types/records';
 import { DAY_MS, SECOND_MS } from '../../src/utils/durations';
+import { createId } from '../../src/utils/ids';
 import {
   pickAmountPaise,
   pickPersonName,
@@ -50,7 +51,7 @@ function generateParties(
     names.add(pickPersonName(random));
   }
   return [...names].map((name) => ({
-    id: random.nextUuid(),
+    id: createId(createdAt, random.nextUuid()),
     name,
     phone: null,
     rememberedNames: [],
@@ -82,7 +83,7 @@ function generateRowRecords(
     const direction = party && kind >= 0.05 ? 'given' : 'received';
     const note = direction === 'given' ? random.pickItem(SAMPLE_NOTES) : null;
     const fields = {
-      id: random.nextUuid(),
+      id: createId(occurredAt, random.nextUuid()),
       amountPaise,
       partyName: party?.name ?? '',
       partyId,
@@ -141,7 +142,7 @@ function generateRowRecords(
   }
   return sightings.map((sighting) => ({
     ...sighting,
-    id: random.nextUuid(),
+    id: createId(sighting.createdAt, random.nextUuid()),
     partyId,
     isAutoLinked: partyId !== null,
   }));

@@ -3,8 +3,6 @@ import type { SqlConnection, SqlValue } from '../types/device';
 
 export async function openDatabase(): Promise<SqlConnection> {
   const database = open({ name: 'khanak.sqlite' });
-  // Android has no /tmp, which large sorts and VACUUM would otherwise write to.
-  await database.execute('PRAGMA temp_store = MEMORY');
   return {
     async queryRows(sql, params = []) {
       const { rawRows } = await database.executeRaw(sql, params);

@@ -76,14 +76,9 @@ export function hasSameKeyAndWhen(left: Sighting, right: Sighting): boolean {
   );
 }
 
-/** Scores two notifications as repeats on one phone. */
-export function scoreRepeat(left: Sighting, right: Sighting): number {
+function scoreRepeatTiming(left: Sighting, right: Sighting): number {
   const distance = getTimeDistance(left, right);
-  if (
-    distance > LATE_WINDOW_MS ||
-    left.deviceId !== right.deviceId ||
-    !hasSamePayer(left, right)
-  ) {
+  if (distance > LATE_WINDOW_MS) {
     return MatchScore.none;
   }
   if (hasSameKeyAndWhen(left, right)) {
@@ -109,6 +104,17 @@ export function scoreRepeat(left: Sighting, right: Sighting): number {
     Math.floor(left.occurredAt / MINUTE_MS) ===
     Math.floor(right.occurredAt / MINUTE_MS);
   return isSameMinute ? MatchScore.repeat : MatchScore.none;
+}
+
+/** Scores two notifications as repeats on one phone. */
+export function scoreRepeat(left: Sighting, right: Sighting): number {
+  const score = scoreRepeatTiming(left, right);
+  // Names are compared last, because that costs the most.
+  const isRepeat =
+    score !== MatchScore.none &&
+    left.deviceId === right.deviceId &&
+    hasSamePayer(left, right);
+  return isRepeat ? score : MatchScore.none;
 }
 
 /** Scores two notifications from different phones. */

@@ -17,7 +17,7 @@ export function createTransaction(
   fields: TransactionFields,
   now: number
 ): Transaction {
-  const id = fields.id ?? createId();
+  const id = fields.id ?? createId(now);
   return {
     id,
     rawHash: `id:${id}`,

@@ -51,7 +51,11 @@ export async function saveTransactions(
   const changed = records.map((record, index): StoredTransaction => {
     const previous = previousById.get(record.id);
     const localId = previous?.localId ?? highestLocalId + index + 1;
-    return { ...record, localId, groupId: previous?.groupId ?? localId };
+    const groupId = previous?.groupId ?? localId;
+    return Object.assign(transactionCodec.createBlankRecord(), record, {
+      localId,
+      groupId,
+    });
   });
 
   const groups = [

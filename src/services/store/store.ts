@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue } from '../../types/device';
 import type { Unsubscribe } from '../../types/observable';
+import { yieldToEventLoop } from '../../utils/async';
 import { createEmitter } from '../../utils/observable';
 import { applyMigrations } from './applyMigrations';
 import { runInTransaction } from './runInTransaction';
@@ -22,7 +23,7 @@ export interface WriteOptions {
   isUrgent?: boolean;
 }
 
-type Operation<Result> = (database: Database) => Promise<Result>;
+export type Operation<Result> = (database: Database) => Promise<Result>;
 
 /** The repository's entry point. Operations run one at a time and must not nest. */
 export interface Store {
@@ -32,6 +33,14 @@ export interface Store {
     operation: Operation<Result>,
     options?: WriteOptions
   ): Promise<Result>;
+  /**
+   * Runs `steps` in order, in as few transactions as possible. It yields after each step and
+   * commits early when an urgent write is waiting, so only a single step is atomic.
+   */
+  writeSteps(
+    steps: readonly Operation<unknown>[],
+    options?: WriteOptions
+  ): Promise<void>;
   subscribe(listener: (origin: ChangeOrigin) => void): Unsubscribe;
   close(): Promise<void>;
 }
@@ -41,6 +50,10 @@ const PRAGMAS = [
   // FULL syncs the log at every commit, so a committed payment survives power loss.
   'synchronous = FULL',
   'cache_size = -16000',
+  // Android has no /tmp for statement journals, large sorts and VACUUM.
+  'temp_store = MEMORY',
+  // A bulk write changes the same index pages in many commits; this copies them back less often.
+  'wal_autocheckpoint = 4000',
 ];
 
 function createOrm(connection: SqlConnection): SqliteRemoteDatabase {
@@ -82,17 +95,44 @@ export async function openStore(
   // Reads take the mutex too: on one connection they would see uncommitted rows.
   const mutex = new Mutex();
   const changes = createEmitter<ChangeOrigin>();
+  let urgentWriteCount = 0;
+
+  async function write<Result>(
+    operation: Operation<Result>,
+    { origin = 'local', isUrgent = false }: WriteOptions = {}
+  ): Promise<Result> {
+    const priority = isUrgent ? 1 : 0;
+    urgentWriteCount += priority;
+    const result = await mutex.runExclusive(
+      () => {
+        urgentWriteCount -= priority;
+        return runInTransaction(connection, () => operation(database));
+      },
+      { priority }
+    );
+    changes.emit(origin);
+    return result;
+  }
+
+  async function writeSteps(
+    steps: readonly Operation<unknown>[],
+    options?: WriteOptions
+  ): Promise<void> {
+    const remainingSteps = [...steps];
+    while (remainingSteps.length > 0) {
+      await write(async () => {
+        do {
+          await remainingSteps.shift()?.(database);
+          await yieldToEventLoop();
+        } while (remainingSteps.length > 0 && urgentWriteCount === 0);
+      }, options);
+    }
+  }
 
   return {
     read: (operation) => mutex.runExclusive(() => operation(database)),
-    async write(operation, { origin = 'local', isUrgent = false } = {}) {
-      const result = await mutex.runExclusive(
-        () => runInTransaction(connection, () => operation(database)),
-        { priority: isUrgent ? 1 : 0 }
-      );
-      changes.emit(origin);
-      return result;
-    },
+    write,
+    writeSteps,
     subscribe: changes.subscribe,
     close: () => mutex.runExclusive(() => connection.close()),
   };

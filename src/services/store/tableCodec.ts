@@ -1,9 +1,10 @@
 import type { Column } from 'drizzle-orm';
 import type { SqlConnection, SqlValue } from '../../types/device';
-import { splitIntoChunks } from '../../utils/collections';
 
 /** Bulk reads and writes of whole records, bypassing drizzle's per-value query builder. */
 export interface TableCodec<Entity> {
+  /** Returns an object with every column null. Filling it is much faster than adding properties. */
+  createBlankRecord(): object;
   selectRecords(
     connection: SqlConnection,
     condition: string,
@@ -20,54 +21,46 @@ export interface TableCodec<Entity> {
   ): Promise<void>;
 }
 
-const RECORDS_PER_INSERT = 100;
-
 export function createTableCodec<Entity extends Record<string, unknown>>(
   tableName: string,
   columnsByName: Record<keyof Entity, Column>
 ): TableCodec<Entity> {
   const columns = Object.values<Column>(columnsByName);
-  const columnList = columns.map((column) => column.name).join(', ');
-  const placeholders = `(${columns.map(() => '?').join(',')})`;
+  const columnNames = columns.map((column) => column.name);
+  const blankRecord = Object.fromEntries(
+    columnNames.map((name) => [name, null])
+  );
+  const createBlankRecord = (): Record<string, unknown> => ({ ...blankRecord });
+  // One JSON parameter keeps the statement short and crosses into native code once.
+  // `->>` stores a boolean as 0 or 1 and an array as JSON text, as drizzle does.
+  const insertStatement = `INSERT INTO ${tableName} (${columnNames.join()})
+    SELECT ${columnNames.map((_name, index) => `value ->> '$[${index}]'`).join()} FROM jsonb_each(?)`;
 
   function decodeRecord(values: SqlValue[]): Entity {
-    const record: Record<string, unknown> = {};
+    const record = createBlankRecord();
     columns.forEach((column, index) => {
-      const value = values[index];
-      record[column.name] =
-        value === null ? null : column.mapFromDriverValue(value);
+      if (values[index] !== null) {
+        record[column.name] = column.mapFromDriverValue(values[index]);
+      }
     });
     return record as Entity;
   }
 
-  function encodeRecords(records: readonly Entity[]): SqlValue[] {
-    const params: SqlValue[] = [];
-    for (const record of records) {
-      for (const column of columns) {
-        const value = record[column.name];
-        params.push(
-          value === null ? null : (column.mapToDriverValue(value) as SqlValue)
-        );
-      }
-    }
-    return params;
-  }
-
   return {
+    createBlankRecord,
     async selectRecords(connection, condition, params) {
       const rows = await connection.queryRows(
-        `SELECT ${columnList} FROM ${tableName} WHERE ${condition}`,
+        `SELECT ${columnNames.join()} FROM ${tableName} WHERE ${condition}`,
         params
       );
       return rows.map(decodeRecord);
     },
     async insertRecords(connection, records) {
-      for (const chunk of splitIntoChunks(records, RECORDS_PER_INSERT)) {
-        const values = chunk.map(() => placeholders).join(',');
-        await connection.runStatement(
-          `INSERT INTO ${tableName} (${columnList}) VALUES ${values}`,
-          encodeRecords(chunk)
+      if (records.length > 0) {
+        const rows = records.map((record) =>
+          columnNames.map((name) => record[name])
         );
+        await connection.runStatement(insertStatement, [JSON.stringify(rows)]);
       }
     },
     async deleteRecords(connection, column, values) {

@@ -1,8 +1,7 @@
 import { compareVersions } from '../../../protocol/conflicts';
 import type { PullReply, WireRecord } from '../../../protocol/messages';
-import { yieldToEventLoop } from '../../utils/async';
 import { splitIntoChunks } from '../../utils/collections';
-import type { Database, Store } from '../store/store';
+import type { Database, Operation, Store } from '../store/store';
 import type { SessionApi } from './apiClient';
 import {
   writeSyncCursor,
@@ -17,7 +16,7 @@ import {
 import { markSynced } from './syncStates';
 
 // Bounds how long a live payment waits for the store during a restore.
-const RECORDS_PER_COMMIT = 500;
+const RECORDS_PER_STEP = 500;
 
 async function mergeRecords<Wire extends WireRecord>(
   database: Database,
@@ -44,17 +43,13 @@ async function mergeRecords<Wire extends WireRecord>(
   await table.saveServerVersions(database, winning);
 }
 
-async function mergeInChunks<Wire extends WireRecord>(
-  store: Store,
+function createMergeSteps<Wire extends WireRecord>(
   table: SyncedTable<Wire>,
   pulled: readonly Wire[]
-): Promise<void> {
-  for (const chunk of splitIntoChunks(pulled, RECORDS_PER_COMMIT)) {
-    await store.write((database) => mergeRecords(database, table, chunk), {
-      origin: 'sync',
-    });
-    await yieldToEventLoop();
-  }
+): Operation<void>[] {
+  return splitIntoChunks(pulled, RECORDS_PER_STEP).map(
+    (chunk) => (database) => mergeRecords(database, table, chunk)
+  );
 }
 
 function advanceCursor(
@@ -99,11 +94,14 @@ export async function pullChanges(
     pendingPage = page.hasMore ? requestPage(nextCursor) : null;
     pendingPage?.catch(() => undefined);
     reportProgress(nextCursor.restore ?? null);
-    await mergeInChunks(store, PARTIES_TABLE, page.parties);
-    await mergeInChunks(store, TRANSACTIONS_TABLE, page.transactions);
-    await store.write((database) => writeSyncCursor(database, nextCursor), {
-      origin: 'sync',
-    });
+    await store.writeSteps(
+      [
+        ...createMergeSteps(PARTIES_TABLE, page.parties),
+        ...createMergeSteps(TRANSACTIONS_TABLE, page.transactions),
+        (database) => writeSyncCursor(database, nextCursor),
+      ],
+      { origin: 'sync' }
+    );
     cursor = nextCursor;
   }
   return cursor;

@@ -78,3 +78,16 @@ test('a read never sees a write that is rolled back', async () => {
   await expect(failedWrite).rejects.toThrow('Injected failure');
   expect(await concurrentRead).toBeNull();
 });
+
+test('an urgent write runs between the steps of a long one', async () => {
+  const store = await openStore(() => openNodeDatabase(':memory:'));
+  const order = [];
+  await store.writeSteps([
+    async () => {
+      void store.write(async () => order.push('urgent'), { isUrgent: true });
+    },
+    async () => order.push('second step'),
+  ]);
+
+  expect(order).toEqual(['urgent', 'second step']);
+});
