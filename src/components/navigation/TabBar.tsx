@@ -20,6 +20,14 @@ const TABS = [
 /** Sizes each tab to its label: equal fifths would truncate the longer words. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+
+  function selectTab(routeName: string): void {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
@@ -29,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={routeName}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <View

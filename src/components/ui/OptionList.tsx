@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   option: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

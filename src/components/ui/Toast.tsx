@@ -14,8 +14,8 @@ import { Button } from './Button';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 92;
+// Clears a screen's footer, and the tab bar with a floating button above it.
+const BOTTOM_OFFSET = 132;
 
 export interface Toast {
   message: string;
