@@ -31,7 +31,7 @@ export async function exportPdf(
   const { renderStatement } = await import('./pdf/renderStatement');
   const bytes = await renderStatement(
     statement,
-    fileSystem.readFont,
+    fileSystem,
     job.createStage(0.2, 0.95)
   );
 

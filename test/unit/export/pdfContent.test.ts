@@ -7,7 +7,6 @@ import {
 } from '../../../src/services/export';
 import { addParty } from '../../../src/services/ledger/partyActions';
 import { rowCodec } from '../../../src/services/store/transactionTable';
-import { yieldToEventLoop } from '../../../src/utils/async';
 import { DAY_MS } from '../../../src/utils/durations';
 import { getPeriodRange } from '../../../src/utils/periods';
 import { createPhonePeNotification } from '../../support/events';
@@ -151,20 +150,22 @@ describe('with 5,000 rows today and one three days ago', () => {
   });
 });
 
-test('a payment that arrives during an export is announced before the pages are finished', async () => {
-  const phone = await startReportPhone(createPayments(3000));
-  const onProgress = jest.fn();
-  const exporting = exportPdf(phone.services, { range: TODAY }, { onProgress });
+test('a payment that arrives while rows are drawn is announced before the file is saved', async () => {
+  const phone = await startReportPhone(createPayments(5000));
+  const payment = createPhonePeNotification({ postedAt: CURRENT_TIME });
+  let timer: NodeJS.Timeout | undefined;
+  let spokenTexts: string[] = [];
+  // Between these fractions the export does no I/O, so only its own yields let the timer fire.
+  function onProgress(fraction: number): void {
+    if (fraction > 0.22 && fraction < 0.87) {
+      timer ??= setTimeout(() => phone.postNotification(payment));
+      spokenTexts = phone.listSpokenTexts();
+    }
+  }
 
-  await yieldToEventLoop();
-  await phone.postNotification(
-    createPhonePeNotification({ postedAt: CURRENT_TIME })
-  );
-  const [fractionWhenAnnounced] = onProgress.mock.lastCall;
-  await exporting;
+  await exportPdf(phone.services, { range: TODAY }, { onProgress });
 
-  expect(phone.listSpokenTexts()).toEqual(['Received rupees 250 from Ravi']);
-  expect(fractionWhenAnnounced).toBeLessThan(0.8);
+  expect(spokenTexts).toEqual(['Received rupees 250 from Ravi']);
 });
 
 describe("a party's statement", () => {

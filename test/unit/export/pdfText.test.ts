@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { TTFFont } from 'fontkit/formats/TTFFont';
-import { decodePDFRawStream, PDFDocument, type PDFRawStream } from 'pdf-lib';
+import { decodePDFRawStream, PDFDocument, PDFRawStream } from 'pdf-lib';
 import type { NodePhone } from '../../../dev/node/nodePhone';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../protocol/records';
 import { exportPdf } from '../../../src/services/export';
@@ -77,6 +77,21 @@ test('only the fonts that the text needs are read', async () => {
     'NotoSansGujarati.ttf',
     'NotoSans_bold.ttf',
   ]);
+});
+
+test('a second export embeds the same streams from the cached fonts', async () => {
+  const phone = await startReportPhone([{ partyName: 'José कुऱ्हाडे' }]);
+  async function exportStreams() {
+    const { context } = await PDFDocument.load(await exportAllRows(phone));
+    return context
+      .enumerateIndirectObjects()
+      .flatMap(([, object]) =>
+        object instanceof PDFRawStream ? [object.getContentsString()] : []
+      );
+  }
+  const expected = await exportStreams();
+  expect(expected).not.toHaveLength(0);
+  expect(await exportStreams()).toEqual(expected);
 });
 
 test('the longest name and note wrap in full within their column', async () => {

@@ -1,6 +1,6 @@
-import type { Font } from 'fontkit/core';
 import type { FileSystem } from '../../../types/device';
 import type { ExportJob } from '../exportJob';
+import { openFont } from './openFont';
 import { listRequiredScripts } from './scriptRuns';
 import { createSubsetFont, type SubsetFont } from './subsetFont';
 
@@ -18,29 +18,7 @@ function getFontName(family: string, weight: FontWeight): string {
   return weight === 'bold' ? `${family}_bold` : family;
 }
 
-/**
- * fontkit decodes a font's lookup tables during its first layout, which would take
- * several time slices. Enabling one more feature per layout spreads that work out.
- */
-async function decodeLookups(
-  font: Font,
-  scriptTag: string,
-  job: ExportJob
-): Promise<void> {
-  const disabledFeatures = new Map(
-    font.getAvailableFeatures(scriptTag, 'dflt').map((tag) => [tag, false])
-  );
-  for (const tag of [...disabledFeatures.keys()]) {
-    await job.yieldIfDue();
-    disabledFeatures.delete(tag);
-    font.layout(' ', Object.fromEntries(disabledFeatures), scriptTag);
-  }
-}
-
-export function createFontSet(
-  readFont: FileSystem['readFont'],
-  job: ExportJob
-): FontSet {
+export function createFontSet(fileSystem: FileSystem, job: ExportJob): FontSet {
   const fontsByName = new Map<string, SubsetFont>();
   return {
     async loadFonts(text, weight) {
@@ -48,16 +26,15 @@ export function createFontSet(
         await job.yieldIfDue();
         const fontName = getFontName(family, weight);
         if (!fontsByName.has(fontName)) {
-          const bytes = await readFont(`${fontName}.ttf`);
-          const subset = createSubsetFont(
-            fontName,
-            `F${fontsByName.size}`,
-            bytes
+          const font = await openFont(
+            fileSystem,
+            { fontName, scriptTag: tag },
+            job
           );
-          fontsByName.set(fontName, subset);
-          if (tag) {
-            await decodeLookups(subset.font, tag, job);
-          }
+          fontsByName.set(
+            fontName,
+            createSubsetFont(fontName, `F${fontsByName.size}`, font)
+          );
         }
       }
     },

@@ -71,10 +71,10 @@ async function embedFonts(
 /** Lays `statement` out on A4 pages and returns the PDF file. */
 export async function renderStatement(
   statement: Statement,
-  readFont: FileSystem['readFont'],
+  fileSystem: FileSystem,
   job: ExportJob
 ): Promise<Uint8Array> {
-  const fonts = createFontSet(readFont, job);
+  const fonts = createFontSet(fileSystem, job);
   const typesetter = createTypesetter(fonts);
   const firstPage = createPageCanvas();
   const y = await drawHeading(firstPage, typesetter, statement);

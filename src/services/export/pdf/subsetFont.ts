@@ -1,23 +1,9 @@
 import { zlibSync } from 'fflate';
-import {
-  create,
-  registerFormat,
-  registerShaper,
-  type Font,
-  type Glyph,
-} from 'fontkit/core';
-import { TTFFont } from 'fontkit/formats/TTFFont';
-import { IndicShaper } from 'fontkit/shapers/IndicShaper';
+import type { Font, Glyph } from 'fontkit/core';
 import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
 import { splitIntoChunks } from '../../../utils/collections';
 import { encodeCharacterCode, encodeUtf16Hex, formatHex16 } from './pdfSyntax';
 
-// fontkit's main entry would also bundle WOFF2's Brotli dictionary and six more shapers.
-registerFormat(TTFFont);
-registerShaper(IndicShaper);
-
-/** PDF glyph space, which is also the design grid of every bundled font. */
-export const UNITS_PER_EM = 1000;
 const MAX_CMAP_BLOCK_ENTRIES = 100;
 const SYMBOLIC_FLAG = 4;
 // A subset font's name starts with six capital letters and a plus sign.
@@ -56,14 +42,8 @@ function buildToUnicodeCmap(glyphs: readonly Glyph[]): string {
 export function createSubsetFont(
   fontName: string,
   resourceName: string,
-  bytes: Uint8Array
+  font: Font
 ): SubsetFont {
-  const font = create(bytes);
-  if (font.type !== 'TTF' || font.unitsPerEm !== UNITS_PER_EM) {
-    throw new Error(
-      `fontName=${fontName} must be TrueType with unitsPerEm=${UNITS_PER_EM}`
-    );
-  }
   const subset = font.createSubset();
   // Indexed by character code. Code 0 is the missing-glyph box.
   const glyphs = [font.getGlyph(0)];

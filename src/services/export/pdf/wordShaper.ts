@@ -1,8 +1,9 @@
 import type { Font, Glyph, GlyphPosition } from 'fontkit/core';
 import { memoizeByString } from '../../../utils/memoize';
 import type { FontSet, FontWeight } from './fontSet';
+import { UNITS_PER_EM } from './openFont';
 import { BASE_FAMILY, splitScriptRuns } from './scriptRuns';
-import { UNITS_PER_EM, type SubsetFont } from './subsetFont';
+import type { SubsetFont } from './subsetFont';
 
 // Characters that the base font draws one to one: ASCII, ₹ and the en dash.
 const PLAIN_WORD = /^[ -~₹–]*$/;
