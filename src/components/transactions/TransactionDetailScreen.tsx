@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { getRowDetail } from '../../services/books/rowDetail';
+import { getRowName } from '../../services/books/rowName';
 import type { RootScreenProps } from '../../types/navigation';
 import { EntrySheet } from '../entries';
 import {
@@ -24,7 +25,6 @@ import { RowFacts } from './components/RowFacts';
 import { RowTextSheet } from './components/RowTextSheet';
 import { SightingCard } from './components/SightingCard';
 import { useDeleteRow } from './hooks/useDeleteRow';
-import { getRowName } from './rowName';
 
 export function TransactionDetailScreen({
   navigation,

@@ -87,11 +87,14 @@ export function TransactionsScreen() {
         emptyState={emptyState}
         renderRow={(row) => (
           <SwipeToDelete rowId={row.id} onDelete={() => deleteRow(row)}>
-            <TransactionCard
-              row={row}
-              isReferenceShown={isReferenceShown}
-              onDelete={() => deleteRow(row)}
-            />
+            {(isSwiping) => (
+              <TransactionCard
+                row={row}
+                isReferenceShown={isReferenceShown}
+                isSwiping={isSwiping}
+                onDelete={() => deleteRow(row)}
+              />
+            )}
           </SwipeToDelete>
         )}
       />

@@ -88,7 +88,7 @@ export const transactionRows = sqliteTable(
   },
   (table) => [
     index('rows_by_time').on(table.occurredAt),
-    index('rows_by_name').on(table.nameKey),
+    index('rows_by_name').on(table.nameKey, table.partyId, table.occurredAt),
     // These two cover the sums and searches that use them, which then never read the table.
     index('rows_by_party')
       .on(

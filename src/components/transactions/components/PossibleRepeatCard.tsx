@@ -6,6 +6,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { joinRows } from '../../../services/books/rowActions';
 import type { ListedRow } from '../../../services/books/rowList';
+import { getRowName } from '../../../services/books/rowName';
 import { colors } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
@@ -17,7 +18,6 @@ import {
   ListRow,
   useShowToast,
 } from '../../ui';
-import { getRowName } from '../rowName';
 
 interface PossibleRepeatCardProps {
   rowId: string;

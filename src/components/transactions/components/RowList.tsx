@@ -12,16 +12,16 @@ import {
   useRef,
   type ReactNode,
 } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLiveQuery, type LiveQuery } from '../../../hooks/useLiveQuery';
 import { useRowPages } from '../../../hooks/useRowPages';
 import { useServices } from '../../../hooks/useServices';
-import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
 import type { MarkedRow } from '../../../services/books/possibleRepeats';
 import type { RowFilter } from '../../../services/books/rowFilter';
 import { getTotalsByDay } from '../../../services/books/totals';
-import { colors, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { QueryStatus } from '../../ui';
 import { buildListLayout, type ListItem } from '../listItems';
 import { DayHeading } from './DayHeading';
@@ -57,7 +57,7 @@ export function RowList({
 }: RowListProps) {
   const { store } = useServices();
   const today = useToday();
-  const { isRefreshing, refresh } = useSyncRefresh();
+  const refreshControl = useSyncRefreshControl();
   const {
     rows,
     hasPrevious,
@@ -137,14 +137,7 @@ export function RowList({
       onStartReached={loadPrevious}
       onStartReachedThreshold={PRELOAD_DISTANCE}
       keyboardShouldPersistTaps="handled"
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.field}
-        />
-      }
+      refreshControl={refreshControl}
       ListFooterComponent={
         <View
           style={[

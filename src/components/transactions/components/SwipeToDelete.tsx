@@ -13,7 +13,7 @@ interface SwipeToDeleteProps {
   /** Changes when the list recycles this view for another row. */
   rowId: string;
   onDelete(): Promise<void>;
-  children: ReactNode;
+  children(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToDelete({
@@ -67,7 +67,7 @@ export function SwipeToDelete({
             { transform: [{ translateX: offset }] },
           ]}
         >
-          {children}
+          {children(isSwiping)}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -75,9 +75,8 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
-  // Releasing a swipe is not a tap on the row.
+  // Hides the backdrop behind a pressed, translucent row.
   swiped: {
-    pointerEvents: 'none',
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { ListedRow } from '../../../services/books/rowList';
+import { getRowName } from '../../../services/books/rowName';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { formatTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
 import { AppBadge, AppText, Card, Icon, Touchable } from '../../ui';
-import { getRowName } from '../rowName';
 
 interface TransactionCardProps {
   row: ListedRow & { isPossibleRepeat?: boolean };
   isReferenceShown?: boolean;
+  /** Releasing a swipe is not a tap. */
+  isSwiping?: boolean;
   /** Offered to screen readers, which cannot swipe. */
   onDelete?(): void;
 }
@@ -20,6 +22,7 @@ interface TransactionCardProps {
 export function TransactionCard({
   row,
   isReferenceShown = false,
+  isSwiping = false,
   onDelete,
 }: TransactionCardProps) {
   const { t } = useTranslation();
@@ -36,12 +39,16 @@ export function TransactionCard({
     row.note,
   ].filter(Boolean);
 
+  function openDetail(): void {
+    if (!isSwiping) {
+      navigation.navigate('TransactionDetail', { rowId: row.id });
+    }
+  }
+
   return (
     <Touchable
       testID="transaction-card"
-      onPress={() =>
-        navigation.navigate('TransactionDetail', { rowId: row.id })
-      }
+      onPress={openDetail}
       accessibilityActions={
         onDelete && [{ name: 'delete', label: t('common.delete') }]
       }

@@ -67,7 +67,7 @@ CREATE TABLE `transaction_rows` (
 );
 --> statement-breakpoint
 CREATE INDEX `rows_by_time` ON `transaction_rows` (`occurredAt`);--> statement-breakpoint
-CREATE INDEX `rows_by_name` ON `transaction_rows` (`nameKey`);--> statement-breakpoint
+CREATE INDEX `rows_by_name` ON `transaction_rows` (`nameKey`,`partyId`,`occurredAt`);--> statement-breakpoint
 CREATE INDEX `rows_by_party` ON `transaction_rows` (`partyId`,`occurredAt`,`groupId`,`direction`,`upiApp`,`amountPaise`) WHERE partyId is not null;--> statement-breakpoint
 CREATE INDEX `rows_by_app` ON `transaction_rows` (`upiApp`,`direction`,`occurredAt`,`groupId`,`nameKey`,`partyId`,`amountPaise`);--> statement-breakpoint
 CREATE TABLE `transactions` (

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ListedRow } from '../../services/books/rowList';
+import type { ListedRow } from './rowList';
 
 /** A manual entry follows its party's current name; a detected payment keeps its payer's. */
 export function getRowName(
