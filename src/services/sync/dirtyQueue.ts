@@ -33,7 +33,7 @@ export interface DirtyQueue {
 }
 
 /**
- * The queue of one sync run. AsyncStorage holds the ids of the batch in flight, which an
+ * The queue of one sync run. AsyncStorage holds the ids of the next batch, which an
  * interrupted run sends first. It refills from `syncState`, so losing it loses nothing.
  */
 export function openDirtyQueue({
@@ -96,7 +96,6 @@ export function openDirtyQueue({
         (record) => record.id
       );
       if (ids.length === 0) {
-        await clearDirtyQueue(keyValueStorage);
         return null;
       }
       await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(ids));

@@ -1,8 +1,13 @@
-import type { PushOutcome, WireRecord } from '../../../protocol/messages';
+import type {
+  PushOutcome,
+  PushReply,
+  WireRecord,
+} from '../../../protocol/messages';
+import { yieldToEventLoop } from '../../utils/async';
 import type { CoreServices } from '../coreServices';
 import type { Database } from '../store/store';
 import type { SessionApi } from './apiClient';
-import { openDirtyQueue } from './dirtyQueue';
+import { clearDirtyQueue, openDirtyQueue, type PushBatch } from './dirtyQueue';
 import { writeSyncCursor, type SyncCursor } from './syncCursor';
 import {
   PARTIES_TABLE,
@@ -56,20 +61,20 @@ export async function pushChanges(
 ): Promise<void> {
   const { store, device } = core;
   const queue = openDirtyQueue(core);
-  let cursor = initialCursor;
-  for (
-    let batch = await queue.takeBatch();
-    batch;
-    batch = await queue.takeBatch()
-  ) {
-    const { transactions, parties } = batch;
-    const reply = await api.pushChanges({
-      transactions,
-      parties,
-      epoch: cursor.epoch,
-      since: cursor.since,
-    });
-    const nextCursor = { ...cursor, since: reply.nextSince ?? cursor.since };
+
+  async function sendBatch(batch: PushBatch, { epoch, since }: SyncCursor) {
+    const pendingReply = api.pushChanges({ ...batch, epoch, since });
+    // A failure surfaces where the reply is awaited.
+    pendingReply.catch(() => undefined);
+    await yieldToEventLoop();
+    return { batch, pendingReply };
+  }
+
+  async function storeReply(
+    { parties, transactions }: PushBatch,
+    reply: PushReply,
+    cursor: SyncCursor
+  ): Promise<void> {
     await store.write(
       async (database) => {
         const now = device.clock.getTime();
@@ -87,11 +92,10 @@ export async function pushChanges(
           reply.transactions,
           now
         );
-        await writeSyncCursor(database, nextCursor);
+        await writeSyncCursor(database, cursor);
       },
       { origin: 'sync' }
     );
-    cursor = nextCursor;
     for (const { id, reason } of [
       ...reply.parties.refused,
       ...reply.transactions.refused,
@@ -102,4 +106,18 @@ export async function pushChanges(
       );
     }
   }
+
+  // While one batch is in flight, the previous reply is stored and the next batch is read.
+  let cursor = initialCursor;
+  const firstBatch = await queue.takeBatch();
+  let inFlight = firstBatch && (await sendBatch(firstBatch, cursor));
+  while (inFlight) {
+    const { batch, pendingReply } = inFlight;
+    const nextBatch = await queue.takeBatch();
+    const reply = await pendingReply;
+    cursor = { ...cursor, since: reply.nextSince ?? cursor.since };
+    inFlight = nextBatch && (await sendBatch(nextBatch, cursor));
+    await storeReply(batch, reply, cursor);
+  }
+  await clearDirtyQueue(device.keyValueStorage);
 }
