@@ -48,7 +48,7 @@ function listCells(row: ListedRow, labels: RowLabels): string[] {
   const amount = formatDecimalAmount(row.amountPaise);
   return [
     ...moment(row.occurredAt).format('YYYY-MM-DD HH:mm:ss').split(' '),
-    encodeTextCell(row.partyName),
+    encodeTextCell(labels.getName(row)),
     row.direction === 'received' ? amount : '',
     row.direction === 'given' ? amount : '',
     labels.getMethod(row),

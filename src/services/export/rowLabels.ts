@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import { formatDate, formatTime } from '../../utils/dateFormat';
 import type { ListedRow } from '../books/rowList';
+import { getRowName } from '../books/rowName';
 
 type GetLabel = (row: ListedRow) => string;
 
 export interface RowLabels {
+  getName: GetLabel;
   getDate: GetLabel;
   getTime: GetLabel;
   /** The UPI app or cash. Empty for credit given, where no money moved. */
@@ -36,6 +38,7 @@ export function createRowLabels(t: TFunction): RowLabels {
     (row) => t(`apps.${row.upiApp}`)
   );
   return {
+    getName: (row) => getRowName(t, row),
     getDate: cacheLabels(
       (row) => new Date(row.occurredAt).setHours(0, 0, 0, 0),
       (row) => formatDate(t, row.occurredAt)

@@ -54,12 +54,11 @@ export async function buildReportTable(
 ): Promise<Table> {
   const columns = createColumns(t);
   const labels = createRowLabels(t);
-  const unknownPayer = t('common.unknownPayer');
   const rows = await formatEntries(entries, job, (row) => ({
     cells: [
       labels.getDate(row),
       labels.getTime(row),
-      row.partyName || row.linkedPartyName || unknownPayer,
+      labels.getName(row),
       labels.getMethod(row),
       row.upiRef ?? '',
       formatAmountCell(row, 'received'),

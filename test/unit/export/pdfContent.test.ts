@@ -68,6 +68,14 @@ test("a report has the shop, the period, the totals and the period's rows", asyn
   ]);
 });
 
+test("a manual entry is printed under its party's current name", async () => {
+  const phone = await startReportPhone();
+  const party = await addParty(phone.services, { name: 'Ravi Kumar' });
+  await saveRows(phone, [{ partyId: party.id, partyName: 'Ravi' }]);
+  const [lines] = await exportPages(phone, { range: TODAY });
+  expect(lines).toContain('8 Jan 2027 3:05 PM Ravi Kumar Cash ₹100.00');
+});
+
 test('a report without rows says so', async () => {
   const [lines] = await exportPages(await startReportPhone(), { range: TODAY });
   expect(lines).toContain('There are no entries for these dates.');

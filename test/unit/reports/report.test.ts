@@ -14,6 +14,7 @@ import {
   parseLocalTime,
   startReportPhone,
 } from '../../support/reportPhone';
+import { setSuiteTimeZone } from '../../support/timeZone';
 
 async function loadReport(
   rows: Partial<Transaction>[],
@@ -149,4 +150,15 @@ test.each([
   expect(getPeriodOffset(unit, CURRENT_TIME, parseLocalTime(time))).toBe(
     expected
   );
+});
+
+describe('where daylight saving skips midnight', () => {
+  setSuiteTimeZone('America/Santiago');
+
+  test('the short day has a whole offset', () => {
+    const currentTime = parseLocalTime('2026-09-08T12:00');
+    expect(
+      getPeriodOffset('day', currentTime, parseLocalTime('2026-09-06T12:00'))
+    ).toBe(-2);
+  });
 });
