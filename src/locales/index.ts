@@ -1,25 +1,5 @@
 import type { Language } from '../types/settings';
-import account from './en/account.json';
-import common from './en/common.json';
-import ledger from './en/ledger.json';
-import listening from './en/listening.json';
-import reports from './en/reports.json';
-import review from './en/review.json';
-import scan from './en/scan.json';
-import settings from './en/settings.json';
-import transactions from './en/transactions.json';
-
-const en = {
-  ...common,
-  ...transactions,
-  ...ledger,
-  ...reports,
-  ...listening,
-  ...review,
-  ...scan,
-  ...settings,
-  ...account,
-};
+import en from './en.json';
 
 export type Catalog = typeof en;
 

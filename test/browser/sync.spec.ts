@@ -115,6 +115,19 @@ test('a wrong code is refused beside its field', async ({ page }) => {
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });
 
+test('Home warns when the clock disagrees with the server', async ({
+  page,
+}) => {
+  await signIn(page);
+  await advanceTime(page, HOUR_MS);
+  await pressButton(page, 'Back up now');
+  await openTab(page, 'Home');
+
+  await expect(
+    page.getByText("This phone's date or time is wrong").first()
+  ).toBeVisible();
+});
+
 test('a 401 returns to sign-in and keeps the records', async ({ page }) => {
   await signIn(page);
   await page.route('**/api/sync/**', (route) =>

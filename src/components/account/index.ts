@@ -1,5 +1,5 @@
 export { AccountPrompts } from './AccountPrompts';
 export { AccountSection } from './AccountSection';
-export { RestoreProgress } from './components/RestoreProgress';
+export { SyncNotices } from './components/SyncNotices';
 export { DeleteDataSection } from './DeleteDataSection';
 export { SignInScreen } from './SignInScreen';

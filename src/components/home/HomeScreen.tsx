@@ -9,7 +9,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { useTotals } from '../../hooks/useTotals';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { RestoreProgress } from '../account';
+import { SyncNotices } from '../account';
 import { EntrySheet } from '../entries';
 import { ListeningBanner } from '../health';
 import { ReviewBanner } from '../review';
@@ -38,7 +38,7 @@ export function HomeScreen() {
           <>
             <ListeningBanner />
             <ReviewBanner />
-            <RestoreProgress />
+            <SyncNotices />
             {totals && <TodayCard totals={totals} />}
             <ButtonRow>
               <Button

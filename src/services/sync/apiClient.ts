@@ -10,9 +10,13 @@ import type {
   StaleEpochReply,
 } from '../../../protocol/messages';
 import type { Device } from '../../types/device';
-import { SECOND_MS } from '../../utils/durations';
+import type { Observable } from '../../types/observable';
+import { MINUTE_MS, SECOND_MS } from '../../utils/durations';
+import { createObservable } from '../../utils/observable';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+// Sightings from two phones pair within ten minutes, so each clock may be off by half of that.
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** `unreachable` also covers a timeout and a reply that did not come from the server. */
 export type ApiFailure = ErrorCode | 'unreachable';
@@ -47,6 +51,8 @@ export interface SessionApi {
 }
 
 export interface ApiClient {
+  /** True when the last reply's `Date` was far from this phone's clock. */
+  isClockWrong: Observable<boolean>;
   requestCode(contact: string): Promise<void>;
   verifyCode(
     contact: string,
@@ -60,8 +66,11 @@ export interface ApiClient {
 export function createApiClient({
   serverUrl,
   network,
+  clock,
   encodeGzipBody,
 }: Device): ApiClient {
+  const isClockWrong = createObservable(false);
+
   async function sendRequest<Reply>(
     config: AxiosRequestConfig & { url: string }
   ): Promise<Reply> {
@@ -77,6 +86,9 @@ export function createApiClient({
         responseType: 'json',
         transitional: { silentJSONParsing: false },
       });
+      const clockSkewMs =
+        Date.parse(String(response.headers.date)) - clock.getTime();
+      isClockWrong.setState(Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS);
       return response.data;
     } catch (error) {
       throw new ApiError(
@@ -87,6 +99,7 @@ export function createApiClient({
   }
 
   return {
+    isClockWrong,
     requestCode: (contact) =>
       sendRequest({ method: 'post', url: '/auth/login', data: { contact } }),
     verifyCode: (contact, code, deviceId) =>

@@ -14,7 +14,7 @@ export interface SyncStatus {
   question: UploadQuestion | null;
 }
 
-export interface SyncClient {
+export interface SyncClient extends Pick<ApiClient, 'isClockWrong'> {
   status: Observable<SyncStatus>;
   /** True when sync is on and the session is valid. */
   isEnabled(): boolean;
@@ -102,6 +102,7 @@ export function createSyncClient(
 
   return {
     status,
+    isClockWrong: apiClient.isClockWrong,
     isEnabled,
     syncNow,
     async approveUpload() {

@@ -11,7 +11,7 @@ import { useSettings } from '../../../hooks/useSettings';
 import { countUnsyncedRecords } from '../../../services/sync/syncStates';
 import { formatDateAndTime } from '../../../utils/dateFormat';
 import { Button, ErrorText, ListRow, SwitchRow } from '../../ui';
-import { RestoreProgress } from './RestoreProgress';
+import { SyncNotices } from './SyncNotices';
 
 export function SyncControls() {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function SyncControls() {
         }
         description={waitingCount === undefined ? undefined : queueText}
       />
-      <RestoreProgress />
+      <SyncNotices />
       {hasFailed && (
         <ErrorText
           message={t(isOffline ? 'account.offline' : 'account.syncFailed')}
