@@ -3,9 +3,11 @@ import type { ParserRule } from '../../types/parserRule';
 import type { UpiApp } from '../../types/records';
 import {
   AMOUNT_CREDITED,
+  AMOUNT_FROM_PAYER,
   AMOUNT_RECEIVED,
   AMOUNT_RECEIVED_HINDI,
   PAID_YOU,
+  PAID_YOU_HINDI,
   RECEIVED_ACROSS_FIELDS,
   RECEIVED_AMOUNT,
   RECEIVED_RUPEES,
@@ -17,12 +19,12 @@ import {
 import { getTitlePattern } from './notifications/titles';
 
 /** Raise it with every change to the rules or the SMS grammar. */
-export const RULES_VERSION = 3;
+export const RULES_VERSION = 1;
 
 type PackageName = keyof typeof paymentApps;
 type Field = ParserRule['field'];
 
-const RECEIVED = [RECEIVED_AMOUNT, AMOUNT_RECEIVED];
+const RECEIVED = [RECEIVED_AMOUNT, AMOUNT_RECEIVED, AMOUNT_FROM_PAYER];
 
 const CHAT_STYLE = [SENT_TO_YOU, SENT_TO_YOU_IN_CHAT];
 
@@ -43,25 +45,36 @@ const SENTENCES: Record<PackageName, Partial<Record<Field, Sentence[]>>> = {
     titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
   // The text is the payer's note.
-  'com.google.android.apps.nbu.paisa.user': { title: [PAID_YOU, ...RECEIVED] },
+  'com.google.android.apps.nbu.paisa.user': {
+    title: [PAID_YOU, PAID_YOU_HINDI, ...RECEIVED],
+  },
   'com.google.android.apps.nbu.paisa.merchant': {
     title: [PAID_YOU, ...RECEIVED],
     text: [PAID_YOU, ...RECEIVED],
   },
-  'net.one97.paytm': { title: RECEIVED, text: [...RECEIVED, PAID_YOU] },
+  'net.one97.paytm': {
+    title: RECEIVED,
+    text: [...RECEIVED, PAID_YOU],
+    titleAndText: [RECEIVED_ACROSS_FIELDS],
+  },
   'com.paytm.business': {
     title: RECEIVED,
     text: [...RECEIVED, AMOUNT_RECEIVED_HINDI],
     titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
-  'in.org.npci.upiapp': { text: [...RECEIVED, AMOUNT_CREDITED] },
+  'in.org.npci.upiapp': {
+    title: [PAID_YOU, ...RECEIVED],
+    text: [...RECEIVED, AMOUNT_CREDITED, PAID_YOU],
+  },
   'in.amazon.mShop.android.shopping': {
     title: [PAID_YOU, ...RECEIVED],
     text: [PAID_YOU, ...RECEIVED],
+    titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
   'com.amazon.in.payments.merchant.app.android': {
     title: [PAID_YOU, ...RECEIVED],
     text: [PAID_YOU, ...RECEIVED],
+    titleAndText: [RECEIVED_ACROSS_FIELDS],
   },
   'com.bharatpe.app': {
     title: [RECEIVED_RUPEES, ...RECEIVED],

@@ -5,6 +5,7 @@ import type {
   ReviewReason,
 } from '../../types/detection';
 import { MAX_PAYMENT_PAISE } from '../../utils/money';
+import { isPaymentAppName, isPayoutName } from './paymentCompanies';
 
 /** What a message says. `amountPaise` is null when the amount is missing or partly readable. */
 export type PaymentFacts = Omit<DoubtfulPayment, 'reason' | 'retainedEvent'>;
@@ -35,21 +36,21 @@ export function cleanPayerName(text: string): string {
   return NUMBER_ONLY.test(name) ? '' : name;
 }
 
-/** Returns a payment when the amount is in range and `doubt` is null, otherwise an item for Review. */
+/** Returns a payment when a customer paid an amount in range and `doubt` is null, otherwise an item for Review. */
 export function createParseResult(
   facts: PaymentFacts,
   doubt: ReviewReason | null,
   retainedEvent: IncomingEvent
 ): ParseResult {
-  const { amountPaise } = facts;
+  const { amountPaise, partyName } = facts;
   const requestReview = (reason: ReviewReason): ParseResult => ({
     kind: 'review',
     doubtfulPayment: { ...facts, reason, retainedEvent },
   });
-  if (amountPaise === 0) {
+  if (amountPaise === 0 || isPayoutName(partyName)) {
     return IGNORED;
   }
-  if (doubt !== null || amountPaise === null) {
+  if (doubt !== null || amountPaise === null || isPaymentAppName(partyName)) {
     return requestReview(doubt ?? 'unreadable');
   }
   return amountPaise > MAX_PAYMENT_PAISE

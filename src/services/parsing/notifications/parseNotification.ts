@@ -29,19 +29,26 @@ const getPattern = memoizeByString(compilePattern);
 
 // Case-sensitive: in lower case these words continue the app's sentence and are no part of a name.
 const SENTENCE_CONTINUES =
-  / (?:has|have|is|was|will|could|as|for|towards) |[A-Z].* (?:failed|declined|reversed|refunded|pending)$/;
+  /[?%]| (?:has|have|is|was|will|could|as|for|towards|(?:in|to) your) |[A-Z].* (?:failed|declined|reversed|refunded|pending)$/;
 const EARLIER_SENTENCE = compilePattern(`${CURRENCY}\\.? ?\\d.*[.!,·•|] `);
 const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN =
-  /\b(?:received|credited|(?:paid|sent) you|to your bank)\b|प्राप्त|मिले|जमा/i;
+  /\b(?:received|credited|(?:paid|sent) you|to your bank)\b|प्राप्त|मिले|जमा|मिळाले|প্রাপ্ত|પ્રાપ્ત|મળ્યા|பெறப்பட்ட|அனுப்பியுள்ளார்|అందుకున్న|ಸ್ವೀಕರಿಸ|ലഭിച്ചു/i;
 const MONEY = /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|money|payment)\b|भुगतान/i;
 const PAYER_CLAUSE = new RegExp(
   ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`,
   'gi'
 );
-const SETTLEMENT_TARGET = /your bank account/i;
+const SETTLEMENT_OR_PURCHASE = /your (?:bank account|order)|wallet|balance/i;
 const OWN_PAYMENT = /^payment of/i;
 const TIME_OF_DAY = /\d:\d\d/;
+const EMOJI = '(?:[\\u2600-\\u27bf]|[\\ud83c-\\ud83e][\\udc00-\\udfff]){1,8}';
+// A trailing emoji needs its space: one that touches the amount may be a styled digit.
+const OUTER_EMOJI = new RegExp(`^${EMOJI} ?| ${EMOJI}$`, 'g');
+
+function normalizeField(text: string): string {
+  return normalizeMessage(text).replace(OUTER_EMOJI, '');
+}
 
 /**
  * "₹25 received" also starts rewards, summaries, settlements and receipts,
@@ -55,7 +62,7 @@ function isNamelessLookAlike(
   return rule.field === 'title'
     ? !TIME_OF_DAY.test(title)
     : getPattern(OTHER_SUBJECT).test(text) ||
-        SETTLEMENT_TARGET.test(text) ||
+        SETTLEMENT_OR_PURCHASE.test(text) ||
         (CONSUMER_APPS.has(rule.packageName) && OWN_PAYMENT.test(text));
 }
 
@@ -168,8 +175,8 @@ export function parseNotification(
 ): ParseResult {
   const event = {
     ...rawEvent,
-    title: normalizeMessage(rawEvent.title),
-    text: normalizeMessage(rawEvent.text),
+    title: normalizeField(rawEvent.title),
+    text: normalizeField(rawEvent.text),
   };
   for (const rule of rules) {
     const match = applyRule(rule, event);

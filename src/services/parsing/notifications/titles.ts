@@ -3,6 +3,7 @@ import { joinAlternatives } from '../patterns';
 /** Stands where a payer would in a summary of the day or a reward. */
 export const SUMMARY_OR_REWARD = joinAlternatives(
   '\\b\\d{1,5} (?:new )?(?:customer|payment|transaction|order)s?\\b(?! received)',
+  '(?:your |all )?customers\\b',
   '(?:phonepe|google pay|paytm|amazon pay|bharatpe) (?:cashback|rewards?|refunds?)\\b'
 );
 
@@ -15,10 +16,12 @@ export const OTHER_SUBJECT = joinAlternatives(
   'अनुरोध|विफल|नहीं|रिफंड|कैशबैक|सेटलमेंट'
 );
 
+const TITLE_AMOUNT = '(?:₹|rs\\.?) ?[0-9,.]{1,16}';
+
 /** The titles that an app with chats writes itself. Any other title may be a person's name. */
 const APP_TITLE = `^${joinAlternatives(
   '(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully)?',
-  'received (?:₹|rs\\.?) ?[0-9,.]{1,16}',
+  `received ${TITLE_AMOUNT}|${TITLE_AMOUNT} received`,
   'payment|phonepe|google pay|gpay|paytm|amazon|amazon pay(?: upi)?'
 )}[^a-z0-9:]{0,6}$`;
 

@@ -4,32 +4,28 @@ const UNDONE = 'revers(?:al|ed)|refund(?:ed)?|failed|declined|unsuccessful';
 const NOT_A_PAYMENT = compilePattern(
   `\\b${joinAlternatives(
     UNDONE,
-    'rev|rvsl|rrc|ret|return(?:ed)?|failure|rejected|cancell?ed|expired|chargeback|credited back|re-credited|disputed|compensation',
+    'rev|rvsl|rrc|drc|(?:cr)?adj|ret|return(?:ed)?|failure|timed? ?out|rejected|cancell?ed|expired|chargeback|credited back|re-credited|disputed|compensation|adjustment|penalty',
     'request(?:ed|s)?|mandate|autopay|pending|on hold|(?:will|shall|would|to|not) (?:be|get)|not (?:yet |been )?(?:credited|received)',
-    'cash ?back|rewards?|bonus|offer|pre-approved|voucher',
-    'settle(?:ment|d)|payout|upi lite|top-?up|blocked|lien|application|complaint',
+    'cash ?back|rewards?|bonus|offer|pre-approved|voucher|incentive|commission',
+    'settle(?:ment|d)|payout|(?:upi)?lite|top-?up|wallet|(?:un)?blocked|ipo|lien|application|complaint',
     // SBI's narration of a refund.
     'upi/ref(?=/)',
-    '(?:bob|one|super)?card|cc(?! a/c)|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
+    '(?:bob|one|super)?card|cc(?! a/c)|credit line|loan|emi|bill|interest|int|salary|dividend|subsidy|pension|maturity|(?:fixed|recurring|term) deposit',
     'closure|proceeds|sweep|redemption|disburs(?:al|ed|ement)|fd|rd',
     'fastag|demat|ppf|policy|premium|gift',
-    'otp (?:is|for)|is (?:your|the) otp'
+    'otp (?:is|for|\\d+)|is (?:your|the) otp'
   )}\\b`,
   'वापस|रिफंड|विफल|असफल|ब्याज|कैशबैक|कार्ड|ऋण|सब्सिडी'
 );
-const UNDONE_AFTERWARDS = compilePattern(`\\b(?:${UNDONE})\\b`);
+const UNDONE_AFTERWARDS = compilePattern(`\\b(?:${UNDONE}|cash ?back for)\\b`);
 const ADVICE =
   /\b(?:if|in case|for|never|do not|don't|beware|call|get|use|not (?:you|u))\b/i;
 const STATEMENT_END =
-  /(?<!\b(?:rs|inr|no|ref|cr|a\/c))[.!](?!\d)|\n|\b(?:never|not (?:you|u)|if not)\b/i;
+  /(?<!\b(?:rs|inr|no|ref|cr|a\/c))[.!](?!\d)|\n|\b(?:never|not (?:you|u)|if not|call|helpline|download|in case)\b/i;
 const OTHER_CHANNEL =
   /\b(?:n?ach|ecs|aeps|apbs|dbt|swift|che?q(?:ue)?|cash|atm|cdm)(?:cr)?(?![a-z])/i;
+const OTHER_NARRATION = /^\W{0,3}info\b(?!.{0,24}(?:upi|p2[apm]|@))/i;
 const BANK_TRANSFER = /\b(?:imps|neft|rtgs)/i;
-// Payment companies pay out the day's takings and cashback under their own names.
-const PAYMENT_COMPANY = compilePattern(
-  '^(?:phonepe|paytm payments? services|one ?97 communications?|google india digital(?: services)?|resilient innovations?|amazon pay india)(?: p(?:vt|rivate))?\\.? (?:ltd|limited)$',
-  '^goog-payments?@'
-);
 
 /** Returns `bankText` up to the end of the sentence at `lastFactIndex`. Adverts and advice follow it. */
 export function getStatement(bankText: string, lastFactIndex: number): string {
@@ -54,10 +50,7 @@ export function namesOtherRail(statement: string, footer: string): boolean {
   return (
     BANK_TRANSFER.test(statement) ||
     OTHER_CHANNEL.test(statement) ||
-    matchesBeforeAdvice(footer, BANK_TRANSFER)
+    matchesBeforeAdvice(footer, BANK_TRANSFER) ||
+    OTHER_NARRATION.test(footer)
   );
-}
-
-export function isPaymentCompany(payerName: string): boolean {
-  return PAYMENT_COMPANY.test(payerName);
 }

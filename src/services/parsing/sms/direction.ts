@@ -2,14 +2,20 @@ import { compilePattern } from '../patterns';
 import { PAYER_MARK } from './splitMessage';
 import { ACCOUNT, CURRENCY, YOUR } from '../vocabulary';
 
+interface MoneyVerb {
+  index: number;
+  isCredit: boolean;
+}
+
+// "your Kotak811 Bank a/c" and "SB-xx4410", but not "YOUR CHOICE STORES from a/c".
+const ACCOUNT_PHRASE = `(?:(?!(?:from|on|via|thru|is|has) )[a-z&.][a-z&.\\d]*[ -]){0,6}?(?:${ACCOUNT}|(?<=${YOUR} )(?:vpa|upi|sb|ca)\\b|[x*.]+\\d)`;
 // "Cr" alone also marks a balance.
-const CREDIT_VERB = `credited|credit|received|deposited|cr(?=\\.? ?(?:${CURRENCY}|(?:to|in|with|by|for)\\b|/))|(?:sent|paid|transferred)(?= (?:you\\b|(?:\\S{1,24} ){0,2}(?:in)?to your\\b))`;
+const CREDIT_VERB = `credited|credit|received|deposited|cr(?=\\.? ?(?:${CURRENCY}|(?:to|in|with|by|for)\\b|/))|(?:sent|paid|transferred)(?= (?:you\\b|(?:\\S{1,24} ){0,2}(?:in)?to (?=your )${ACCOUNT_PHRASE}))`;
 // "Dr" alone is also a title.
-const DEBIT_VERB = `debited|debit|sent|paid|spent|withdrawn|deducted|transferred|dr(?=\\.? ?(?:${CURRENCY}|from|for|with|by|/))`;
+const DEBIT_VERB = `debited|debit|sent|paid|spent|withdrawn|deducted|transferred|trf(?= fr)|dr(?=\\.? ?(?:${CURRENCY}|from|for|with|by|/))`;
 const HINDI_CREDIT_VERB =
   '(?:जमा|क्रेडिट) (?:किए गए|किये गये|किया गया|हुए|हुआ|हो गए)';
 const HINDI_DEBIT_VERB = 'नामे|डेबिट|खाते \\S{1,20} से';
-const ACCOUNT_PHRASE = `(?:[a-z&.]+ ){0,5}?(?:${ACCOUNT}|[x*]+\\d)`;
 
 const ANY_CREDIT_VERB = compilePattern(
   `(?:${CREDIT_VERB})\\b`,
@@ -25,11 +31,13 @@ const OWN_ACCOUNT_CREDITED = compilePattern(
   `(?:and|&) ${YOUR} ${ACCOUNT_PHRASE}[\\w .*]{0,32} credited`
 );
 const PAYEE_CREDITED = compilePattern(
-  `\\bfrom ${YOUR}`,
+  '\\bfrom (?:your?|ur)\\b',
+  `^(?:(?!you|dear|money|payment|amount|upi|bank|ac)[a-z.&']+ ){1,6}received ${CURRENCY}`,
   ' has received(?<!(?:\\d|a/c|account) has received)',
   `(?:and|&) ${YOUR} ${ACCOUNT_PHRASE}[\\w .*]{0,32} debited`,
-  '\\b(?:beneficiary|benef|payee|recipient|we have received|received your|received by)\\b',
-  `credited to (?!${YOUR}|you\\b|(?:(?!from |on )[a-z&.]+ ){0,5}?(?:${ACCOUNT}|[x*.]*\\d))`
+  '\\b(?:beneficiary|benef|payee|recipient|receiver|to (?:the )?merchant|we have received|received your|received by)\\b',
+  `(?:credited|\\d) to (?!you\\b|\\d+(?![a-z\\d ]{2})|${ACCOUNT_PHRASE}|vpa @ (?:from|by) [@${PAYER_MARK}])`,
+  `credited to ${ACCOUNT} [x*\\d]+ of `
 );
 const RECEIVER_OR_PAYER = compilePattern(
   ACCOUNT,
@@ -49,17 +57,22 @@ function isPayerDebitedFirst(text: string, debitIndex: number): boolean {
   return text.search(OWNER) > debitIndex && OWN_ACCOUNT_CREDITED.test(text);
 }
 
-/**
- * Returns the index of the verb that credits the owner's account, or -1. A message that
- * names both accounts starts with the owner's, unless it calls the other one "your".
- */
-export function findCreditVerb(bankText: string): number {
-  const verb = FIRST_VERB.exec(bankText);
-  const isCredit =
-    verb !== null &&
-    ((verb[1] ?? verb[2]) !== undefined ||
-      isPayerDebitedFirst(bankText, verb.index)) &&
-    RECEIVER_OR_PAYER.test(bankText) &&
-    !PAYEE_CREDITED.test(bankText);
-  return isCredit ? verb.index : -1;
+/** Returns the first verb that moves money, or null. */
+export function findMoneyVerb(bankText: string): MoneyVerb | null {
+  const match = FIRST_VERB.exec(bankText);
+  return (
+    match && {
+      index: match.index,
+      isCredit: (match[1] ?? match[2]) !== undefined,
+    }
+  );
+}
+
+/** A statement that names both accounts starts with the owner's, unless it calls the other one "your". */
+export function isOwnerCredited(statement: string, verb: MoneyVerb): boolean {
+  return (
+    (verb.isCredit || isPayerDebitedFirst(statement, verb.index)) &&
+    RECEIVER_OR_PAYER.test(statement) &&
+    !PAYEE_CREDITED.test(statement)
+  );
 }

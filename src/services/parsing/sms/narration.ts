@@ -17,17 +17,18 @@ export interface Narration {
 const NARRATION = new RegExp(
   `\\bUPI(?<!VPA UPI)${joinAlternatives(
     '(?:AB| IN)?/((?:[^/\\n]{1,60}/){0,3}?)C?',
-    '-((?:[^-\\n]{1,60}-){0,5}?)',
+    ' ?-((?:[^-\\n]{1,60}-){0,5}?) ?',
     ' TXN: ?/'
   )}(\\d{12})(?![\\d@])`
 );
 const BANK_CODE =
-  /^(?:c|cr|credit|d|dr|debit|p2[apm]|upi|trtr|transfer|rrn|ref|rev|rvsl|reversal|ret|return|rrc|refund)$/i;
+  /^(?:c|cr|credit|d|dr|debit|p2[apm]|upi|mob|trtr|transfer|rrn|ref|rev|rvsl|reversal|ret|return|rrc|drc|(?:cr)?adj|refund)$/i;
 // The payer's bank, as its IFSC or the first four letters of it.
 const IFSC =
-  /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|[A-Z]{4}0[A-Z\d]{6})$/;
+  /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|AUBL|BDBL|CIUB|CSBK|DBSS|DCBL|DLXB|ESFB|ESMF|FINO|HSBC|JAKA|JIOP|KARB|KLGB|KVBL|NSPB|PPIW|PSIB|RATN|SCBL|SRCB|TMBL|UJVN|[A-Z]{4}0[A-Z\d]{6})$/;
 const IFSC_SHAPE = /^[A-Z]{4}$/;
 const TIME_OR_NUMBER = /^ ?\d[\d:. -]*$/;
+const AMOUNT_FOLLOWS = /^ of (?:Rs|INR)/;
 const PAYER_LABEL = /^ ?(?:(?:from|fr|by)[ :]+)?/i;
 
 function isPayerField(field: string): boolean {
@@ -46,7 +47,7 @@ function readTrailingFields(text: string, separator: string) {
   ) {
     const rest = text.slice(length + 1).replace(PAYER_LABEL, '');
     const field = rest.slice(0, measurePayer(rest));
-    fields.push(field);
+    fields.push(field.trim());
     length = text.length - rest.length + field.length;
   }
   return { fields, length };
@@ -80,6 +81,8 @@ export function findNarration(text: string): Narration | null {
     bankText: ['UPI', ...codes, 'UPI', reference].join('/'),
     startIndex: match.index,
     endIndex: referenceEnd + trailing.length,
-    mayHaveRemark: payerField !== undefined,
+    mayHaveRemark:
+      payerField !== undefined &&
+      !AMOUNT_FOLLOWS.test(rest.slice(trailing.length)),
   };
 }

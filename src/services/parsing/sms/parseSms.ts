@@ -6,18 +6,17 @@ import type {
 import { normalizeMessage } from '../normalizeMessage';
 import { createParseResult, IGNORED } from '../paymentFacts';
 import { findAmount } from '../findAmount';
-import {
-  getStatement,
-  isOtherCredit,
-  isPaymentCompany,
-  namesOtherRail,
-} from './creditKind';
-import { findCreditVerb, hasCreditWord } from './direction';
+import { compilePattern } from '../patterns';
+import { ACCOUNT } from '../vocabulary';
+import { isPlainAlert } from './alertWords';
+import { getStatement, isOtherCredit, namesOtherRail } from './creditKind';
+import { findMoneyVerb, hasCreditWord, isOwnerCredited } from './direction';
 import { findReference } from './reference';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
 
-const UPI_SIGN = /upi\b|\b(?:upi|vpa)|@/i;
+const UPI_SIGN = /upi\b|\b(?:upi|vpa|qr\b|\d{12}\b)|@/i;
+const ACCOUNT_WORD = compilePattern(ACCOUNT);
 const UPI_LABEL = /\bupi ?(?:ref|rrn|[:/\d])/i;
 // Billers print the whole account number, and games credit a wallet.
 const BANK_ACCOUNT =
@@ -34,21 +33,22 @@ export function parseSms(event: SmsEvent): ParseResult {
     return IGNORED;
   }
   const { payerName, bankText, textWithoutRemark } = splitMessage(message);
-  const verbIndex = findCreditVerb(bankText);
-  if (verbIndex < 0) {
+  const verb = findMoneyVerb(bankText);
+  if (!verb) {
     return IGNORED;
   }
 
   const reference = findReference(bankText);
-  const statement = getStatement(
-    bankText,
-    Math.max(verbIndex, reference?.endIndex ?? 0)
+  const lastFactIndex = Math.max(
+    verb.index,
+    reference?.endIndex ?? bankText.search(ACCOUNT_WORD)
   );
+  const statement = getStatement(bankText, lastFactIndex);
   const footer = bankText.slice(statement.length);
   if (
+    !isOwnerCredited(statement, verb) ||
     (!reference?.isLabelledUpi && namesOtherRail(statement, footer)) ||
-    isOtherCredit(statement, footer) ||
-    isPaymentCompany(payerName)
+    isOtherCredit(statement, footer)
   ) {
     return IGNORED;
   }
@@ -68,6 +68,8 @@ export function parseSms(event: SmsEvent): ParseResult {
       return IGNORED;
     }
     doubt = 'noReference';
+  } else if (!isPlainAlert(statement, lastFactIndex)) {
+    doubt = 'unreadable';
   }
   return createParseResult(
     {

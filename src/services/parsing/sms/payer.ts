@@ -10,13 +10,15 @@ export interface PayerSpan {
 }
 
 const LEAD_IN =
-  /\b(?:from|frm|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|sender)[\s:-]{1,3}|upi:(?=[a-z])|(?:a\/c|account) [x*\d]{4,20}\/)?/gi;
+  /\b(?:from|frm|;(?=[^;.]{0,8}[^;\d]{1,60} debited\.)|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s.:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|virtual (?:payment )?address|sender|payer)[\s:-]{1,3}|upi:(?=[a-z])|(?:a\/c|account) [x*\d]{4,20}\/)?/gi;
+// A quick test before the slow `SUBJECT`.
+const SUBJECT_VERB = / (?:sent|paid|transferred) /i;
 const SUBJECT = compilePattern(
-  `^((?:dear [^,]{1,40}, )?)(?!you\\b|money\\b|payment\\b|${CURRENCY})([^,:;\\n]{1,60}?) (?:has )?(?:sent|paid|transferred) (?:you )?${CURRENCY}`
+  `^((?:dear [^,]{1,40}, |[a-z ]{1,20}! )?)(?!you\\b|money\\b|payment\\b|${CURRENCY})([^,:;\\n]{1,60}?) (?:has )?(?:sent|paid|transferred) (?:you )?${CURRENCY}`
 );
 const ACCOUNT_OR_PHONE = compilePattern(
   `^(?:the )?(?:${YOUR} (?:[a-z\\d&]+ ){0,4}(?:${ACCOUNT}|vpa|upi|wallet|card)|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|of\\b|[x*.\\d]{2}))`,
-  '^mob(?:ile)?[ .:]*(?:bk|banking|no|number|[x*+\\d]+)\\b',
+  '^(?:mob(?:ile)?|mb)[ .:]*(?:bk|banking|no|number|[x*+\\d]+)\\b',
   `^(?:[a-z]+ ){0,3}bank ${ACCOUNT}`
 );
 // "By" also introduces the amount and the channel.
@@ -27,7 +29,10 @@ const CHANNEL = compilePattern(
   '^(?:[a-z]+[ -])?upi$',
   '^(?:upi|bhim|imps|neft|rtgs|n?ach|ecs|transfer|trf|clearing|clg|che?q(?:ue)?|cash|atm|bank|you|u|reversal|refund|interest|cashback|way)(?:$|inward|[^a-z ]| (?:\\d|(?:of|from|for|by|no|ref|rrn|txn|upi|cr|credit|transfer|transaction|payment|deposit|mode|reversal|refund)\\b))'
 );
-const RAIL = /^(?:upi|imps|neft|rtgs)(?:$|[^a-z ])/i;
+const RAIL_OR_PURPOSE = compilePattern(
+  '^(?:upi|imps|neft|rtgs|n?ach|ecs|apbs?)(?: ?cr)?(?:$|[^a-z ])|^(?:dbt|pfms)\\b',
+  '\\bsalary\\b|\\b(?:subsidy|pension|dividend|interest|reversal|refund|cashback|settlement|disburs(?:al|ement)|proceeds)$'
+);
 const OWN_ACCOUNT_BEFORE = compilePattern(
   `(?:${YOUR}|\\bto) (?:[a-z]+ ){0,3}${ACCOUNT}(?:[ .]{1,2}no)?[ .]{0,3}[x*\\d]* $`
 );
@@ -56,7 +61,7 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
   const name = extractPayerName(payerText);
   const isChannel =
     !isAddress &&
-    (byWord ? CHANNEL : RAIL).test(name) &&
+    (RAIL_OR_PURPOSE.test(name) || (byWord && CHANNEL.test(name))) &&
     !candidate.startsWith(' thru UPI', payerText.length);
   return name === '' || isChannel
     ? null
@@ -65,7 +70,8 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
 
 /** Finds the payer that starts the sentence, or that "from", "by" or a similar lead-in introduces. */
 export function findPayer(text: string): PayerSpan | null {
-  const [, greeting = '', subject] = SUBJECT.exec(text) ?? [];
+  const [, greeting = '', subject] =
+    (SUBJECT_VERB.test(text) && SUBJECT.exec(text)) || [];
   if (subject !== undefined) {
     const startIndex = greeting.length;
     return {

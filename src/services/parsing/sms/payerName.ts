@@ -17,25 +17,25 @@ const NAME_END = compilePattern(
   '\\([a-z .&]{0,30}(?:bank|upi|imps|neft|refund|revers)',
   '[;,|"\\n]|\\s-|--|/(?<!\\b[msdwc]/(?=[so]\\b))',
   `\\.(?<!\\b${NAME_ABBREVIATION}\\.)(?: |$)`,
-  ' (?:on|at|dt|dated)[ .:]{1,2}(?:date[ :]{1,2})?(?:[a-z]{3,9} )?\\d',
+  ' (?:on|at|dt|dated|value)[ .:]{1,2}(?:date[ :]{1,2})?(?:[a-z]{3,9} )?\\d',
   ' \\d{1,4}[-/:][a-z\\d]{2}',
   ' (?:via|thru|through|using|vide|having) ',
   ` (?:by|with) (?:${REFERENCE_LABEL}|imps|neft|rtgs)\\b`,
   ` (?:in|to|into) (?:${YOUR}|(?:[a-z\\d]+ ){0,3}${ACCOUNT})`,
   ' a/c\\b',
   `[ .-](?:(?:imps|neft|rtgs)[ -])?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
-  `[ .]${BALANCE_LABEL}[ .:-]{0,3}(?:is|in|rs|₹|\\d)`,
+  `[ .]${BALANCE_LABEL}[ .:-]{0,3}(?:is|inr|in (?:your )?a/c|rs|₹|\\d)`,
   '[ .](?:not (?:you|u)\\b|if not\\b|never share|do not\\b|call \\d|info ?[:-]|thank you)',
-  '\\. (?:your|for|if|please|team|the) ',
+  '\\. (?:your|for|if|please|team|the|this|to|upi|amount) ',
   '-(?:[a-z& ]{0,24}bank[a-z ]{0,16}|sbi|pnb|bob|c?boi|iob|kvb|tmb|cub|ippb|jpbl)\\.?$'
 );
 // Case-sensitive: in lower case these words are the bank's, in a name they are capitalised.
 const SENTENCE_CONTINUES =
-  / (?:for (?:UPI|order|refund|reversal|failed)|towards|against|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:for|failed|declined|reversed|refunded|credited|received))\b/;
+  / (?:for (?:UPI|order|refund|reversal|failed)|(?:of|for) (?:Rs|INR)|towards|against|debited|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:for|failed|declined|reversed|refunded|credited|received))\b/;
 const NAME_BEFORE_ADDRESS =
-  /^(?:([^@]* [^@ \d.-]+|[A-Z]{2,})-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
-// Some SMS gateways print the `@` of an address as `_` or `¡`.
-const DAMAGED_ADDRESS = /^([a-z\d._-]+)[_¡]([a-z]{2,12})$/;
+  /^(?:([^@]* [^@ \d.-]+(?:-[A-Z][A-Za-z]+)?\.?|[A-Z][A-Za-z.]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
+// Some SMS gateways print the `@` of an address as `_`, `!` or `¡`.
+const DAMAGED_ADDRESS = /([a-z\d])[_!¡]([a-z]{2,12})$/;
 
 export function startsWithAddress(text: string): boolean {
   return LEADING_ADDRESS.test(text);
@@ -55,10 +55,10 @@ export function measurePayer(text: string): number {
 
 /** Prefers the name where the bank prints `NAME-address@bank` or `address@bank (NAME)`. */
 export function extractPayerName(payerText: string): string {
-  if (!payerText.includes('@')) {
-    return cleanPayerName(payerText).replace(DAMAGED_ADDRESS, '$1@$2');
+  const payer = cleanPayerName(payerText).replace(DAMAGED_ADDRESS, '$1@$2');
+  if (!payer.includes('@')) {
+    return payer;
   }
-  const match =
-    NAME_BEFORE_ADDRESS.exec(payerText) ?? LEADING_ADDRESS.exec(payerText);
-  return cleanPayerName(match?.[1] ?? match?.[2] ?? payerText);
+  const match = NAME_BEFORE_ADDRESS.exec(payer) ?? LEADING_ADDRESS.exec(payer);
+  return cleanPayerName(match?.[1] ?? match?.[2] ?? payer);
 }
