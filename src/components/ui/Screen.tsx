@@ -47,8 +47,13 @@ export function Screen({
   };
 
   // Under edge-to-edge, Android does not resize the window for the keyboard.
+  // The keyboard covers the bottom inset, so the offset takes that padding back.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.screen}
+    >
       <View style={[styles.fill, safeArea]}>
         <View style={[styles.titleBar, onBack && styles.titleBarWithBack]}>
           {onBack && (

@@ -1,14 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { ConfirmDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { SheetContent } from './SheetContent';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_DURATION_MS = 160;
@@ -47,6 +49,10 @@ export function Sheet({
   const { bottom } = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const keyboardHeight = useKeyboardHeight();
+  const [isContentCramped, setIsContentCramped] = useState(false);
+  // On a small screen with large text, the title and footer can fill the space above the keyboard.
+  const isTitleHidden = isContentCramped && keyboardHeight > 0;
   const requestClose = () =>
     hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose();
 
@@ -55,9 +61,9 @@ export function Sheet({
   const dragGesture = usePanGesture({
     activeOffsetY: spacing.small,
     onUpdate: ({ translationY }) => offset.setValue(Math.max(translationY, 0)),
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       animateToOpen(offset);
-      if (translationY > CLOSE_DRAG_DISTANCE) {
+      if (!canceled && translationY > CLOSE_DRAG_DISTANCE) {
         requestClose();
       }
     },
@@ -68,27 +74,27 @@ export function Sheet({
       <Animated.View
         style={[
           styles.sheet,
+          isTitleHidden && styles.untitled,
           { paddingBottom: bottom, transform: [{ translateY: offset }] },
         ]}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View style={styles.titleBar}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              label={t('common.close')}
-              onPress={requestClose}
-            />
-          </View>
-        </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        {!isTitleHidden && (
+          <GestureDetector gesture={dragGesture}>
+            <View style={styles.titleBar}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={requestClose}
+              />
+            </View>
+          </GestureDetector>
+        )}
+        <SheetContent onCramped={() => setIsContentCramped(true)}>
           {children}
-        </ScrollView>
+        </SheetContent>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       {isConfirmingDiscard && (
@@ -120,11 +126,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
   },
   title: { flex: 1 },
-  content: {
-    gap: spacing.medium,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.large,
-  },
+  untitled: { paddingTop: spacing.medium },
   footer: {
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,
