@@ -30,8 +30,9 @@ export async function loadVoiceSelector({
       const languages = await device.speech.listInstalledLanguages();
       const hasChanged =
         JSON.stringify(languages) !== JSON.stringify(installedLanguages);
-      installedLanguages = languages;
-      if (hasChanged) {
+      // An unresponsive engine lists no voices, which says nothing about those installed.
+      if (hasChanged && languages.length > 0) {
+        installedLanguages = languages;
         await device.keyValueStorage.setItem(
           STORAGE_KEY,
           JSON.stringify(languages)

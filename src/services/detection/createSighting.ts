@@ -10,6 +10,13 @@ import { truncateText } from '../../utils/text';
 import { createTransaction } from '../store/recordChanges';
 import { getEventTime, isNotificationEvent } from './incomingEvent';
 
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
+/** Drops unpaired surrogates. SQLite alters them, so the stored text would not match a redelivery's. */
+function sanitizeText(text: string, maxLength: number): string {
+  return truncateText(text.replace(SURROGATES, '$1'), maxLength);
+}
+
 /** Keeps the facts of `event` and none of its raw text. */
 export function createSighting(
   event: IncomingEvent,
@@ -18,7 +25,7 @@ export function createSighting(
   now: number
 ): Transaction {
   const occurredAt = getEventTime(event);
-  const partyName = truncateText(payment.partyName, MAX_NAME_LENGTH);
+  const partyName = sanitizeText(payment.partyName, MAX_NAME_LENGTH);
   const minute = Math.floor(occurredAt / MINUTE_MS);
   const sighting = createTransaction(
     {
@@ -39,7 +46,7 @@ export function createSighting(
   );
   if (isNotificationEvent(event)) {
     sighting.notificationKey = event.key
-      ? truncateText(event.key, MAX_NOTIFICATION_KEY_LENGTH)
+      ? sanitizeText(event.key, MAX_NOTIFICATION_KEY_LENGTH)
       : null;
     sighting.notificationWhen = event.when ?? null;
     sighting.offlineSince = event.offlineSince ?? null;

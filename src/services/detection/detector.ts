@@ -1,9 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type {
-  EventParser,
-  IncomingEvent,
-  ParseResult,
-} from '../../types/detection';
+import type { EventParser, IncomingEvent } from '../../types/detection';
 import type { QueuedEvent } from '../../types/device';
 import type { Observable } from '../../types/observable';
 import type { Transaction } from '../../types/records';
@@ -14,7 +10,6 @@ import type { CoreServices } from '../coreServices';
 import { saveReviewItem } from '../review/saveReviewItem';
 import { isDiskFullError } from '../store/storeErrors';
 import { createSighting } from './createSighting';
-import { getDeletionCutoff } from './deletionCutoff';
 import { decodeEvent, getEventTime } from './incomingEvent';
 import { recordSightings } from './recordSightings';
 
@@ -35,18 +30,21 @@ const QUEUE_PAGE_SIZE = 50;
 export const BACKLOG_AGE_MS = 2 * MINUTE_MS;
 
 export function createDetector(
-  core: CoreServices,
+  { device, store, settings, deviceId }: CoreServices,
   parseEvent: EventParser,
   announcer: Announcer
 ): Detector {
-  const { device, store, deviceId } = core;
   const fault = createObservable<DetectorFault>(null);
   const mutex = new Mutex();
 
-  function classifyEvent(event: IncomingEvent): ParseResult {
-    // The tray still holds notifications from before "Delete all data".
-    const isDeleted = getEventTime(event) < getDeletionCutoff(core);
-    return isDeleted ? { kind: 'ignored' } : parseEvent(event);
+  /** The tray still holds notifications from before "Delete all data". */
+  function precedesDeletion(event: IncomingEvent): boolean {
+    const dataDeletedAt = settings.getState().dataDeletedAt ?? 0;
+    // A future value comes from a clock that has since been set back, and must not hide new payments.
+    return (
+      getEventTime(event) < dataDeletedAt &&
+      dataDeletedAt <= device.clock.getTime()
+    );
   }
 
   /** Returns the sighting when the event added a row. */
@@ -54,10 +52,10 @@ export function createDetector(
     payload,
   }: QueuedEvent): Promise<Transaction | null> {
     const event = decodeEvent(payload);
-    if (!event) {
+    if (!event || precedesDeletion(event)) {
       return null;
     }
-    const result = classifyEvent(event);
+    const result = parseEvent(event);
     if (result.kind === 'review') {
       await store.write(
         (database) => saveReviewItem(database, result.doubtfulPayment),
@@ -83,30 +81,37 @@ export function createDetector(
   async function drainQueue(): Promise<void> {
     const backlog: Transaction[] = [];
     let latestFault: DetectorFault = null;
-    let afterId: string | null = null;
-    let page: QueuedEvent[];
-    do {
-      page = await device.eventQueue.readEvents(afterId, QUEUE_PAGE_SIZE);
-      for (const queuedEvent of page) {
-        afterId = queuedEvent.id;
-        try {
-          const payment = await storeEvent(queuedEvent);
-          if (
-            payment &&
-            device.clock.getTime() - payment.occurredAt > BACKLOG_AGE_MS
-          ) {
-            backlog.push(payment);
-          } else if (payment) {
-            announcer.announcePayment(payment);
-          }
-          await device.eventQueue.removeEvent(queuedEvent.id);
-        } catch (error) {
-          // The event stays queued for the next run and does not block the ones behind it.
-          device.logError('detector.storeEvent', error);
-          latestFault = isDiskFullError(error) ? 'diskFull' : 'storeFailed';
-        }
+    function recordFault(error: unknown): void {
+      device.logError('detector.processQueue', error);
+      latestFault = isDiskFullError(error) ? 'diskFull' : 'storeFailed';
+    }
+
+    async function processEvent(queuedEvent: QueuedEvent): Promise<void> {
+      const payment = await storeEvent(queuedEvent);
+      if (
+        payment &&
+        device.clock.getTime() - payment.occurredAt > BACKLOG_AGE_MS
+      ) {
+        backlog.push(payment);
+      } else if (payment) {
+        announcer.announcePayment(payment);
       }
-    } while (page.length === QUEUE_PAGE_SIZE);
+      await device.eventQueue.removeEvent(queuedEvent.id);
+    }
+
+    async function processPages(): Promise<void> {
+      let page: QueuedEvent[] = [];
+      do {
+        const afterId = page.at(-1)?.id ?? null;
+        page = await device.eventQueue.readEvents(afterId, QUEUE_PAGE_SIZE);
+        for (const queuedEvent of page) {
+          // A failed event stays queued for the next run and does not block the ones behind it.
+          await processEvent(queuedEvent).catch(recordFault);
+        }
+      } while (page.length === QUEUE_PAGE_SIZE);
+    }
+
+    await processPages().catch(recordFault);
     announcer.announceBacklog(backlog);
     fault.setState(latestFault);
   }

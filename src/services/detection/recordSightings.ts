@@ -1,6 +1,5 @@
 import type { Transaction } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
-import { createNameKey } from '../../utils/names';
 import { hasConflictingIdentifier } from '../grouping/clusters';
 import {
   hasSameKeyAndWhen,
@@ -8,10 +7,10 @@ import {
   IDENTITY_WINDOW_MS,
 } from '../grouping/matchRules';
 import { isSms } from '../grouping/sighting';
-import { findPartiesByNameKeys } from '../store/partyTable';
 import { saveTransactions } from '../store/saveTransactions';
 import type { Database } from '../store/store';
 import { selectTransactions } from '../store/transactionTable';
+import { linkToParties, unlinkEarlierPayments } from './automaticLinks';
 
 export interface RecordResult {
   /** Rows added to the books. */
@@ -132,28 +131,6 @@ async function selectNewSightings(
   return newSightings;
 }
 
-/** Links each sighting to the one party that had its name when the payment was made. */
-async function linkToParties(
-  database: Database,
-  sightings: readonly Transaction[]
-): Promise<Transaction[]> {
-  const matchesByKey = await findPartiesByNameKeys(
-    database,
-    sightings.map((sighting) => createNameKey(sighting.partyName))
-  );
-  return sightings.map((sighting) => {
-    const [match, ...otherMatches] =
-      matchesByKey.get(createNameKey(sighting.partyName)) ?? [];
-    const isLinkable =
-      match &&
-      otherMatches.length === 0 &&
-      match.createdAt <= sighting.occurredAt;
-    return isLinkable
-      ? { ...sighting, partyId: match.partyId, isAutoLinked: true }
-      : sighting;
-  });
-}
-
 /**
  * Stores each sighting once. Call it inside `Store.write`, with one notification
  * or with a page of SMS.
@@ -166,10 +143,9 @@ export async function recordSightings(
   if (newSightings.length === 0) {
     return { addedCount: 0, mergedCount: 0 };
   }
-  const { rowCountChange } = await saveTransactions(
-    database,
-    await linkToParties(database, newSightings)
-  );
+  const records = await linkToParties(database, newSightings);
+  const { rowCountChange } = await saveTransactions(database, records);
+  await unlinkEarlierPayments(database, records);
   const addedCount = Math.max(rowCountChange, 0);
   return { addedCount, mergedCount: newSightings.length - addedCount };
 }

@@ -8,11 +8,9 @@ import type { SmsCursor } from '../../types/device';
 import type { Observable } from '../../types/observable';
 import type { TimeRange, Transaction } from '../../types/records';
 import { yieldToEventLoop } from '../../utils/async';
-import { DAY_MS, SECOND_MS } from '../../utils/durations';
 import { createObservable } from '../../utils/observable';
 import type { CoreServices } from '../coreServices';
 import { createSighting } from '../detection/createSighting';
-import { getDeletionCutoff } from '../detection/deletionCutoff';
 import type { Detector } from '../detection/detector';
 import { validateEvent } from '../detection/incomingEvent';
 import {
@@ -20,6 +18,7 @@ import {
   type RecordResult,
 } from '../detection/recordSightings';
 import { saveReviewItem } from '../review/saveReviewItem';
+import { getAutomaticRange, getRequestedRange } from './importRanges';
 
 export interface ImportProgress extends RecordResult {
   status: 'idle' | 'running' | 'finished' | 'interrupted';
@@ -31,18 +30,13 @@ export interface SmsImporter {
   progress: Observable<ImportProgress>;
   /** The owner's request. A failure is reported through `progress`, and the next run resumes. */
   importInbox(): Promise<void>;
-  /** Imports when SMS is allowed and the listener has not been connected since the last import. */
+  /** Imports, when SMS is allowed, after a gap in listening or a day without an import. */
   importAfterGap(): Promise<void>;
   resetProgress(): void;
   /** Runs `operation` while no import is running. */
   runBetweenImports<Result>(operation: () => Promise<Result>): Promise<Result>;
 }
 
-const HISTORY_MS = 90 * DAY_MS;
-// Android can hold an SMS back for hours and then file it under its original time.
-const OVERLAP_MS = DAY_MS;
-// An SMS reaches the inbox just before its broadcast. Importing it first would silence its alert.
-const BROADCAST_DELAY_MS = 5 * SECOND_MS;
 const PAGE_SIZE = 400;
 const INITIAL_PROGRESS: ImportProgress = {
   status: 'idle',
@@ -53,11 +47,10 @@ const INITIAL_PROGRESS: ImportProgress = {
 };
 
 export function createSmsImporter(
-  core: CoreServices,
+  { device, store, settings, deviceId }: CoreServices,
   parseEvent: EventParser,
   detector: Detector
 ): SmsImporter {
-  const { device, store, settings, deviceId } = core;
   const progress = createObservable(INITIAL_PROGRESS);
   const mutex = new Mutex();
   const updateProgress = (changes: Partial<ImportProgress>) =>
@@ -127,13 +120,6 @@ export function createSmsImporter(
     }
   }
 
-  function getResumeTime(now: number): number {
-    const { smsImportedUntil } = settings.getState();
-    return smsImportedUntil === null
-      ? now - HISTORY_MS
-      : Math.min(smsImportedUntil, now) - OVERLAP_MS;
-  }
-
   async function importInbox(): Promise<void> {
     if (settings.getState().dataDeletedAt !== null) {
       // Only the owner's own request reads the history again after "Delete all data".
@@ -142,27 +128,23 @@ export function createSmsImporter(
         smsImportedUntil: null,
       });
     }
-    const now = device.clock.getTime();
-    await importRange({ from: getResumeTime(now), to: now + 1 });
+    await importRange(
+      getRequestedRange(settings.getState(), device.clock.getTime())
+    );
   }
 
   async function importAfterGap(): Promise<void> {
-    const { smsImportedUntil, isOnboarded } = settings.getState();
-    const { isConnected, connectedAt } = await device.listener.getStatus();
-    const hasGap =
-      !isConnected ||
-      smsImportedUntil === null ||
-      smsImportedUntil < (connectedAt ?? Infinity);
+    const listenerStatus = await device.listener.getStatus();
+    const range = getAutomaticRange(
+      settings.getState(),
+      listenerStatus,
+      device.clock.getTime()
+    );
     if (
-      isOnboarded &&
-      hasGap &&
+      range &&
       (await device.permissions.checkPermission('sms')) === 'granted'
     ) {
-      const now = device.clock.getTime();
-      await importRange({
-        from: Math.max(getResumeTime(now), getDeletionCutoff(core)),
-        to: now - BROADCAST_DELAY_MS,
-      });
+      await importRange(range);
     }
   }
 

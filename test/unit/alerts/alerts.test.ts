@@ -94,3 +94,13 @@ test('a missing voice falls back to English', async () => {
     language: 'en',
   });
 });
+
+test('an engine that once lists no voices does not change the voice language', async () => {
+  const phone = await startNodePhone();
+  const { settings, voices } = phone.services;
+  await settings.updateSettings({ voiceLang: 'ta' });
+  phone.updateState({ installedVoices: [] });
+  await voices.refreshVoices();
+
+  expect(voices.getVoiceLanguage()).toBe('ta');
+});

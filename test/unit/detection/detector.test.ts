@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { startNodePhone } from '../../../dev/node/nodePhone';
+import { runBackgroundTask } from '../../../src/services/lifecycleTasks';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/durations';
 import { createBankSms, createPhonePeNotification } from '../../support/events';
 import { listAllRows, listAllTransactions } from '../../support/storeContents';
@@ -160,4 +161,43 @@ test('a redelivered event is stored once', async () => {
   const phone = await deliverEvents([event, event]);
 
   expect(await listAllTransactions(phone.services.store)).toHaveLength(1);
+});
+
+test('a redelivered event whose payer ends in an unpaired surrogate is stored once', async () => {
+  const event = createPhonePeNotification({ payer: 'Ravi \ud83d' });
+  const phone = await deliverEvents([event, event]);
+
+  expect(await listAllTransactions(phone.services.store)).toHaveLength(1);
+});
+
+describe('when the second page of the queue cannot be read', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const queuedEvents = Array.from({ length: 50 }, (_value, index) => ({
+      id: String(index + 1),
+      payload: JSON.stringify(
+        createPhonePeNotification({
+          rupees: index + 1,
+          postedAt: Date.now() - HOUR_MS,
+        })
+      ),
+    }));
+    phone = await startNodePhone();
+    jest
+      .spyOn(phone.services.device.eventQueue, 'readEvents')
+      .mockResolvedValueOnce(queuedEvents)
+      .mockRejectedValue(new Error('EIO'));
+    await runBackgroundTask(phone.runtime);
+  });
+
+  test('the stored backlog is announced', () => {
+    expect(phone.listSpokenTexts()).toEqual([
+      '50 earlier payments recorded, rupees 1275 in total',
+    ]);
+  });
+
+  test('the fault is reported', () => {
+    expect(phone.services.detector.fault.getState()).toBe('storeFailed');
+  });
 });

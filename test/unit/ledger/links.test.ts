@@ -14,6 +14,7 @@ import {
   linkRowToParty,
 } from '../../../src/services/ledger/partyLinks';
 import type { Party } from '../../../src/types/records';
+import { HOUR_MS } from '../../../src/utils/durations';
 import { createBankSms } from '../../support/events';
 import { detectPayment } from '../../support/ledger';
 
@@ -56,6 +57,28 @@ describe('automatic links', () => {
     await editRow(services, row.id, { partyId: null });
     await phone.receiveSms(
       createBankSms({ rupees: 200, payer: 'RAVI', receivedAt: phone.getTime() })
+    );
+
+    expect(await getBalance(ravi.id)).toBe(50_000);
+  });
+
+  test('a late SMS does not link a payment made before the party was created', async () => {
+    await detectPayment(phone, 'Meena', 200);
+    const meena = await addParty(services, { name: 'Meena' });
+    await phone.receiveSms(
+      createBankSms({
+        rupees: 200,
+        payer: 'MEENA',
+        receivedAt: phone.getTime(),
+      })
+    );
+
+    expect(await getBalance(meena.id)).toBe(0);
+  });
+
+  test('an SMS sent before the party was created is not linked', async () => {
+    await phone.receiveSms(
+      createBankSms({ payer: 'RAVI', sentAt: ravi.createdAt - HOUR_MS })
     );
 
     expect(await getBalance(ravi.id)).toBe(50_000);

@@ -233,11 +233,48 @@ describe('importAfterGap', () => {
     expect(phone.progress.getState().addedCount).toBe(1);
   });
 
-  test('ignores a dataDeletedAt in the future', async () => {
-    const phone = await startPhone({ inbox }, { dataDeletedAt: NOW + DAY_MS });
+  test('imports when smsImportedUntil is in the future', async () => {
+    const phone = await startPhone(
+      { inbox, listenerConnectedAt: NOW - MINUTE_MS },
+      { smsImportedUntil: NOW + HOUR_MS }
+    );
     await phone.importAfterGap();
 
     expect(await phone.listRows()).toHaveLength(1);
+  });
+
+  test('reads at most 90 days after a run with the clock years behind', async () => {
+    const phone = await startPhone({
+      inbox: [createSmsWithAge(400 * DAY_MS)],
+      isListenerAlive: false,
+      fixedTime: Date.UTC(2010, 0),
+    });
+    await phone.importAfterGap();
+    phone.updateState({ fixedTime: NOW });
+    await phone.importAfterGap();
+
+    expect(await phone.listRows()).toEqual([]);
+  });
+
+  test('resumes from smsImportedUntil when dataDeletedAt is in the future', async () => {
+    const phone = await startPhone(
+      { inbox, isListenerAlive: false },
+      { smsImportedUntil, dataDeletedAt: NOW + DAY_MS }
+    );
+    await phone.importAfterGap();
+
+    expect(await phone.listRows()).toHaveLength(1);
+  });
+
+  test('reads no history when dataDeletedAt is in the future', async () => {
+    const phone = await startPhone(
+      { inbox, isListenerAlive: false },
+      { dataDeletedAt: NOW + MINUTE_MS }
+    );
+    await phone.importAfterGap();
+    await phone.importAfterGap();
+
+    expect(await phone.listRows()).toEqual([]);
   });
 
   test('skips messages from before "Delete all data"', async () => {
