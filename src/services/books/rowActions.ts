@@ -1,4 +1,4 @@
-import type { Transaction } from '../../types/records';
+import type { Transaction, TransactionRow } from '../../types/records';
 import { findMaximum } from '../../utils/collections';
 import type { CoreServices } from '../coreServices';
 import {
@@ -111,15 +111,24 @@ export async function restoreRow(
   rowId: string
 ): Promise<void> {
   await store.write(async (database) => {
-    const deleted = (await loadGroup(database, rowId)).filter(
-      (member) => member.deletedAt !== null
-    );
-    await saveTransactions(
-      database,
-      deleted.map((member) =>
-        markEdited({ ...member, deletedAt: null }, device.clock.getTime())
-      )
-    );
+    const now = device.clock.getTime();
+    const members = await loadGroup(database, rowId);
+    const shown = getShownSighting(members);
+    const restored = members
+      .filter((member) => member !== shown && member.deletedAt !== null)
+      .map((member) => markEdited({ ...member, deletedAt: null }, now));
+    const changes = {
+      deletedAt: null,
+      // The shown sighting holds the row's values, so it must be newer than the other restored ones.
+      updatedAt: findMaximum(
+        [...members, ...restored],
+        (member) => member.updatedAt
+      ),
+    };
+    await saveTransactions(database, [
+      ...restored,
+      applyAction(members, changes, now),
+    ]);
   });
 }
 
@@ -171,6 +180,17 @@ function canJoinSightings(left: Sighting, right: Sighting): boolean {
   );
 }
 
+/** Returns each editable value from the first of `rows` that has one. */
+function mergeRowValues(rows: readonly TransactionRow[]): Partial<Transaction> {
+  const linked = rows.find((row) => row.partyId !== null);
+  return {
+    partyName: rows.find((row) => row.partyName !== '')?.partyName ?? '',
+    note: rows.find((row) => row.note !== null)?.note ?? null,
+    partyId: linked?.partyId ?? null,
+    isAutoLinked: linked?.isAutoLinked ?? false,
+  };
+}
+
 /** Makes two detected rows of one amount a single payment. */
 export async function joinRows(
   { store, device }: CoreServices,
@@ -197,8 +217,9 @@ export async function joinRows(
       getShownSighting(members).separatedIds?.filter(
         (id) => !members.some((member) => member.id === id)
       ) ?? null;
+    const values = mergeRowValues([members, group, otherGroup].map(deriveRow));
     await saveTransactions(database, [
-      applyAction(members, { separatedIds }, device.clock.getTime()),
+      applyAction(members, { ...values, separatedIds }, device.clock.getTime()),
     ]);
   });
 }

@@ -20,14 +20,20 @@ export function selectParty({
   return { kind: 'existing', name, partyId: id };
 }
 
-/** Call it inside `Store.write`. A new name that a party has taken since it was typed means that party. */
+/**
+ * Call it inside `Store.write`. A new name that a party has taken since it was typed means
+ * that party. A party deleted since it was picked counts as a new name: its entries would be hidden.
+ */
 export async function loadOrCreateParty(
   database: Database,
   selected: SelectedParty,
   now: number
 ): Promise<Party> {
   if (selected.kind === 'existing') {
-    return requireParty(database, selected.partyId);
+    const party = await requireParty(database, selected.partyId);
+    if (party.deletedAt === null) {
+      return party;
+    }
   }
   const [match] = await findPartiesByName(database, selected.name);
   return match ?? writeNewParty(database, { name: selected.name }, now);

@@ -6,6 +6,8 @@ import {
   restoreRow,
   splitSighting,
 } from '../../../src/services/books/rowActions';
+import { addParty } from '../../../src/services/ledger/partyActions';
+import { HOUR_MS } from '../../../src/utils/durations';
 import { createBankSms, createPhonePeNotification } from '../../support/events';
 import { listAllRows } from '../../support/storeContents';
 
@@ -64,4 +66,39 @@ test('a join overrides an older split', async () => {
   await joinRows(phone.services, firstRow.id, secondRow.id);
 
   expect(await listRows()).toHaveLength(1);
+});
+
+test("a join keeps the notification's name and link beside the SMS's note", async () => {
+  const party = await addParty(phone.services, { name: 'Ravi K' });
+  phone.advanceTime(HOUR_MS);
+  await phone.postNotification(
+    createPhonePeNotification({ postedAt: phone.getTime() })
+  );
+  await editRow(phone.services, smsId, { note: 'January' });
+  const [, notificationRow] = await listRows();
+  await joinRows(phone.services, smsId, notificationRow.id);
+
+  expect(await listRows()).toMatchObject([
+    {
+      partyName: 'Ravi K',
+      partyId: party.id,
+      isAutoLinked: true,
+      note: 'January',
+    },
+  ]);
+});
+
+test('a join keeps a note that is older than an edit of the other row', async () => {
+  await editRow(phone.services, smsId, { note: 'January' });
+  phone.advanceTime(HOUR_MS);
+  await phone.postNotification(
+    createPhonePeNotification({ postedAt: phone.getTime() })
+  );
+  const [, notificationRow] = await listRows();
+  await editRow(phone.services, notificationRow.id, { partyName: 'Milkman' });
+  await joinRows(phone.services, smsId, notificationRow.id);
+
+  expect(await listRows()).toMatchObject([
+    { partyName: 'Milkman', note: 'January' },
+  ]);
 });

@@ -11,7 +11,11 @@ import {
   parseEntryForm,
   type EntryForm,
 } from '../../../src/services/ledger/entryForm';
-import { addParty, editParty } from '../../../src/services/ledger/partyActions';
+import {
+  addParty,
+  deleteParty,
+  editParty,
+} from '../../../src/services/ledger/partyActions';
 import {
   selectParty,
   type PartyChoice,
@@ -250,4 +254,14 @@ describe('moveToDay', () => {
   test('never returns a future time', () => {
     expect(moveToDay(evening, now, now)).toBe(now);
   });
+});
+
+test('credit for a party that was deleted while the form was open stays in the ledger', async () => {
+  const ravi = await addParty(services, { name: 'Ravi' });
+  await deleteParty(services, ravi.id);
+  await addPartyEntry(services, ravi);
+
+  expect(await listAllParties()).toMatchObject([
+    { name: 'Ravi', balancePaise: 50_000 },
+  ]);
 });
