@@ -86,3 +86,14 @@ test('signs out, pushes no deletions and pulls nothing back', async () => {
   expect(await listAllRows(services.store)).toEqual([]);
   expect(await otherPhone.listRows()).toHaveLength(1);
 });
+
+test('erases the records when the keychain cannot decrypt the token', async () => {
+  const phone = await startNodePhone();
+  await phone.postNotification(createPhonePeNotification());
+  jest
+    .spyOn(phone.services.device.tokenStorage, 'readToken')
+    .mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+  await deleteAllData(phone.services);
+
+  expect(await listAllRows(phone.services.store)).toEqual([]);
+});

@@ -1,5 +1,9 @@
 import { loadShop } from '../../dev/sampleShop/generateShop';
-import { deleteRow, editRow } from '../../src/services/books/rowActions';
+import {
+  deleteRow,
+  editRow,
+  restoreRow,
+} from '../../src/services/books/rowActions';
 import { ApiError } from '../../src/services/sync/apiClient';
 import { countUnsyncedRecords } from '../../src/services/sync/syncStates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
@@ -204,4 +208,39 @@ test('a 401 expires the session and keeps the records', async () => {
 
   expect(counter.accounts.getState().isSessionExpired).toBe(true);
   expect(await counter.listRows()).toHaveLength(1);
+});
+
+test('undoing a delete keeps a later edit from the other phone', async () => {
+  const smsId = await counter.recordPayment({
+    upiApp: 'bank',
+    upiRef: '700811223344',
+  });
+  const notificationId = await personal.recordPayment();
+  await deleteRow(counter, smsId);
+  server.advanceTime(MINUTE_MS);
+  await editRow(personal, notificationId, { note: 'January' });
+  await syncInTurn(counter, personal);
+  server.advanceTime(MINUTE_MS);
+  await restoreRow(personal, notificationId);
+
+  expect(await personal.listRows()).toMatchObject([{ note: 'January' }]);
+});
+
+test('a run that ends after sign-out leaves lastSyncAt empty', async () => {
+  counter.conditions.interceptRequest = async (_kind, sendRequest) => {
+    const reply = await sendRequest();
+    await counter.accounts.signOut();
+    return reply;
+  };
+  await syncInTurn(counter);
+
+  expect(counter.settings.getState().lastSyncAt).toBeNull();
+});
+
+test('a wipe between sign-in and the first sync stops the upload', async () => {
+  await counter.recordPayment();
+  await counter.accounts.wipeCloudCopy();
+  await syncInTurn(counter, personal);
+
+  expect(await personal.listRows()).toEqual([]);
 });

@@ -8,6 +8,8 @@ export interface Account {
   deviceId: string;
   signedInAt: number;
   contact: string;
+  /** The account's epoch at sign-in, so that the first sync detects a later wipe. */
+  signInEpoch: number;
   /** True after a 401, until the owner signs in again or signs out. */
   isSessionExpired: boolean;
 }
@@ -71,7 +73,7 @@ export async function loadAccountService(
     runWithToken,
     requestCode: apiClient.requestCode,
     async signIn(contact, code) {
-      const { token, userId } = await apiClient.verifyCode(
+      const { token, userId, epoch } = await apiClient.verifyCode(
         contact,
         code,
         deviceId
@@ -82,6 +84,7 @@ export async function loadAccountService(
         userId,
         deviceId,
         contact,
+        signInEpoch: epoch,
         signedInAt: device.clock.getTime(),
         isSessionExpired: false,
       });
@@ -90,7 +93,11 @@ export async function loadAccountService(
       }
     },
     async signOut() {
-      const token = await tokenStorage.readToken();
+      // An undecryptable token must not block sign-out, which is what replaces it.
+      const token = await tokenStorage.readToken().catch((error) => {
+        device.logError('account.readToken', error);
+        return null;
+      });
       await saveAccount(null);
       await tokenStorage.clearToken();
       await settings.updateSettings({ syncOn: false, lastSyncAt: null });

@@ -73,10 +73,11 @@ export function createSyncClient(
         runSync(core, {
           api: apiClient.openSession(token, signal),
           userId: account.userId,
+          signInEpoch: account.signInEpoch,
           reportProgress: (restore) => updateStatus({ restore }),
         })
       );
-      if (question === null) {
+      if (question === null && !signal.aborted) {
         await settings.updateSettings({ lastSyncAt: device.clock.getTime() });
       }
       status.setState({

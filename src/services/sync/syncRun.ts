@@ -18,6 +18,7 @@ export type UploadQuestion = 'cloudWiped' | 'otherAccount';
 export interface SyncRunOptions {
   api: SessionApi;
   userId: string;
+  signInEpoch: number;
   reportProgress(progress: RestoreProgress | null): void;
 }
 
@@ -44,7 +45,7 @@ export async function restartSync(
 /** Pulls, then pushes. Returns the question that stopped it, or null when the phone is in sync. */
 export async function runSync(
   core: CoreServices,
-  { api, userId, reportProgress }: SyncRunOptions
+  { api, userId, signInEpoch, reportProgress }: SyncRunOptions
 ): Promise<UploadQuestion | null> {
   const { store, device } = core;
 
@@ -66,7 +67,11 @@ export async function runSync(
       ? question
       : exchangeChanges({ userId, since: 0 });
 
-  const cursor = (await store.read(readSyncCursor)) ?? { userId, since: 0 };
+  const cursor = (await store.read(readSyncCursor)) ?? {
+    userId,
+    epoch: signInEpoch,
+    since: 0,
+  };
   if (cursor.userId !== userId) {
     return askUnlessEmpty('otherAccount');
   }
