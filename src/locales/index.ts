@@ -1,5 +1,12 @@
 import type { Language } from '../types/settings';
+import bn from './bn.json';
 import en from './en.json';
+import gu from './gu.json';
+import hi from './hi.json';
+import kn from './kn.json';
+import mr from './mr.json';
+import ta from './ta.json';
+import te from './te.json';
 
 export type Catalog = typeof en;
 
@@ -15,6 +22,18 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   bn: 'বাংলা',
 };
 
-export function loadCatalog(language: Language): Partial<Catalog> {
-  return language === 'en' ? en : {};
+// Metro inlines each import at its use, so a catalog is evaluated only when its loader runs.
+const CATALOG_LOADERS: Record<Language, () => Catalog> = {
+  en: () => en,
+  hi: () => hi,
+  mr: () => mr,
+  gu: () => gu,
+  ta: () => ta,
+  te: () => te,
+  kn: () => kn,
+  bn: () => bn,
+};
+
+export function loadCatalog(language: Language): Catalog {
+  return CATALOG_LOADERS[language]();
 }
