@@ -4,12 +4,13 @@ import {
   groupByKey,
   type NonEmptyArray,
 } from '../../utils/collections';
-import { DAY_MS, HOUR_MS } from '../../utils/durations';
+import { HOUR_MS } from '../../utils/durations';
 import { hasSameIdentifier } from '../grouping/clusters';
 import { groupSightingsOfAmount } from '../grouping/groupSightings';
 import {
   getEarliestMatchTime,
   IDENTITY_WINDOW_MS,
+  LATE_WINDOW_MS,
 } from '../grouping/matchRules';
 import type { Database } from './store';
 import { selectTransactions, type StoredTransaction } from './transactionTable';
@@ -23,19 +24,21 @@ interface RegroupTask {
   to: number;
 }
 
-// Margins that make a second load of the window rare.
-const LOOKBEHIND_MARGIN_MS = HOUR_MS;
-const LOOKAHEAD_MARGIN_MS = DAY_MS;
+// Makes a second load of the window rare.
+const WINDOW_MARGIN_MS = HOUR_MS;
 
-// Selects whole groups: those with a member in a task's window, and those up to
-// IDENTITY_WINDOW_MS before it that an identifier or an owner's action may tie to a change.
+// Selects whole groups: those with a member in a task's window, and those up to IDENTITY_WINDOW_MS
+// outside it that a late delivery, an identifier or an owner's action may tie to a change.
 const CONTEXT_CONDITION = `groupId IN (
-  SELECT stored.groupId FROM json_each(?) AS task
+  WITH task AS MATERIALIZED (
+    SELECT value ->> 0 AS amountPaise, value ->> 1 AS fromTime, value ->> 2 AS toTime FROM json_each(?))
+  SELECT stored.groupId FROM task
   CROSS JOIN transactions AS stored INDEXED BY transactions_by_amount
-    ON stored.amountPaise = task.value ->> 0
-    AND stored.occurredAt BETWEEN (task.value ->> 1) - ${IDENTITY_WINDOW_MS} AND task.value ->> 2
+    ON stored.amountPaise = task.amountPaise
+    AND stored.occurredAt BETWEEN fromTime - ${IDENTITY_WINDOW_MS} AND toTime + ${IDENTITY_WINDOW_MS}
   WHERE stored.source <> 'manual' AND (
-    stored.occurredAt >= task.value ->> 1
+    (stored.occurredAt >= fromTime
+      AND (stored.occurredAt <= toTime OR stored.offlineSince <= toTime OR stored.sentAt <= toTime))
     OR stored.memberIds IS NOT NULL
     OR stored.upiRef IN (SELECT value FROM json_each(?))
     OR stored.appTransactionId IN (SELECT value FROM json_each(?))
@@ -50,8 +53,8 @@ function createTask(
 ): RegroupTask {
   return {
     changed,
-    from: earliestTime - LOOKBEHIND_MARGIN_MS,
-    to: latestTime + LOOKAHEAD_MARGIN_MS,
+    from: earliestTime - WINDOW_MARGIN_MS,
+    to: latestTime + WINDOW_MARGIN_MS,
   };
 }
 
@@ -128,7 +131,7 @@ function runTask(
   );
   const earliestTime = findMinimum(regrouped, getEarliestMatchTime);
   const latestTime =
-    findMaximum(changedGroups.flat(), getTime) + IDENTITY_WINDOW_MS;
+    findMaximum(changedGroups.flat(), getTime) + LATE_WINDOW_MS;
   if (earliestTime < task.from || latestTime > task.to) {
     return createTask(
       task.changed,
@@ -154,7 +157,7 @@ export async function findChangedGroups(
     createTask(
       sameAmount,
       findMinimum(sameAmount, getEarliestMatchTime),
-      findMaximum(sameAmount, getTime) + IDENTITY_WINDOW_MS
+      findMaximum(sameAmount, getTime) + LATE_WINDOW_MS
     )
   );
   while (tasks.length > 0) {
