@@ -3,6 +3,7 @@ import type { NonEmptyArray } from '../../utils/collections';
 import { hasSameIdentifier } from './clusters';
 import { comparePayers, isNameless } from './matchRules';
 import {
+  getDetectedName,
   isNotification,
   isSms,
   listEditedSightings,
@@ -45,6 +46,7 @@ export function deriveRow(members: NonEmptyArray<Sighting>): TransactionRow {
   const [edited] = listEditedSightings(members);
   const linked =
     edited ?? members.find((member) => member.partyId !== null) ?? shown;
+  const isRenamed = edited && edited.partyName !== getDetectedName(edited);
   return {
     id: shown.id,
     amountPaise: shown.amountPaise,
@@ -53,7 +55,7 @@ export function deriveRow(members: NonEmptyArray<Sighting>): TransactionRow {
     occurredAt: shown.occurredAt,
     source: shown.source,
     upiRef: members.find((member) => member.upiRef !== null)?.upiRef ?? null,
-    partyName: (edited ?? shown).partyName,
+    partyName: (isRenamed ? edited : shown).partyName,
     note: (edited ?? shown).note,
     partyId: linked.partyId,
     isAutoLinked: linked.isAutoLinked,
