@@ -1,6 +1,13 @@
-/** Lets pending events, such as a live payment, run between the steps of a long job. */
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
+
+/**
+ * Lets pending events, such as a live payment, run between the steps of a long job.
+ * It uses no timer, because React Native stops timers in the background.
+ */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => {
+    unstable_scheduleCallback(unstable_IdlePriority, () => resolve());
+  });
 }
 
 export async function waitWithTimeout<Result>(
