@@ -67,6 +67,8 @@ export interface PullQuery {
   epoch?: number;
   /** The value in the client's last pull reply. */
   purgedThrough?: number;
+  /** Asks for a smaller page than the server's own. */
+  limit?: number;
 }
 
 export interface PullReply {

@@ -106,6 +106,7 @@ export const pullQuerySchema = z.object({
   since: queryInteger.default(0),
   epoch: queryInteger.optional(),
   purgedThrough: queryInteger.optional(),
+  limit: queryInteger.pipe(z.number().positive()).optional(),
 } satisfies Shape<PullQuery>);
 
 export const loginSchema = z.object({

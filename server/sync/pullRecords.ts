@@ -37,10 +37,11 @@ export async function pullRecords(
   store: ServerStore,
   session: Session,
   query: PullQuery,
-  pageSize: number,
+  maxPageSize: number,
   now: number
 ): Promise<string> {
-  const { since } = query;
+  const { since, limit = maxPageSize } = query;
+  const pageSize = Math.min(limit, maxPageSize);
   const page =
     since < session.account.lastStamp
       ? await store.readPage(session.account.userId, since, pageSize)

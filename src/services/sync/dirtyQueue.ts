@@ -9,8 +9,6 @@ import { selectTransactions } from '../store/transactionTable';
 export type PushBatch = Pick<PushRequest, 'transactions' | 'parties'>;
 
 const STORAGE_KEY = 'dirtyQueue';
-// About 60 kB compressed, which a 2G uplink sends within the request timeout.
-const BATCH_SIZE = 1000;
 const IS_UNSYNCED = "syncState <> 'synced'";
 
 function createBatch(
@@ -29,7 +27,7 @@ export function clearDirtyQueue(storage: KeyValueStorage): Promise<void> {
 
 export interface DirtyQueue {
   /** Returns null once every unsynced record has been offered. A refused record waits for the next run. */
-  takeBatch(): Promise<PushBatch | null>;
+  takeBatch(size: number): Promise<PushBatch | null>;
 }
 
 /**
@@ -44,29 +42,30 @@ export function openDirtyQueue({
   let lastPartyId = '';
   let lastTransaction = { occurredAt: Number.MIN_SAFE_INTEGER, localId: 0 };
 
-  async function readInterruptedBatch(): Promise<PushBatch | null> {
+  async function readInterruptedBatch(size: number): Promise<PushBatch | null> {
     const queuedIds = await keyValueStorage.getItem(STORAGE_KEY);
     if (queuedIds === null) {
       return null;
     }
-    const condition = `id IN (SELECT value FROM json_each(?)) AND ${IS_UNSYNCED}`;
+    const condition = `id IN (SELECT value FROM json_each(?) LIMIT ?) AND ${IS_UNSYNCED}`;
     return store.read(async (database) =>
       createBatch(
-        await selectTransactions(database, condition, [queuedIds]),
+        await selectTransactions(database, condition, [queuedIds, size]),
         await partyCodec.selectRecords(database.connection, condition, [
           queuedIds,
+          size,
         ])
       )
     );
   }
 
   // Oldest first, so that a restoring phone appends to its books instead of regrouping them.
-  const readNextBatch = () =>
+  const readNextBatch = (size: number) =>
     store.read(async (database) => {
       const parties = await partyCodec.selectRecords(
         database.connection,
         `${IS_UNSYNCED} AND id > ? ORDER BY id LIMIT ?`,
-        [lastPartyId, BATCH_SIZE]
+        [lastPartyId, size]
       );
       const transactions = await selectTransactions(
         database,
@@ -74,7 +73,7 @@ export function openDirtyQueue({
         [
           lastTransaction.occurredAt,
           lastTransaction.localId,
-          BATCH_SIZE - parties.length,
+          size - parties.length,
         ]
       );
       lastPartyId = parties.at(-1)?.id ?? lastPartyId;
@@ -83,15 +82,15 @@ export function openDirtyQueue({
     });
 
   return {
-    async takeBatch() {
+    async takeBatch(size) {
       const interruptedBatch = isFirstBatch
-        ? await readInterruptedBatch()
+        ? await readInterruptedBatch(size)
         : null;
       isFirstBatch = false;
       if (interruptedBatch) {
         return interruptedBatch;
       }
-      const batch = await readNextBatch();
+      const batch = await readNextBatch(size);
       const ids = [...batch.parties, ...batch.transactions].map(
         (record) => record.id
       );

@@ -1,8 +1,10 @@
 import { compareVersions } from '../../../protocol/conflicts';
 import type { PullReply, WireRecord } from '../../../protocol/messages';
 import { splitIntoChunks } from '../../utils/collections';
-import type { Database, Operation, Store } from '../store/store';
+import type { CoreServices } from '../coreServices';
+import type { Database, Operation } from '../store/store';
 import type { SessionApi } from './apiClient';
+import { createBatchSizer } from './batchSizer';
 import {
   writeSyncCursor,
   type RestoreProgress,
@@ -78,13 +80,20 @@ function advanceCursor(
 
 /** Pulls to the end and returns the new cursor. It is saved after each page, and merging a page twice is harmless. */
 export async function pullChanges(
-  store: Store,
+  { store, device }: CoreServices,
   api: SessionApi,
   initialCursor: SyncCursor,
   reportProgress: (progress: RestoreProgress | null) => void
 ): Promise<SyncCursor> {
-  const requestPage = ({ since, epoch, purgedThrough }: SyncCursor) =>
-    api.pullChanges({ since, epoch, purgedThrough });
+  const sizer = createBatchSizer(device.clock);
+  function requestPage({ since, epoch, purgedThrough }: SyncCursor) {
+    const limit = sizer.getSize();
+    return sizer.measureRequest(
+      limit,
+      api.pullChanges({ since, epoch, purgedThrough, limit })
+    );
+  }
+
   let cursor = initialCursor;
   let pendingPage: Promise<PullReply> | null = requestPage(cursor);
   while (pendingPage) {

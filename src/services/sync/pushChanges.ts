@@ -7,6 +7,7 @@ import { yieldToEventLoop } from '../../utils/async';
 import type { CoreServices } from '../coreServices';
 import type { Database } from '../store/store';
 import type { SessionApi } from './apiClient';
+import { createBatchSizer } from './batchSizer';
 import { clearDirtyQueue, openDirtyQueue, type PushBatch } from './dirtyQueue';
 import { writeSyncCursor, type SyncCursor } from './syncCursor';
 import {
@@ -61,9 +62,13 @@ export async function pushChanges(
 ): Promise<void> {
   const { store, device } = core;
   const queue = openDirtyQueue(core);
+  const sizer = createBatchSizer(device.clock);
 
   async function sendBatch(batch: PushBatch, { epoch, since }: SyncCursor) {
-    const pendingReply = api.pushChanges({ ...batch, epoch, since });
+    const pendingReply = sizer.measureRequest(
+      batch.transactions.length + batch.parties.length,
+      api.pushChanges({ ...batch, epoch, since })
+    );
     // A failure surfaces where the reply is awaited.
     pendingReply.catch(() => undefined);
     await yieldToEventLoop();
@@ -109,11 +114,11 @@ export async function pushChanges(
 
   // While one batch is in flight, the previous reply is stored and the next batch is read.
   let cursor = initialCursor;
-  const firstBatch = await queue.takeBatch();
+  const firstBatch = await queue.takeBatch(sizer.getSize());
   let inFlight = firstBatch && (await sendBatch(firstBatch, cursor));
   while (inFlight) {
     const { batch, pendingReply } = inFlight;
-    const nextBatch = await queue.takeBatch();
+    const nextBatch = await queue.takeBatch(sizer.getSize());
     const reply = await pendingReply;
     cursor = { ...cursor, since: reply.nextSince ?? cursor.since };
     inFlight = nextBatch && (await sendBatch(nextBatch, cursor));

@@ -50,7 +50,7 @@ export async function runSync(
   const { store, device } = core;
 
   async function exchangeChanges(cursor: SyncCursor): Promise<null> {
-    const pulledCursor = await pullChanges(store, api, cursor, reportProgress);
+    const pulledCursor = await pullChanges(core, api, cursor, reportProgress);
     await store.write(
       async (database) => {
         await alignTombstones(database);

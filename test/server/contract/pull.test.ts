@@ -35,6 +35,17 @@ describeContract('pull', (buildApi) => {
     });
   });
 
+  test.each([
+    [3, 3],
+    [50, 10],
+  ])('limit=%i gives a page of %i', async (limit, expectedCount) => {
+    await client.pushRecords({ transactions: buildTransactions(12) });
+
+    expect(
+      (await client.pullPage({ since: 0, limit })).transactions
+    ).toHaveLength(expectedCount);
+  });
+
   test('pages hold each record once', async () => {
     const transactions = buildTransactions(29);
     const parties = [buildParty()];
