@@ -17,8 +17,8 @@ export interface RowPages {
   rows: MarkedRow[];
   /** True when the window has dropped rows from its start. */
   hasPrevious: boolean;
-  /** The filter that `rows` match. It lags `filter` until the query ends. */
-  loadedFilter: RowFilter | undefined;
+  /** For the list's `key`: changes when `rows` restart from the first page. */
+  resetCount: number;
   /** For `QueryStatus`. */
   query: LiveQuery<unknown>;
   /** For the list's `onEndReached`. */
@@ -30,6 +30,7 @@ export interface RowPages {
 
 interface RowWindow {
   filter: RowFilter;
+  resetCount: number;
   /** The last row of each page dropped from the start of the window. */
   cursors: RowCursor[];
   limit: number;
@@ -38,12 +39,17 @@ interface RowWindow {
 /** Lists the rows that match `filter`, which must be memoized. A commit re-reads only the window. */
 export function useRowPages(filter: RowFilter): RowPages {
   const { store } = useServices();
-  const firstWindow: RowWindow = { filter, cursors: [], limit: PAGE_SIZE };
-  const [rowWindow, setRowWindow] = useState(firstWindow);
+  const firstPage = { filter, cursors: [], limit: PAGE_SIZE };
+  const [rowWindow, setRowWindow] = useState<RowWindow>({
+    ...firstPage,
+    resetCount: 0,
+  });
+  const { cursors, limit, resetCount } = rowWindow;
+  const loadFirstPage = () =>
+    setRowWindow({ ...firstPage, resetCount: resetCount + 1 });
   if (rowWindow.filter !== filter) {
-    setRowWindow(firstWindow);
+    loadFirstPage();
   }
-  const { cursors, limit } = rowWindow;
   const cursor = cursors[cursors.length - 1];
 
   const query = useLiveQuery(
@@ -55,15 +61,15 @@ export function useRowPages(filter: RowFilter): RowPages {
       });
       return {
         rows: await markPossibleRepeats(store, page.rows),
-        filter,
+        resetCount,
         hasPrevious: cursor !== undefined,
         hasNext: page.nextCursor !== null,
       };
-    }, [store, filter, cursor, limit])
+    }, [store, filter, cursor, limit, resetCount])
   );
   const { rows = NO_ROWS, hasPrevious = false, hasNext } = query.data ?? {};
   if (!query.isStale && hasPrevious && rows.length === 0) {
-    setRowWindow(firstWindow);
+    loadFirstPage();
   }
 
   // A full window drops two pages for the one that it gains, because FlashList
@@ -79,7 +85,7 @@ export function useRowPages(filter: RowFilter): RowPages {
       (_row, index) => (index + 1) % PAGE_SIZE === 0
     );
     setRowWindow({
-      filter,
+      ...rowWindow,
       cursors: isFull ? [...cursors, ...pageEnds.slice(0, 2)] : cursors,
       limit: nextLimit,
     });
@@ -87,17 +93,21 @@ export function useRowPages(filter: RowFilter): RowPages {
 
   function loadPrevious(): void {
     if (!query.isStale && hasPrevious) {
-      setRowWindow({ filter, cursors: cursors.slice(0, -1), limit: nextLimit });
+      setRowWindow({
+        ...rowWindow,
+        cursors: cursors.slice(0, -1),
+        limit: nextLimit,
+      });
     }
   }
 
   return {
     rows,
     hasPrevious,
-    loadedFilter: query.data?.filter,
+    resetCount: query.data?.resetCount ?? 0,
     query,
     loadMore,
     loadPrevious,
-    loadFirstPage: () => setRowWindow(firstWindow),
+    loadFirstPage,
   };
 }

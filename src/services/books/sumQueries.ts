@@ -83,10 +83,11 @@ async function buildMatchSums(
     buildSearchCondition(terms),
     extraCondition
   );
-  const rareMatches =
-    getRangeDuration(filter) > MAX_SCANNED_RANGE_MS
-      ? await findRareMatches(database, terms)
-      : null;
+  const shouldLookUp =
+    terms.reference !== null || getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+  const rareMatches = shouldLookUp
+    ? await findRareMatches(database, terms)
+    : null;
   return rareMatches
     ? [buildRowSum(rareMatches, condition)]
     : buildScanSums(filter, condition);

@@ -1,12 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -61,7 +56,7 @@ export function RowList({
   const {
     rows,
     hasPrevious,
-    loadedFilter,
+    resetCount,
     query,
     loadMore,
     loadPrevious,
@@ -79,19 +74,9 @@ export function RowList({
     )
   );
 
-  const listRef = useRef<FlashListRef<ListItem>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [filter, loadedFilter]);
-
   // Pressing the open tab returns to the newest row, which the window may have dropped.
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
-  useImperativeHandle(tabPressRef, () => ({
-    scrollToTop() {
-      loadFirstPage();
-      listRef.current?.scrollToTop();
-    },
-  }));
+  useImperativeHandle(tabPressRef, () => ({ scrollToTop: loadFirstPage }));
   useScrollToTop(tabPressRef);
 
   const status = {
@@ -125,7 +110,8 @@ export function RowList({
 
   return (
     <FlashList
-      ref={listRef}
+      // Remounts at the top. Scrolling there would race with the list's own position keeping.
+      key={resetCount}
       testID="row-list"
       data={items}
       renderItem={renderItem}
