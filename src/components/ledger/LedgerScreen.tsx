@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState } from 'react';
@@ -12,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { getLedgerTotals } from '../../services/ledger/balances';
 import { listParties, type PartySort } from '../../services/ledger/partyList';
 import { spacing } from '../../theme';
-import { Button, EmptyState, QueryStatus, Screen } from '../ui';
+import { Button, EmptyState, QueryStatus, Screen, VirtualList } from '../ui';
 import { LedgerHeader } from './components/LedgerHeader';
 import { PartyCard } from './components/PartyCard';
 import { PartySheet } from './components/PartySheet';
@@ -61,14 +60,12 @@ export function LedgerScreen() {
       }
     >
       {query.data ? (
-        <FlashList
+        <VirtualList
           data={query.data.parties}
           keyExtractor={(party) => party.id}
           renderItem={({ item }) => <PartyCard party={item} today={today} />}
           contentContainerStyle={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-
           refreshControl={refreshControl}
           ListHeaderComponent={
             hasParties ? (

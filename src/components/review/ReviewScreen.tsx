@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ListX from 'lucide-react-native/icons/list-x';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useState } from 'react';
@@ -19,6 +18,7 @@ import {
   EmptyState,
   QueryStatus,
   Screen,
+  VirtualList,
 } from '../ui';
 import { AddPaymentSheet } from './components/AddPaymentSheet';
 import { ReviewCard } from './components/ReviewCard';
@@ -43,7 +43,7 @@ export function ReviewScreen() {
       isScrollable={false}
     >
       {items ? (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => (

@@ -27,3 +27,4 @@ export { Sheet } from './Sheet';
 export { TextField } from './TextField';
 export { ToastProvider, useShowToast } from './Toast';
 export { Touchable } from './Touchable';
+export { VirtualList } from './VirtualList';

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import type { LedgerEntry } from '../../../services/ledger/balances';
 import { spacing } from '../../../theme';
-import { EmptyState } from '../../ui';
+import { EmptyState, VirtualList } from '../../ui';
 import type { PartyLedger } from '../hooks/usePartyLedger';
 import { LedgerEntryCard } from './LedgerEntryCard';
 import { OpeningBalanceCard } from './OpeningBalanceCard';
@@ -50,7 +49,7 @@ export function PartyEntryList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -66,7 +65,6 @@ export function PartyEntryList({
         )
       }
       contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       onEndReachedThreshold={PRELOAD_DISTANCE}
       onStartReached={onStartReached}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
   useImperativeHandle,
@@ -17,7 +17,7 @@ import type { MarkedRow } from '../../../services/books/possibleRepeats';
 import type { RowFilter } from '../../../services/books/rowFilter';
 import { getTotalsByDay } from '../../../services/books/totals';
 import { spacing } from '../../../theme';
-import { QueryStatus } from '../../ui';
+import { QueryStatus, VirtualList } from '../../ui';
 import { buildListLayout, type ListItem } from '../listItems';
 import { DayHeading } from './DayHeading';
 
@@ -109,7 +109,7 @@ export function RowList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       // Remounts at the top. Scrolling there would race with the list's own position keeping.
       key={resetCount}
       testID="row-list"
@@ -122,7 +122,6 @@ export function RowList({
       onEndReachedThreshold={PRELOAD_DISTANCE}
       onStartReached={loadPrevious}
       onStartReachedThreshold={PRELOAD_DISTANCE}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       ListFooterComponent={
         <View

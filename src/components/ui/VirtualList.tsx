@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, useLayoutEffect, useRef, useState } from 'react';
+import { Freeze } from 'react-freeze';
+import { StyleSheet, View } from 'react-native';
+import { ContentHiddenContext } from './ModalLayer';
+
+/**
+ * A FlashList that is frozen while its screen has no size, as under the app lock.
+ * It would otherwise measure every item as 0 high and mount them all.
+ */
+export function VirtualList<Item>(props: FlashListProps<Item>) {
+  const isFocused = useIsFocused();
+  const isHidden = useContext(ContentHiddenContext);
+  const containerRef = useRef<View>(null);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  useLayoutEffect(() => {
+    setIsCollapsed(
+      !isFocused && containerRef.current?.getBoundingClientRect().height === 0
+    );
+  }, [isFocused]);
+
+  return (
+    <View ref={containerRef} collapsable={false} style={styles.container}>
+      <Freeze freeze={isHidden || isCollapsed}>
+        <FlashList keyboardShouldPersistTaps="handled" {...props} />
+      </Freeze>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
