@@ -45,6 +45,8 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={isDisabled || isBusy}
+      // Without a label, Android keeps "busy" as the button's name after the first press.
+      aria-label={label}
       aria-busy={isBusy}
       style={[
         styles.button,

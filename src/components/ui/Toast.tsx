@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -40,6 +41,7 @@ interface ToastBarProps {
 
 function ToastBar({ toast, onDismiss }: ToastBarProps) {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { runAction, errorMessage } = useAction(async () => {
     await toast.action?.onPress();
     onDismiss();
@@ -49,7 +51,7 @@ function ToastBar({ toast, onDismiss }: ToastBarProps) {
       style={[
         styles.bar,
         !toast.action && styles.passive,
-        { bottom: bottom + BOTTOM_OFFSET },
+        { bottom: bottom + keyboardHeight + BOTTOM_OFFSET },
       ]}
     >
       <AppText
