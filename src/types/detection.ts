@@ -7,6 +7,8 @@ export interface NotificationEvent {
   postedAt: number;
   key?: string;
   when?: number;
+  /** A chat or a list of messages: a customer can have typed both `title` and `text`. */
+  isConversation?: boolean;
   /** Set when the phone regained data in the two minutes before `postedAt`. */
   offlineSince?: number;
 }

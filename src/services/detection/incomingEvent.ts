@@ -39,6 +39,7 @@ export function validateEvent(value: unknown): IncomingEvent | null {
       postedAt,
       key: isEventText(key) && key !== '' ? key : undefined,
       when: readTime(fields.when),
+      isConversation: fields.isConversation === true || undefined,
       offlineSince: readTime(fields.offlineSince),
     };
   }

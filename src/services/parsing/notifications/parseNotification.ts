@@ -144,7 +144,10 @@ function classifyUnmatched(
   const isAppTitle = getPattern(getTitlePattern(packageName)).test(title);
   const isHidden =
     (isAppTitle || title === '') && HIDDEN_BY_ANDROID.test(event.text);
-  const isAppText = isAppTitle && rules.some((rule) => rule.field === 'text');
+  const isAppText =
+    isAppTitle &&
+    !event.isConversation &&
+    rules.some((rule) => rule.field === 'text');
   const text = isAppText || isHidden ? event.text : '';
   const appWords = `${title}\n${text}`.replace(PAYER_CLAUSE, '');
   const amountPaise = findAmount(appWords);
@@ -178,7 +181,10 @@ export function parseNotification(
     title: normalizeField(rawEvent.title),
     text: normalizeField(rawEvent.text),
   };
-  for (const rule of rules) {
+  for (const appRule of rules) {
+    const rule = event.isConversation
+      ? { ...appRule, isChatStyle: true }
+      : appRule;
     const match = applyRule(rule, event);
     if (match) {
       const { facts, sentence } = match;
