@@ -32,6 +32,8 @@ test('an import after a month of unbroken listening does not restore a purged pa
   }
   await settings.updateSettings({ syncOn: false });
   await server.close();
+  // Opening the app clears the debounce timer, which would outlive the test.
+  phone.updateState({ isInForeground: true });
 
   await smsImporter.importInbox();
 

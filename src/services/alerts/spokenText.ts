@@ -15,7 +15,7 @@ function convertToSpokenCase(word: string): string {
 }
 
 /** Returns `partyName` without titles, initials, digits and UPI addresses. */
-export function getSpokenName(partyName: string): string {
+function getSpokenName(partyName: string): string {
   return splitNameWords(convertToAsciiDigits(partyName))
     .filter((word) => !UNSPOKEN_WORD.test(word))
     .slice(0, MAX_SPOKEN_WORDS)
