@@ -48,7 +48,6 @@ async function requestCode(page) {
 async function signIn(page) {
   const code = await requestCode(page);
   await page.getByLabel('6-digit code').fill(code);
-  await pressButton(page, 'Sign in');
   await expect(page.getByText(/^Last synced at/)).toBeVisible();
 }
 
@@ -109,7 +108,6 @@ test('a wrong code is refused beside its field', async ({ page }) => {
   await page
     .getByLabel('6-digit code')
     .fill(code === '000000' ? '111111' : '000000');
-  await pressButton(page, 'Sign in');
 
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
   expect(await listAccessibilityViolations(page)).toEqual([]);

@@ -5,6 +5,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { ConfirmDialog, ErrorText } from '../ui';
+import { formatContact } from './formatContact';
 
 /** Returns the owner to sign-in after a 401, and asks before an upload that needs consent. */
 export function AccountPrompts() {
@@ -28,7 +29,9 @@ export function AccountPrompts() {
   return (
     <ConfirmDialog
       title={t(`account.${question}.title`)}
-      message={t(`account.${question}.message`, { contact: account.contact })}
+      message={t(`account.${question}.message`, {
+        contact: formatContact(account.contact),
+      })}
       confirmLabel={t(`account.${question}.confirm`)}
       confirmVariant="primary"
       cancelLabel={t(`account.${question}.decline`)}

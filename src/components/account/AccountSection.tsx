@@ -9,6 +9,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { AppText, Card, ConfirmDialog, ListRow, Section } from '../ui';
 import { SyncControls } from './components/SyncControls';
+import { formatContact } from './formatContact';
 
 function AccountRows() {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function AccountRows() {
       <ListRow
         icon={CircleUser}
         title={t('account.signedInAs')}
-        description={account.contact}
+        description={formatContact(account.contact)}
       />
       {account.isSessionExpired ? (
         <ListRow

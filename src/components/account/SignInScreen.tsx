@@ -1,22 +1,26 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
+import { spacing, textVariants } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { AppText, Button, EmptyState, Screen, TextField } from '../ui';
+import { formatContact } from './formatContact';
 import { useSignIn } from './hooks/useSignIn';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const account = useObservable(useServices().accounts);
   const [contactText, setContactText] = useState(account?.contact ?? '');
-  const [codeText, setCodeText] = useState('');
   const {
     recipient,
+    codeText,
     errorMessage,
     isBusy,
     sendCode,
+    changeCodeText,
     submitCode,
     changeContact,
   } = useSignIn(navigation.goBack);
@@ -38,18 +42,19 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       {recipient ? (
         <>
           <AppText color="secondary">
-            {t('signIn.codeSent', { contact: recipient.value })}
+            {t('signIn.codeSent', { contact: formatContact(recipient.value) })}
           </AppText>
           <TextField
             key="code"
             label={t('signIn.codeLabel')}
             value={codeText}
-            onChangeText={setCodeText}
+            onChangeText={changeCodeText}
             onSubmitEditing={submitStep}
             error={errorMessage}
             inputMode="numeric"
-            autoComplete="one-time-code"
+            autoComplete="sms-otp"
             autoFocus
+            style={styles.code}
           />
           <Button
             isCompact
@@ -93,3 +98,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: textVariants.title.fontSize,
+    fontWeight: textVariants.title.fontWeight,
+    letterSpacing: spacing.small,
+    textAlign: 'center',
+  },
+});

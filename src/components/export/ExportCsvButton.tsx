@@ -1,9 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import type { RowFilter } from '../../services/books/rowFilter';
-import { Button } from '../ui';
+import { Button, TitleBarAction } from '../ui';
 import { ExportStatus } from './components/ExportStatus';
-import { TitleBarAction } from './components/TitleBarAction';
 import { useExport } from './hooks/useExport';
 
 interface ExportCsvButtonProps {

@@ -2,9 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import type { CapturedChart } from '../../services/export';
 import type { TimeRange } from '../../types/records';
-import { Button } from '../ui';
+import { Button, TitleBarAction } from '../ui';
 import { ExportStatus } from './components/ExportStatus';
-import { TitleBarAction } from './components/TitleBarAction';
 import { useExport } from './hooks/useExport';
 
 interface ReportPdfButtonProps {

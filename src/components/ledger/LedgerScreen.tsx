@@ -2,7 +2,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
@@ -11,7 +11,14 @@ import { useToday } from '../../hooks/useToday';
 import { getLedgerTotals } from '../../services/ledger/balances';
 import { listParties, type PartySort } from '../../services/ledger/partyList';
 import { spacing } from '../../theme';
-import { Button, EmptyState, QueryStatus, Screen, VirtualList } from '../ui';
+import {
+  Button,
+  EmptyState,
+  QueryStatus,
+  Screen,
+  TitleBarAction,
+  VirtualList,
+} from '../ui';
 import { LedgerHeader } from './components/LedgerHeader';
 import { PartyCard } from './components/PartyCard';
 import { PartySheet } from './components/PartySheet';
@@ -53,9 +60,9 @@ export function LedgerScreen() {
       isScrollable={false}
       actions={
         hasParties && (
-          <View style={styles.addButton}>
+          <TitleBarAction>
             <Button isCompact {...addButtonProps} />
-          </View>
+          </TitleBarAction>
         )
       }
     >
@@ -110,6 +117,5 @@ export function LedgerScreen() {
 }
 
 const styles = StyleSheet.create({
-  addButton: { maxWidth: '55%', marginRight: spacing.medium },
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useToday } from '../../hooks/useToday';
 import { buildBarChart } from '../../services/reports/barChart';
 import { getReport } from '../../services/reports/report';
@@ -22,6 +23,7 @@ export function ReportsScreen() {
   const { t } = useTranslation();
   const { store } = useServices();
   const today = useToday();
+  const refreshControl = useSyncRefreshControl();
   const { width, barCount } = useChartSize();
   const [unit, setUnit] = useState<PeriodUnit>('day');
   const [offset, setOffset] = useState(0);
@@ -43,6 +45,7 @@ export function ReportsScreen() {
   return (
     <Screen
       title={t('tabs.reports')}
+      refreshControl={refreshControl}
       actions={
         report &&
         chart && <ReportExport range={report.selected.range} chart={chart} />

@@ -20,7 +20,7 @@ const VARIANTS = {
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
@@ -54,22 +54,31 @@ export function Button({
         { backgroundColor: background },
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && (
-        <Icon
-          glyph={icon}
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && (
+          <Icon
+            glyph={icon}
+            color={foreground}
+            size={isCompact ? sizes.smallIcon : sizes.icon}
+          />
+        )}
+        <AppText
+          variant={isCompact ? 'label' : 'heading'}
           color={foreground}
-          size={isCompact ? sizes.smallIcon : sizes.icon}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {/* An overlay, so that the button keeps its size and a `ButtonRow` does not reflow. */}
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[foreground]}
+          style={StyleSheet.absoluteFill}
         />
       )}
-      <AppText
-        variant={isCompact ? 'label' : 'heading'}
-        color={foreground}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
     </Touchable>
   );
 }
@@ -88,15 +97,19 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.small,
     paddingVertical: 18,
     paddingHorizontal: spacing.medium,
     borderRadius: radii.button,
   },
   compact: { paddingVertical: spacing.small },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+  },
+  hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   rowItem: { flexGrow: 1, maxWidth: '100%' },

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     minHeight: sizes.touchTarget,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.tiny },
   track: {
     width: 50,
     padding: spacing.tiny,

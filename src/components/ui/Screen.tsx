@@ -1,7 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,15 +9,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
-interface ScreenProps {
-  title: string;
+interface ScreenProps extends TitleBarProps {
   children: ReactNode;
-  onBack?(): void;
-  /** Controls at the end of the title bar. */
-  actions?: ReactNode;
   /** Stays above the keyboard and the system bar. */
   footer?: ReactNode;
   /** False when `children` is a list that scrolls and pads itself. */
@@ -36,7 +29,6 @@ export function Screen({
   isScrollable = true,
   refreshControl,
 }: ScreenProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -55,25 +47,7 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.fill, safeArea]}>
-        <View style={[styles.titleBar, onBack && styles.titleBarWithBack]}>
-          {onBack && (
-            <IconButton
-              icon={ArrowLeft}
-              label={t('common.back')}
-              onPress={onBack}
-            />
-          )}
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {actions}
-        </View>
+        <TitleBar title={title} onBack={onBack} actions={actions} />
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
@@ -95,15 +69,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  titleBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 60,
-    paddingVertical: spacing.tiny,
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.small,
-  },
-  titleBarWithBack: { paddingLeft: spacing.tiny },
   content: {
     flexGrow: 1,
     gap: spacing.large,

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { SheetContent } from './SheetContent';
@@ -98,12 +98,8 @@ export function Sheet({
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.keep')}
-          onConfirm={onClose}
+        <DiscardDialog
+          onDiscard={onClose}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}
@@ -125,7 +121,7 @@ const styles = StyleSheet.create({
     padding: spacing.small,
     paddingLeft: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
   untitled: { paddingTop: spacing.medium },
   footer: {
     gap: spacing.small,

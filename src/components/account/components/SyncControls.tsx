@@ -1,6 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
@@ -10,7 +11,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { countUnsyncedRecords } from '../../../services/sync/syncStates';
 import { formatDateAndTime } from '../../../utils/dateFormat';
-import { Button, ErrorText, ListRow, SwitchRow } from '../../ui';
+import { Button, ErrorText, IconText, ListRow, SwitchRow } from '../../ui';
 import { SyncNotices } from './SyncNotices';
 
 export function SyncControls() {
@@ -29,6 +30,10 @@ export function SyncControls() {
   const queueText = waitingCount
     ? t('account.waiting', { count: waitingCount })
     : t('account.upToDate');
+  const lastSyncText =
+    lastSyncAt === null
+      ? t('account.neverSynced')
+      : t('account.lastSynced', { time: formatDateAndTime(t, lastSyncAt) });
 
   return (
     <>
@@ -40,23 +45,24 @@ export function SyncControls() {
         onChange={toggle.runAction}
       />
       <ErrorText message={toggle.errorMessage} />
-      <ListRow
-        icon={waitingCount ? CloudUpload : CloudCheck}
-        iconColor={waitingCount ? 'moneyOut' : 'moneyIn'}
-        title={
-          lastSyncAt === null
-            ? t('account.neverSynced')
-            : t('account.lastSynced', {
-                time: formatDateAndTime(t, lastSyncAt),
-              })
-        }
-        description={waitingCount === undefined ? undefined : queueText}
-      />
-      <SyncNotices />
-      {hasFailed && (
-        <ErrorText
-          message={t(isOffline ? 'account.offline' : 'account.syncFailed')}
+      {waitingCount !== undefined && (
+        <ListRow
+          icon={waitingCount ? CloudUpload : CloudCheck}
+          iconColor={waitingCount ? 'moneyOut' : 'moneyIn'}
+          title={queueText}
+          description={lastSyncText}
         />
+      )}
+      <SyncNotices />
+      {syncOn && isOffline && (
+        <IconText
+          icon={WifiOff}
+          iconColor="moneyOut"
+          message={t('account.offline')}
+        />
+      )}
+      {hasFailed && !isOffline && (
+        <ErrorText message={t('account.syncFailed')} />
       )}
       {syncOn && (
         <Button

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
 import type { RestoreProgress } from '../../../services/sync/syncCursor';
-import { AppText, Card, ListRow, ProgressBar } from '../../ui';
+import { formatCount } from '../../../utils/formatCount';
+import { AppText, Card, NoticeCard, ProgressBar } from '../../ui';
 
 function RestoreCard({ restoredCount, totalCount }: RestoreProgress) {
   const { t } = useTranslation();
   const label = t('account.restoring', {
-    done: restoredCount,
-    total: totalCount,
+    done: formatCount(restoredCount),
+    total: formatCount(totalCount),
   });
   return (
     <Card>
@@ -31,14 +32,12 @@ export function SyncNotices() {
     <>
       {restore && <RestoreCard {...restore} />}
       {isClockWrong && sync.isEnabled() && (
-        <Card>
-          <ListRow
-            icon={ClockAlert}
-            iconColor="moneyOut"
-            title={t('account.clockWrong')}
-            description={t('account.clockWrongHint')}
-          />
-        </Card>
+        <NoticeCard
+          icon={ClockAlert}
+          color="moneyOut"
+          title={t('account.clockWrong')}
+          message={t('account.clockWrongHint')}
+        />
       )}
     </>
   );

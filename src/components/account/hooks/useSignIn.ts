@@ -31,12 +31,18 @@ function getSignInError(failure: ApiFailure, contact: Contact): SignInError {
   }
 }
 
+function parseCode(text: string): string | null {
+  const digits = convertToAsciiDigits(text).replace(/\D/g, '');
+  return digits.length === SIGN_IN_CODE_LENGTH ? digits : null;
+}
+
 export function useSignIn(onSignedIn: () => void) {
   const { t } = useTranslation();
   const { accounts, sync } = useServices();
   const showToast = useShowToast();
   /** Set once a code has been sent. */
   const [recipient, setRecipient] = useState<Contact | null>(null);
+  const [codeText, setCodeText] = useState('');
   const [error, setError] = useState<SignInError | null>(null);
 
   const request = useAction(
@@ -66,12 +72,13 @@ export function useSignIn(onSignedIn: () => void) {
         showToast({ message: t('signIn.resent') });
       }
       setRecipient(contact);
+      setCodeText('');
     });
   }
 
-  function submitCode(codeText: string): void {
-    const code = convertToAsciiDigits(codeText).replace(/\D/g, '');
-    if (!recipient || code.length !== SIGN_IN_CODE_LENGTH) {
+  function submitCode(text: string): void {
+    const code = parseCode(text);
+    if (!recipient || code === null) {
       setError('codeFormat');
       return;
     }
@@ -82,6 +89,15 @@ export function useSignIn(onSignedIn: () => void) {
     });
   }
 
+  /** The last digit submits the code, which saves a tap. */
+  function changeCodeText(text: string): void {
+    setCodeText(text);
+    setError(null);
+    if (parseCode(text) !== null) {
+      submitCode(text);
+    }
+  }
+
   function changeContact(): void {
     setRecipient(null);
     setError(null);
@@ -89,9 +105,11 @@ export function useSignIn(onSignedIn: () => void) {
 
   return {
     recipient,
+    codeText,
     errorMessage: error ? t(`signIn.errors.${error}`) : request.errorMessage,
     isBusy: request.isRunning,
     sendCode,
+    changeCodeText,
     submitCode,
     changeContact,
   };

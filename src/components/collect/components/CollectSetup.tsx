@@ -6,7 +6,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { Button, ConfirmDialog, EmptyState, Screen } from '../../ui';
+import { Button, DiscardDialog, EmptyState, Screen } from '../../ui';
 import { useShopUpiIdForm } from '../hooks/useShopUpiIdForm';
 import { ShopUpiIdField } from './ShopUpiIdField';
 
@@ -39,12 +39,8 @@ export function CollectSetup() {
       />
       <ShopUpiIdField form={form} />
       {exitAction && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.keep')}
-          onConfirm={() => navigation.dispatch(exitAction)}
+        <DiscardDialog
+          onDiscard={() => navigation.dispatch(exitAction)}
           onCancel={() => setExitAction(null)}
         />
       )}

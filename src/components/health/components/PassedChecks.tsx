@@ -1,9 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
 import type { HealthCheck } from '../../../types/health';
-import { AppText, Card, Icon, Section } from '../../ui';
+import { Card, IconText, Section } from '../../ui';
 
 interface PassedChecksProps {
   checks: readonly HealthCheck[];
@@ -15,19 +13,14 @@ export function PassedChecks({ checks }: PassedChecksProps) {
     <Section title={t('health.passedTitle')}>
       <Card>
         {checks.map((check) => (
-          <View key={check} style={styles.row}>
-            <Icon glyph={Check} color="moneyIn" />
-            <AppText variant="small" style={styles.text}>
-              {t(`health.passed.${check}`)}
-            </AppText>
-          </View>
+          <IconText
+            key={check}
+            icon={Check}
+            iconColor="moneyIn"
+            message={t(`health.passed.${check}`)}
+          />
         ))}
       </Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.medium },
-  text: { flex: 1 },
-});

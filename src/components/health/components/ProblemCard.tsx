@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useHealthMonitor } from '../../../hooks/useHealth';
 import { useServices } from '../../../hooks/useServices';
 import { PROBLEM_SEVERITIES } from '../../../services/health/evaluateHealth';
 import { fixProblem } from '../../../services/health/fixProblem';
-import { colors, spacing, type ColorName } from '../../../theme';
+import { type ColorName } from '../../../theme';
 import type { HealthProblem, ProblemSeverity } from '../../../types/health';
-import { AppText, Button, Card, ErrorText, Icon } from '../../ui';
+import { ActionButton, AppText, NoticeCard } from '../../ui';
 import { PROBLEM_ICONS } from '../problemIcons';
 import { SystemSettingsButton } from './SystemSettingsButton';
 
@@ -27,28 +26,20 @@ export function ProblemCard({ problem }: ProblemCardProps) {
   const monitor = useHealthMonitor();
   const fix = useAction(() => fixProblem(services, monitor, problem));
   const severity = PROBLEM_SEVERITIES[problem];
-  const color = SEVERITY_COLORS[severity];
+
   return (
-    <Card style={{ borderColor: colors[color] }}>
-      <View style={styles.summary}>
-        <Icon glyph={PROBLEM_ICONS[problem]} color={color} />
-        <View style={styles.text}>
-          <AppText variant="strong">
-            {t(`health.problems.${problem}.title`)}
-          </AppText>
-          <AppText variant="small" color="secondary">
-            {t(`health.problems.${problem}.effect`)}
-          </AppText>
-        </View>
-      </View>
-      <Button
+    <NoticeCard
+      icon={PROBLEM_ICONS[problem]}
+      color={SEVERITY_COLORS[severity]}
+      title={t(`health.problems.${problem}.title`)}
+      message={t(`health.problems.${problem}.effect`)}
+    >
+      <ActionButton
         isCompact
         variant={severity === 'advice' ? 'secondary' : 'primary'}
         label={t(`health.problems.${problem}.fix`)}
-        onPress={fix.runAction}
-        isBusy={fix.isRunning}
+        action={fix}
       />
-      <ErrorText message={fix.errorMessage} />
       {problem === 'listenerStopped' && (
         <>
           <AppText variant="small" color="secondary">
@@ -60,11 +51,6 @@ export function ProblemCard({ problem }: ProblemCardProps) {
           />
         </>
       )}
-    </Card>
+    </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.medium },
-  text: { flex: 1 },
-});

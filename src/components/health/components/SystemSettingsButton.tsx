@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import type { SystemSettingsPage } from '../../../types/device';
-import { Button, ErrorText } from '../../ui';
+import { ActionButton } from '../../ui';
 
 interface SystemSettingsButtonProps {
   page: SystemSettingsPage;
@@ -16,19 +16,14 @@ export function SystemSettingsButton({
   isMainAction = false,
 }: SystemSettingsButtonProps) {
   const { externalApps } = useServices().device;
-  const { runAction, errorMessage } = useAction(() =>
-    externalApps.openSystemSettings(page)
-  );
+  const opening = useAction(() => externalApps.openSystemSettings(page));
   return (
-    <>
-      <Button
-        isCompact={!isMainAction}
-        variant={isMainAction ? 'primary' : 'secondary'}
-        icon={ExternalLink}
-        label={label}
-        onPress={runAction}
-      />
-      <ErrorText message={errorMessage} />
-    </>
+    <ActionButton
+      isCompact={!isMainAction}
+      variant={isMainAction ? 'primary' : 'secondary'}
+      icon={ExternalLink}
+      label={label}
+      action={opening}
+    />
   );
 }

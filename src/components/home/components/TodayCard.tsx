@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Total, Totals } from '../../../services/books/totals';
 import { colors, spacing, type ColorName } from '../../../theme';
+import { formatPaymentCount } from '../../../utils/formatPaymentCount';
 import { formatAmount } from '../../../utils/money';
 import { AppText, HeroCard } from '../../ui';
 
@@ -38,7 +39,7 @@ export function TodayCard({
       amountPaise={received.amountPaise}
     >
       <AppText color="secondary" isCentered>
-        {t('common.paymentCount', { count: received.count })}
+        {formatPaymentCount(t, received.count)}
       </AppText>
       {received.count + creditGiven.count > 0 && (
         <View testID="today-figures" style={styles.figures}>

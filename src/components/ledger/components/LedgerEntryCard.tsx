@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { LedgerEntry } from '../../../services/ledger/balances';
 import { formatShortBalance } from '../../../services/ledger/balanceText';
 import { spacing } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
-import { AppText, Card, Touchable } from '../../ui';
+import { AppText, Card, SplitRow, Touchable } from '../../ui';
 import { AutoLinkBar } from './AutoLinkBar';
 
 interface LedgerEntryCardProps {
@@ -28,20 +28,20 @@ export function LedgerEntryCard({ entry }: LedgerEntryCardProps) {
         }
         style={styles.content}
       >
-        <View style={styles.line}>
-          <AppText style={styles.label}>{kind}</AppText>
+        <SplitRow>
+          <AppText>{kind}</AppText>
           <AppText variant="strong" color={isReceived ? 'moneyIn' : 'moneyOut'}>
             {formatAmount(entry.amountPaise)}
           </AppText>
-        </View>
-        <View style={[styles.line, styles.wrapping]}>
+        </SplitRow>
+        <SplitRow>
           <AppText variant="caption" color="muted">
             {formatDateAndTime(t, entry.occurredAt)}
           </AppText>
           <AppText variant="caption" color="secondary">
             {formatShortBalance(t, entry.runningBalancePaise)}
           </AppText>
-        </View>
+        </SplitRow>
         {entry.note ? (
           <AppText variant="small" color="secondary" numberOfLines={2}>
             {entry.note}
@@ -57,11 +57,4 @@ export function LedgerEntryCard({ entry }: LedgerEntryCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, marginTop: spacing.small },
   content: { padding: spacing.medium },
-  line: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
-  wrapping: { flexWrap: 'wrap' },
-  label: { flex: 1 },
 });

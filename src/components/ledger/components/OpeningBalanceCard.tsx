@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatShortBalance } from '../../../services/ledger/balanceText';
 import { spacing } from '../../../theme';
-import { AppText, Card } from '../../ui';
+import { AppText, Card, SplitRow } from '../../ui';
 
 interface OpeningBalanceCardProps {
   balancePaise: number;
@@ -12,20 +12,16 @@ export function OpeningBalanceCard({ balancePaise }: OpeningBalanceCardProps) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <AppText>{t('party.openingBalance')}</AppText>
-      <AppText variant="label" color="secondary">
-        {formatShortBalance(t, balancePaise)}
-      </AppText>
+      <SplitRow>
+        <AppText>{t('party.openingBalance')}</AppText>
+        <AppText variant="label" color="secondary">
+          {formatShortBalance(t, balancePaise)}
+        </AppText>
+      </SplitRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginTop: spacing.small,
-  },
+  card: { marginTop: spacing.small },
 });

@@ -18,9 +18,8 @@ import type { TransactionRow } from '../../../types/records';
 import { formatAmount } from '../../../utils/money';
 import { PartyField } from '../../entries';
 import {
+  ActionButton,
   AppText,
-  Button,
-  ErrorText,
   Sheet,
   SwitchRow,
   useShowToast,
@@ -77,15 +76,11 @@ export function PartyLinkSheet({ row, onClose }: PartyLinkSheetProps) {
       onClose={onClose}
       hasUnsavedInput={choice.kind === 'new'}
       footer={
-        <>
-          <ErrorText message={linking.errorMessage} />
-          <Button
-            icon={Link}
-            label={t('partyLink.link')}
-            onPress={linking.runAction}
-            isBusy={linking.isRunning}
-          />
-        </>
+        <ActionButton
+          icon={Link}
+          label={t('partyLink.link')}
+          action={linking}
+        />
       }
     >
       <AppText variant="strong">

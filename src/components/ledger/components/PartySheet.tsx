@@ -9,10 +9,9 @@ import { addParty, editParty } from '../../../services/ledger/partyActions';
 import { OPENING_KINDS } from '../../../services/ledger/partyForm';
 import type { Party } from '../../../types/records';
 import {
+  ActionButton,
   AmountField,
   AppText,
-  Button,
-  ErrorText,
   SegmentedControl,
   Sheet,
   TextField,
@@ -53,14 +52,10 @@ export function PartySheet({
       onClose={onClose}
       hasUnsavedInput={isDirty}
       footer={
-        <>
-          <ErrorText message={submission.errorMessage} />
-          <Button
-            label={t(conflictingParty ? 'party.saveAnyway' : 'common.save')}
-            onPress={submission.runAction}
-            isBusy={submission.isRunning}
-          />
-        </>
+        <ActionButton
+          label={t(conflictingParty ? 'party.saveAnyway' : 'common.save')}
+          action={submission}
+        />
       }
     >
       <TextField

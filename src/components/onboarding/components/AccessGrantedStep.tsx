@@ -5,7 +5,7 @@ import { useHealth } from '../../../hooks/useHealth';
 import { useServices } from '../../../hooks/useServices';
 import type { HealthProblem } from '../../../types/health';
 import { ProblemCard, TestAnnouncementButton } from '../../health';
-import { Button, ErrorText } from '../../ui';
+import { ActionButton } from '../../ui';
 import { useOnboardingStep } from '../hooks/useOnboardingStep';
 import { StepIntro } from './StepIntro';
 import { StepScreen } from './StepScreen';
@@ -20,18 +20,13 @@ export function AccessGrantedStep() {
   const problems = useHealth().health?.problems.filter(
     (problem) => !DEFERRED_PROBLEMS.includes(problem)
   );
-  const { runAction, errorMessage } = useAction(async () => {
+  const completion = useAction(async () => {
     await permissions.requestPermission('notifications');
     await completeStep();
   });
   return (
     <StepScreen
-      footer={
-        <>
-          <ErrorText message={errorMessage} />
-          <Button label={t('common.continue')} onPress={runAction} />
-        </>
-      }
+      footer={<ActionButton label={t('common.continue')} action={completion} />}
     >
       <StepIntro
         icon={CircleCheck}

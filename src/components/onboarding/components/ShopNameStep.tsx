@@ -1,7 +1,7 @@
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { ShopNameField, useShopNameSave } from '../../settings';
-import { Button, ErrorText } from '../../ui';
+import { ActionButton } from '../../ui';
 import { useOnboardingStep } from '../hooks/useOnboardingStep';
 import { StepIntro } from './StepIntro';
 import { StepScreen } from './StepScreen';
@@ -17,12 +17,7 @@ export function ShopNameStep({ input, onChange }: ShopNameStepProps) {
   const save = useShopNameSave(input, completeStep);
   return (
     <StepScreen
-      footer={
-        <>
-          <ErrorText message={save.errorMessage} />
-          <Button label={t('common.continue')} onPress={save.runAction} />
-        </>
-      }
+      footer={<ActionButton label={t('common.continue')} action={save} />}
     >
       <StepIntro icon={Store} title={t('onboarding.shopNameTitle')} />
       <ShopNameField

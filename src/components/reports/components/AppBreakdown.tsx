@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Totals } from '../../../services/books/totals';
 import { appColors, colors, radii, spacing } from '../../../theme';
+import { formatPaymentCount } from '../../../utils/formatPaymentCount';
 import { formatAmount } from '../../../utils/money';
-import { AppBadge, AppText, Card, Section } from '../../ui';
+import { AppBadge, AppText, Card, Section, SplitRow } from '../../ui';
 
 interface AppBreakdownProps {
   totals: Totals;
@@ -20,12 +21,12 @@ export function AppBreakdown({ totals }: AppBreakdownProps) {
             <View key={upiApp} accessible testID="app-total" style={styles.row}>
               <AppBadge upiApp={upiApp} />
               <View style={styles.details}>
-                <View style={styles.line}>
+                <SplitRow>
                   <AppText>{t(`apps.${upiApp}`)}</AppText>
                   <AppText variant="strong">
                     {formatAmount(amountPaise)}
                   </AppText>
-                </View>
+                </SplitRow>
                 <View style={styles.track}>
                   <View
                     style={[
@@ -39,7 +40,7 @@ export function AppBreakdown({ totals }: AppBreakdownProps) {
                 </View>
                 <AppText variant="caption" color="muted">
                   {t('reports.appShare', {
-                    payments: t('common.paymentCount', { count }),
+                    payments: formatPaymentCount(t, count),
                     percent: Math.round(percent),
                   })}
                 </AppText>
@@ -56,12 +57,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.large },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   details: { flex: 1, gap: spacing.tiny },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
+
   track: { borderRadius: radii.round, backgroundColor: colors.selected },
   share: { height: spacing.tiny, borderRadius: radii.round },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BarChart } from '../../../services/reports/barChart';
 import { colors, radii, spacing } from '../../../theme';
+import { formatPaymentCount } from '../../../utils/formatPaymentCount';
 import { formatAmount } from '../../../utils/money';
 import { AppText, Touchable } from '../../ui';
 import { AXIS_WIDTH } from '../hooks/useChartSize';
@@ -56,7 +57,7 @@ export function ReportChart({
         const accessibleName = t('reports.barLabel', {
           period: bar.periodLabel,
           amount: formatAmount(bar.amountPaise),
-          payments: t('common.paymentCount', { count: bar.paymentCount }),
+          payments: formatPaymentCount(t, bar.paymentCount),
         });
         return (
           <Touchable

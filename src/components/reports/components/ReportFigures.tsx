@@ -11,7 +11,7 @@ import {
 import { spacing, type ColorName } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { formatAmount } from '../../../utils/money';
-import { AppText, Card, Icon } from '../../ui';
+import { AppText, Card, Icon, SplitRow } from '../../ui';
 
 const TRENDS = {
   more: { icon: TrendingUp, color: 'moneyIn', sign: '+' },
@@ -31,12 +31,12 @@ interface ReportFiguresProps {
 
 function FigureRow({ label, value, color }: FigureRowProps) {
   return (
-    <View accessible testID="report-figure" style={styles.figure}>
+    <SplitRow accessible testID="report-figure">
       <AppText color="secondary">{label}</AppText>
       <AppText variant="heading" color={color}>
         {value}
       </AppText>
-    </View>
+    </SplitRow>
   );
 }
 
@@ -92,11 +92,4 @@ export function ReportFigures({ report }: ReportFiguresProps) {
 const styles = StyleSheet.create({
   change: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   changeText: { flex: 1 },
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.medium,
-  },
 });

@@ -5,7 +5,10 @@ import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
 import { AppText, HeroCard } from '../../ui';
 
-const METHODS = ['upi', 'cash'] as const;
+const METHODS = [
+  { method: 'upi', labelKey: 'common.upi' },
+  { method: 'cash', labelKey: 'common.cash' },
+] as const;
 
 interface ReportTotalProps {
   totals: Totals;
@@ -19,9 +22,9 @@ export function ReportTotal({ totals }: ReportTotalProps) {
       amountPaise={totals.received.amountPaise}
     >
       <View style={styles.methods}>
-        {METHODS.map((method) => (
+        {METHODS.map(({ method, labelKey }) => (
           <AppText key={method} variant="small" color="secondary">
-            {t(`common.${method}`)}{' '}
+            {t(labelKey)}{' '}
             <AppText variant="label">
               {formatAmount(totals[method].amountPaise)}
             </AppText>

@@ -16,10 +16,9 @@ import {
 } from '../../../utils/money';
 import { collapseWhitespace } from '../../../utils/text';
 import {
+  ActionButton,
   AmountField,
   AppText,
-  Button,
-  ErrorText,
   Sheet,
   TextField,
   useShowToast,
@@ -66,16 +65,12 @@ export function AddPaymentSheet({ item, onClose }: AddPaymentSheetProps) {
         amountInput !== initialAmount || payerInput !== item.partyName
       }
       footer={
-        <>
-          <ErrorText message={submission.errorMessage} />
-          <Button
-            variant="moneyIn"
-            icon={Check}
-            label={t('review.addConfirm')}
-            onPress={submission.runAction}
-            isBusy={submission.isRunning}
-          />
-        </>
+        <ActionButton
+          variant="moneyIn"
+          icon={Check}
+          label={t('review.addConfirm')}
+          action={submission}
+        />
       }
     >
       <AppText color="secondary">{t('review.addHint')}</AppText>

@@ -61,7 +61,10 @@ export function ReviewCard({ item, onAdd, onShare }: ReviewCardProps) {
           )}
           {item.partyName ? <AppText>{item.partyName}</AppText> : null}
           <AppText variant="small" color="muted">
-            {`${t(`apps.${item.upiApp}`)} · ${formatDateAndTime(t, item.occurredAt)}`}
+            {[
+              formatDateAndTime(t, item.occurredAt),
+              t(`apps.${item.upiApp}`),
+            ].join(' · ')}
           </AppText>
         </View>
       </View>

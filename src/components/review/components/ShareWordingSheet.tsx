@@ -4,7 +4,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { maskWording } from '../../../services/review/maskWording';
 import type { ReviewItem } from '../../../services/review/reviewTable';
-import { AppText, Button, ErrorText, Sheet } from '../../ui';
+import { ActionButton, AppText, Sheet } from '../../ui';
 import { WordingQuote } from './WordingQuote';
 
 interface ShareWordingSheetProps {
@@ -29,15 +29,11 @@ export function ShareWordingSheet({ item, onClose }: ShareWordingSheetProps) {
       title={t('review.share')}
       onClose={onClose}
       footer={
-        <>
-          <ErrorText message={sharing.errorMessage} />
-          <Button
-            icon={Share2}
-            label={t('review.shareConfirm')}
-            onPress={sharing.runAction}
-            isBusy={sharing.isRunning}
-          />
-        </>
+        <ActionButton
+          icon={Share2}
+          label={t('review.shareConfirm')}
+          action={sharing}
+        />
       }
     >
       <AppText color="secondary">{t('review.shareHint')}</AppText>

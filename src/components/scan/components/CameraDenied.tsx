@@ -1,9 +1,10 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
-import { Button, EmptyState, ErrorText } from '../../ui';
+import { ActionButton, Button, EmptyState } from '../../ui';
 
 interface CameraDeniedProps {
   /** False once Android no longer shows its permission prompt. */
@@ -26,19 +27,19 @@ export function CameraDenied({
       title={t('scan.deniedTitle')}
       hint={t('scan.deniedHint')}
     >
-      <Button
-        icon={Settings}
-        label={t('common.openSettings')}
-        onPress={openingSettings.runAction}
-      />
       {canRequestAgain && (
         <Button
-          variant="secondary"
+          icon={Camera}
           label={t('scan.allowCamera')}
           onPress={onRequest}
         />
       )}
-      <ErrorText message={openingSettings.errorMessage} />
+      <ActionButton
+        variant={canRequestAgain ? 'secondary' : 'primary'}
+        icon={Settings}
+        label={t('common.openSettings')}
+        action={openingSettings}
+      />
     </EmptyState>
   );
 }

@@ -73,7 +73,7 @@ export function PayeeSheet({ payee, onClose, onDone }: PayeeSheetProps) {
           icon={Info}
           color="accent"
           title={t('scan.handedOverTitle')}
-          hint={t('scan.handedOverHint')}
+          message={t('scan.handedOverHint')}
         />
       </Sheet>
     );
@@ -92,7 +92,7 @@ export function PayeeSheet({ payee, onClose, onDone }: PayeeSheetProps) {
               icon={TriangleAlert}
               color="danger"
               title={t('scan.noAppTitle')}
-              hint={t('scan.noAppHint')}
+              message={t('scan.noAppHint')}
             />
           )}
           <Button

@@ -1,11 +1,10 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../../theme';
-import { AppText, IconButton } from '../../ui';
+import { AppText, TitleBar } from '../../ui';
 import { ScanNotice } from './ScanNotice';
 
 const FRAME_SIZE = 250;
@@ -32,21 +31,7 @@ export function Viewfinder({
   return (
     <View style={StyleSheet.absoluteFill}>
       <View style={[styles.shade, { paddingTop: top }]}>
-        <View style={styles.titleBar}>
-          <IconButton
-            icon={ArrowLeft}
-            label={t('common.back')}
-            onPress={onBack}
-          />
-          <AppText
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {t('scan.title')}
-          </AppText>
-        </View>
+        <TitleBar title={t('scan.title')} onBack={onBack} />
       </View>
       <View style={styles.frameRow}>
         <View style={styles.shade} />
@@ -67,7 +52,7 @@ export function Viewfinder({
             icon={TriangleAlert}
             color="danger"
             title={t('scan.notUpiTitle')}
-            hint={t('scan.notUpiHint')}
+            message={t('scan.notUpiHint')}
           />
         ) : (
           <AppText isCentered>{t('scan.aimHint')}</AppText>
@@ -80,13 +65,6 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
   shade: { flex: 1, backgroundColor: colors.backdrop },
-  titleBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 60,
-    padding: spacing.tiny,
-  },
-  title: { flex: 1 },
   frameRow: { flexDirection: 'row' },
   frame: { width: FRAME_SIZE, height: FRAME_SIZE },
   corner: { position: 'absolute', width: CORNER_SIZE, height: CORNER_SIZE },

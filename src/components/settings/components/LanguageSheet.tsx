@@ -19,7 +19,9 @@ export function LanguageSheet({
   const { t } = useTranslation();
   const settings = useSettings();
   const update = useSettingsUpdate();
-  const title = t(`settings.${setting}`);
+  const title = t(
+    setting === 'language' ? 'settings.language' : 'settings.voiceLang'
+  );
   return (
     <Sheet
       title={title}

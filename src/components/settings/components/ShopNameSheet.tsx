@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../../hooks/useSettings';
-import { Button, ErrorText, Sheet } from '../../ui';
+import { ActionButton, Sheet } from '../../ui';
 import { useShopNameSave } from '../hooks/useShopNameSave';
 import { ShopNameField } from './ShopNameField';
 
@@ -19,16 +19,7 @@ export function ShopNameSheet({ onClose }: ShopNameSheetProps) {
       title={t('settings.shopSection')}
       onClose={onClose}
       hasUnsavedInput={input !== shopName}
-      footer={
-        <>
-          <ErrorText message={save.errorMessage} />
-          <Button
-            label={t('common.save')}
-            onPress={save.runAction}
-            isBusy={save.isRunning}
-          />
-        </>
-      }
+      footer={<ActionButton label={t('common.save')} action={save} />}
     >
       <ShopNameField
         input={input}

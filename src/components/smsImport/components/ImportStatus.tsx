@@ -1,11 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useObservable } from '../../../hooks/useObservable';
 import { useServices } from '../../../hooks/useServices';
-import { spacing } from '../../../theme';
-import { AppText, Icon, ProgressBar } from '../../ui';
+import { AppText, IconText, ProgressBar } from '../../ui';
 import { formatImportResult } from '../formatImportResult';
 
 /** The progress of the running import, or the result of the last one. */
@@ -29,21 +27,12 @@ export function ImportStatus() {
       </>
     );
   }
+  const isFinished = status === 'finished';
   return (
-    <View style={styles.result}>
-      {status === 'finished' ? (
-        <Icon glyph={CircleCheck} color="moneyIn" />
-      ) : (
-        <Icon glyph={TriangleAlert} color="moneyOut" />
-      )}
-      <AppText aria-live="polite" variant="small" style={styles.text}>
-        {formatImportResult(t, progress)}
-      </AppText>
-    </View>
+    <IconText
+      icon={isFinished ? CircleCheck : TriangleAlert}
+      iconColor={isFinished ? 'moneyIn' : 'moneyOut'}
+      message={formatImportResult(t, progress)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  result: { flexDirection: 'row', gap: spacing.medium },
-  text: { flex: 1 },
-});

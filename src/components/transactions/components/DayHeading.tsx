@@ -5,7 +5,7 @@ import { colors, spacing } from '../../../theme';
 import type { TimeRange } from '../../../types/records';
 import { formatDate, formatWeekday } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
-import { AppText } from '../../ui';
+import { AppText, SplitRow } from '../../ui';
 
 interface DayHeadingProps {
   day: TimeRange;
@@ -28,7 +28,7 @@ export function DayHeading({ day, today, totals }: DayHeadingProps) {
 
   return (
     <View testID="day-heading" style={styles.heading}>
-      <View style={styles.headline}>
+      <SplitRow>
         <AppText role="heading" variant="label" color="secondary">
           {formatDay()}
         </AppText>
@@ -37,7 +37,7 @@ export function DayHeading({ day, today, totals }: DayHeadingProps) {
             {formatAmount(totals.received.amountPaise)}
           </AppText>
         )}
-      </View>
+      </SplitRow>
       {totals && totals.creditGiven.count > 0 && (
         <AppText variant="caption" color="moneyOut" style={styles.credit}>
           {t('transactions.creditTotal', {
@@ -55,11 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     backgroundColor: colors.page,
   },
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
+
   credit: { textAlign: 'right' },
 });

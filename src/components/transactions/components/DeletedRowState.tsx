@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { restoreRow } from '../../../services/books/rowActions';
-import { Button, EmptyState, ErrorText } from '../../ui';
+import { ActionButton, EmptyState } from '../../ui';
 
 interface DeletedRowStateProps {
   rowId: string;
@@ -22,14 +22,12 @@ export function DeletedRowState({ rowId, canRestore }: DeletedRowStateProps) {
       hint={t('transactionDetail.deletedHint')}
     >
       {canRestore && (
-        <Button
+        <ActionButton
           variant="secondary"
           label={t('transactionDetail.restore')}
-          onPress={restoring.runAction}
-          isBusy={restoring.isRunning}
+          action={restoring}
         />
       )}
-      <ErrorText message={restoring.errorMessage} />
     </EmptyState>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Totals } from '../../../services/books/totals';
 import { colors, radii, spacing } from '../../../theme';
-import { formatCount } from '../../../utils/formatCount';
+import { formatPaymentCount } from '../../../utils/formatPaymentCount';
 import { formatAmount } from '../../../utils/money';
 import { AppText } from '../../ui';
 
@@ -18,13 +18,9 @@ export function MatchTotalCard({
   return (
     <View testID="match-total" aria-live="polite" style={styles.card}>
       <AppText variant="small" color="muted" isCentered>
-        {[
-          t('transactions.total'),
-          t('common.paymentCount', {
-            count: received.count,
-            replace: { count: formatCount(received.count) },
-          }),
-        ].join(' · ')}
+        {[t('transactions.total'), formatPaymentCount(t, received.count)].join(
+          ' · '
+        )}
       </AppText>
       <AppText variant="title" isCentered maxFontSizeMultiplier={1.3}>
         {formatAmount(received.amountPaise)}

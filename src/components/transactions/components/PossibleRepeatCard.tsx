@@ -1,21 +1,18 @@
 import Merge from 'lucide-react-native/icons/merge';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { joinRows } from '../../../services/books/rowActions';
 import type { ListedRow } from '../../../services/books/rowList';
 import { getRowName } from '../../../services/books/rowName';
-import { colors } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
 import {
+  ActionButton,
   AppBadge,
-  Button,
-  Card,
-  ErrorText,
   ListRow,
+  NoticeCard,
   useShowToast,
 } from '../../ui';
 
@@ -37,13 +34,12 @@ export function PossibleRepeatCard({
   });
 
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon={TriangleAlert}
-        iconColor="moneyOut"
-        title={t('transactions.possibleRepeat')}
-        description={t('transactionDetail.repeatHint')}
-      />
+    <NoticeCard
+      icon={TriangleAlert}
+      color="moneyOut"
+      title={t('transactions.possibleRepeat')}
+      message={t('transactionDetail.repeatHint')}
+    >
       <ListRow
         title={[
           formatAmount(original.amountPaise),
@@ -55,18 +51,12 @@ export function PossibleRepeatCard({
         ].join(' · ')}
         trailing={<AppBadge upiApp={original.upiApp} />}
       />
-      <Button
+      <ActionButton
         isCompact
         icon={Merge}
         label={t('transactionDetail.join')}
-        onPress={joining.runAction}
-        isBusy={joining.isRunning}
+        action={joining}
       />
-      <ErrorText message={joining.errorMessage} />
-    </Card>
+    </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { borderColor: colors.moneyOut },
-});

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ListedRow } from '../../../services/books/rowList';
-import { spacing } from '../../../theme';
 import { formatDateAndTime } from '../../../utils/dateFormat';
-import { AppText } from '../../ui';
+import { AppText, SplitRow } from '../../ui';
 
 interface FactProps {
   label: string;
@@ -17,12 +16,12 @@ interface RowFactsProps {
 function Fact({ label, value }: FactProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.fact}>
+    <SplitRow>
       <AppText color="muted">{label}</AppText>
       <AppText selectable color={value ? 'text' : 'muted'} style={styles.value}>
         {value || t('transactionDetail.noValue')}
       </AppText>
-    </View>
+    </SplitRow>
   );
 }
 
@@ -53,11 +52,5 @@ export function RowFacts({ row }: RowFactsProps) {
 }
 
 const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.large,
-  },
   value: { maxWidth: '100%' },
 });

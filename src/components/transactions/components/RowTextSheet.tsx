@@ -6,7 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { editRow } from '../../../services/books/rowActions';
 import { createTextEdit } from '../../../services/books/rowDetail';
 import type { TransactionRow } from '../../../types/records';
-import { Button, ErrorText, Sheet, TextField } from '../../ui';
+import { ActionButton, Sheet, TextField } from '../../ui';
 
 interface RowTextSheetProps {
   row: TransactionRow;
@@ -33,16 +33,7 @@ export function RowTextSheet({ row, onClose }: RowTextSheetProps) {
       title={t('transactionDetail.editText')}
       onClose={onClose}
       hasUnsavedInput={hasChanges}
-      footer={
-        <>
-          <ErrorText message={saving.errorMessage} />
-          <Button
-            label={t('common.save')}
-            onPress={saving.runAction}
-            isBusy={saving.isRunning}
-          />
-        </>
-      }
+      footer={<ActionButton label={t('common.save')} action={saving} />}
     >
       <TextField
         label={t('transactionDetail.name')}

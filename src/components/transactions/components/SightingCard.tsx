@@ -8,7 +8,7 @@ import { joinRows, splitSighting } from '../../../services/books/rowActions';
 import type { RowSighting } from '../../../services/books/rowDetail';
 import { getDetectedName } from '../../../services/grouping/sighting';
 import { formatDateAndTime } from '../../../utils/dateFormat';
-import { Button, Card, ErrorText, ListRow, useShowToast } from '../../ui';
+import { ActionButton, Card, ListRow, useShowToast } from '../../ui';
 
 interface SightingCardProps {
   rowId: string;
@@ -35,6 +35,7 @@ export function SightingCard({ rowId, sighting }: SightingCardProps) {
       ? 'transactionDetail.thisPhone'
       : 'transactionDetail.otherPhone'
   );
+  const origin = [phone, formatDateAndTime(t, sighting.occurredAt)].join(' · ');
   const payer = getDetectedName(sighting) || t('common.unknownPayer');
 
   return (
@@ -48,19 +49,17 @@ export function SightingCard({ rowId, sighting }: SightingCardProps) {
                 app: t(`apps.${sighting.upiApp}`),
               })
         }
-        description={`${payer}\n${phone} · ${formatDateAndTime(t, sighting.occurredAt)}`}
+        description={[payer, origin].join('\n')}
       />
       {sighting.canSplit && (
-        <Button
+        <ActionButton
           isCompact
           variant="secondary"
           icon={Split}
           label={t('transactionDetail.split')}
-          onPress={splitting.runAction}
-          isBusy={splitting.isRunning}
+          action={splitting}
         />
       )}
-      <ErrorText message={splitting.errorMessage} />
     </Card>
   );
 }
