@@ -8,7 +8,7 @@ const AMOUNT = new RegExp(
   'gi'
 );
 const BALANCE_BEFORE =
-  /\b(?:[a-z]{0,5}bal|balance|limit|lmt)\b(?: in (?:your |the )?(?:a\/c|account)[ x*\d]{0,12})?[a-z\s.:-]{0,5}$/i;
+  /(?:bal|balance|limit|lmt)\b(?: in (?:your |the )?(?:a\/c|account)[ x*\d]{0,12})?[a-z\s.:-]{0,5}$/i;
 const LABEL_LENGTH = 40;
 // Anything else means that the number goes on: `Rs.4☆7`, `Rs 5O0`, `Rs 1 250`, `Rs 2 lakh`.
 const AMOUNT_END = compilePattern(

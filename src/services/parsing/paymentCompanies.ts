@@ -1,11 +1,12 @@
 import { compilePattern } from './patterns';
 
+// Not BHIM, which is also a person's name.
 const BRAND =
-  '(?:phonepe|google ?pay|gpay|paytm|amazon(?: pay)?|bharatpe|bhim|npci)';
+  '(?:phonepe|google ?pay|gpay|paytm|amazon(?: pay)?|bharatpe|npci)';
 // Prefixes, because banks cut names mid-word.
 const PAYOUT_NAME = compilePattern(
   `^${BRAND}[ .-]?(?:pvt|priv|ltd|limit|india|payments? ser|cashback|reward|refund|loan|postpaid|later|settle|payout)`,
-  '^(?:one ?97 ?comm|google ?india ?d|resilient ?innov|npci bhim|goog-payments?@)'
+  '^(?:one ?97 ?comm|google ?india ?d|resilient ?innov|npci bhim|bhim ?cashback|goog-payments?@)'
 );
 const BRAND_ONLY = compilePattern(`^${BRAND}(?: for business| business)?$`);
 

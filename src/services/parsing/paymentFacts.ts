@@ -15,7 +15,7 @@ export const IGNORED: ParseResult = { kind: 'ignored' };
 // Stricter than `parseAmountInput`: a machine wrote this, so any oddity is a misreading.
 const PRINTED_AMOUNT =
   /^(?=.)(?:\d{0,12}|\d{1,3}(?:,\d{2,3}){0,3},\d{3})(?:\.\d{1,2})?$/;
-const NUMBER_ONLY = /^[\dx*•+ .-]*$/i;
+const NOT_A_NAME = /^(?:[\dx*•+ .-]*|an? (?:customer|user))$/i;
 const IN_BRACKETS = /^\(([^()]*)\)$/;
 const NAME_ENDINGS = ' .,:-';
 
@@ -26,14 +26,14 @@ export function parsePrintedAmount(text: string): number | null {
     : null;
 }
 
-/** Drops trailing punctuation. A phone or account number, masked or not, is no name. */
+/** Drops trailing punctuation. A phone or account number, masked or not, and "a customer" are no names. */
 export function cleanPayerName(text: string): string {
   let end = text.length;
   while (end > 0 && NAME_ENDINGS.includes(text.charAt(end - 1))) {
     end -= 1;
   }
   const name = text.slice(0, end).trim().replace(IN_BRACKETS, '$1');
-  return NUMBER_ONLY.test(name) ? '' : name;
+  return NOT_A_NAME.test(name) ? '' : name;
 }
 
 /** Returns a payment when a customer paid an amount in range and `doubt` is null, otherwise an item for Review. */

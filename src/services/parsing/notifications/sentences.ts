@@ -19,7 +19,7 @@ const OWN_ACCOUNT =
   ' (?:in|to|into|on) your [^\\n]{0,48}?(?:account|a/c|balance|wallet|qr|bank)(?: ?[(-]? ?(?:\\d{0,2}[x*]+)?\\d{2,6}\\)?)?';
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}`;
 const TIME =
-  ' (?:at|on) \\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6})(?!\\d)){1,6}(?: ?[ap]m)?';
+  ' (?:at |on |(?=\\d\\d[/-]\\d\\d[/-]))\\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6})(?!\\d)){1,6}(?: ?[ap]m)?';
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d.]{1,24}\\)';
 const DETAILS = `${joinAlternatives(OWN_ACCOUNT, CHANNEL, TIME, ADDRESS_IN_BRACKETS, ' successfully')}{0,3}`;
 const PAYER = `(?!${SUMMARY_OR_REWARD})([^\\n]{1,120}?)`;
@@ -34,7 +34,7 @@ const APP_ID =
 const SENTENCE_END = joinAlternatives(
   '[.!]{0,3}(?:$|\\n)',
   '\\.? [·•|] ',
-  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|note|message)\\b',
+  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|upi|open|the|your|note|message)\\b',
   ' received on \\d',
   // Android cut the text inside a detail.
   ' (?:via|using|in y|for t|at \\d|\\()[^\\n.·]{0,48}\\.{3}$',

@@ -1,8 +1,7 @@
-import { joinAlternatives } from '../patterns';
 import { ACCOUNT } from '../vocabulary';
 
 /** The words that a plain credit alert needs. None states a purpose, a condition or another rail. */
-const ALERT_WORDS = new Set(
+const ALERT_WORDS =
   `a an the and is are was has have had been got it there we you your ur ve this that just now
   to in into on at by for from frm of with via thru through using vide towards as under having
   dear hi hello hey greetings customer cust user users merchant member sir madam valued holder
@@ -19,28 +18,27 @@ const ALERT_WORDS = new Set(
   jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july
   august september october november december
   bal balance avl avbl avlbl aval avail available avlbal total tot clear clr final updated
-  closing ledger incl chq clg`.split(/\s+/)
-);
+  closing ledger incl chq clg`.split(/\s+/);
 
+// "Fino Payments Bank A/c", "Dear Asha Stores," and "Equitas: INR 60".
+const BANK_NAME = `(?:(?!(?:to|in|into|from|on|by|for|of|your|ur|is|credited) )[a-z&.-]{1,20} ){1,4}(?:bank\\b|${ACCOUNT})`;
+const GREETING = '^(?:dear|hi|hello|hey) [^,!\\d]{1,40}(?=[^,!\\d]{0,40}[,!])';
+const HEADING = '^[a-z]{2,20}(?= ?[:-])';
 // Letters that touch a digit belong to a date or an account number.
-const WORD = /\b[a-z]{2,}\b/gi;
-const CLAUSE_END = /[-;()|]|,(?!\d)|$/;
-const MASK = /^x+$/i;
-// The owner in a greeting, and the bank in "Equitas: INR 60" or "Fino Payments Bank A/c".
-const PROPER_NAMES = new RegExp(
-  joinAlternatives(
-    '^(?:dear|hi|hello|hey) [^,!\\d]{1,40}[,!]',
-    '^[a-z]+ ?[:-]',
-    `\\b(?:(?!(?:to|in|into|from|on|by|for|of|your|ur|is|credited) )[a-z&.-]{1,20} ){1,4}(?=bank\\b|${ACCOUNT})`
-  ),
+const UNKNOWN_WORD = new RegExp(
+  `\\b(?=[a-z]{2,}\\b)(?!(?:${ALERT_WORDS.join('|')}|x+)\\b|${BANK_NAME})[a-z]+\\b(?<!${GREETING}|${HEADING})`,
   'gi'
 );
+const CLAUSE_END = /[-;()|]|,(?!\d)|$/;
+const PAYEE_IN_CAPITALS =
+  /^[^a-z:!]+[^a-z:!\d] received (?:Rs|INR|₹)| to (?:YO)?UR /;
 
-function isAlertWord(word: string, allowsCapitals: boolean): boolean {
+/** In a UPI alert that is not all capitals, words in capitals are abbreviations and names. */
+function allowsCapitals(clause: string): boolean {
   return (
-    ALERT_WORDS.has(word.toLowerCase()) ||
-    (allowsCapitals && word === word.toUpperCase()) ||
-    MASK.test(word)
+    /\bupi\b/i.test(clause) &&
+    /[a-z]{3}/.test(clause) &&
+    !PAYEE_IN_CAPITALS.test(clause)
   );
 }
 
@@ -52,17 +50,13 @@ export function isPlainAlert(
   statement: string,
   lastFactIndex: number
 ): boolean {
-  const bankText = statement.slice(
+  const clause = statement.slice(
     0,
     lastFactIndex + statement.slice(lastFactIndex).search(CLAUSE_END)
   );
-  // In a UPI alert that is not all capitals, such words are abbreviations and names.
-  const allowsCapitals = /\bupi\b/i.test(bankText) && /[a-z]{3}/.test(bankText);
-  const hasOnlyAlertWords = (text: string) =>
-    (text.match(WORD) ?? []).every((word) => isAlertWord(word, allowsCapitals));
-  // Removing names is slow, and few alerts need it.
+  const unknownWords = clause.match(UNKNOWN_WORD);
   return (
-    hasOnlyAlertWords(bankText) ||
-    hasOnlyAlertWords(bankText.replace(PROPER_NAMES, ''))
+    unknownWords === null ||
+    (!/[a-z]/.test(unknownWords.join('')) && allowsCapitals(clause))
   );
 }

@@ -2,7 +2,7 @@ import { compilePattern, joinAlternatives } from '../patterns';
 
 const UNDONE = 'revers(?:al|ed)|refund(?:ed)?|failed|declined|unsuccessful';
 const NOT_A_PAYMENT = compilePattern(
-  `\\b${joinAlternatives(
+  `\\b(?=[a-z]{2})${joinAlternatives(
     UNDONE,
     'rev|rvsl|rrc|drc|(?:cr)?adj|ret|return(?:ed)?|failure|timed? ?out|rejected|cancell?ed|expired|chargeback|credited back|re-credited|disputed|compensation|adjustment|penalty',
     'request(?:ed|s)?|mandate|autopay|pending|on hold|(?:will|shall|would|to|not) (?:be|get)|not (?:yet |been )?(?:credited|received)',
@@ -25,6 +25,8 @@ const STATEMENT_END =
 const OTHER_CHANNEL =
   /\b(?:n?ach|ecs|aeps|apbs|dbt|swift|che?q(?:ue)?|cash|atm|cdm)(?:cr)?(?![a-z])/i;
 const OTHER_NARRATION = /^\W{0,3}info\b(?!.{0,24}(?:upi|p2[apm]|@))/i;
+const PURPOSE_AS_PAYER =
+  /\bsalary\b(?!.*@)|\b(?:subsidy|pension|dividend|interest|reversal|refund|cashback|settlement|disburs(?:al|ement)|proceeds)$/i;
 const BANK_TRANSFER = /\b(?:imps|neft|rtgs)/i;
 
 /** Returns `bankText` up to the end of the sentence at `lastFactIndex`. Adverts and advice follow it. */
@@ -44,6 +46,11 @@ export function isOtherCredit(statement: string, footer: string): boolean {
     NOT_A_PAYMENT.test(statement) ||
     matchesBeforeAdvice(footer, UNDONE_AFTERWARDS)
   );
+}
+
+/** True for a payer such as "LPG SUBSIDY", which may be a firm or the reason for the credit. */
+export function readsAsPurpose(payerName: string): boolean {
+  return PURPOSE_AS_PAYER.test(payerName);
 }
 
 export function namesOtherRail(statement: string, footer: string): boolean {

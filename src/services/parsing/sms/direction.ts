@@ -2,13 +2,8 @@ import { compilePattern } from '../patterns';
 import { PAYER_MARK } from './splitMessage';
 import { ACCOUNT, CURRENCY, YOUR } from '../vocabulary';
 
-interface MoneyVerb {
-  index: number;
-  isCredit: boolean;
-}
-
 // "your Kotak811 Bank a/c" and "SB-xx4410", but not "YOUR CHOICE STORES from a/c".
-const ACCOUNT_PHRASE = `(?:(?!(?:from|on|via|thru|is|has) )[a-z&.][a-z&.\\d]*[ -]){0,6}?(?:${ACCOUNT}|(?<=${YOUR} )(?:vpa|upi|sb|ca)\\b|[x*.]+\\d)`;
+const ACCOUNT_PHRASE = `(?:(?!(?:from|on|via|thru|is|has) )[a-z&.][a-z&.\\d]*[ -]){0,6}?(?:${ACCOUNT}|[x*.]+\\d)`;
 // "Cr" alone also marks a balance.
 const CREDIT_VERB = `credited|credit|received|deposited|cr(?=\\.? ?(?:${CURRENCY}|(?:to|in|with|by|for)\\b|/))|(?:sent|paid|transferred)(?= (?:you\\b|(?:\\S{1,24} ){0,2}(?:in)?to (?=your )${ACCOUNT_PHRASE}))`;
 // "Dr" alone is also a title.
@@ -32,11 +27,10 @@ const OWN_ACCOUNT_CREDITED = compilePattern(
 );
 const PAYEE_CREDITED = compilePattern(
   '\\bfrom (?:your?|ur)\\b',
-  `^(?:(?!you|dear|money|payment|amount|upi|bank|ac)[a-z.&']+ ){1,6}received ${CURRENCY}`,
   ' has received(?<!(?:\\d|a/c|account) has received)',
   `(?:and|&) ${YOUR} ${ACCOUNT_PHRASE}[\\w .*]{0,32} debited`,
   '\\b(?:beneficiary|benef|payee|recipient|receiver|to (?:the )?merchant|we have received|received your|received by)\\b',
-  `(?:credited|\\d) to (?!you\\b|\\d+(?![a-z\\d ]{2})|${ACCOUNT_PHRASE}|vpa @ (?:from|by) [@${PAYER_MARK}])`,
+  ` to (?<=(?:credited|\\d) to )(?!you\\b|${YOUR}|\\d+(?![a-z\\d ]{2})|${ACCOUNT_PHRASE}|vpa @ (?:from|by) [@${PAYER_MARK}])`,
   `credited to ${ACCOUNT} [x*\\d]+ of `
 );
 const RECEIVER_OR_PAYER = compilePattern(
@@ -57,22 +51,20 @@ function isPayerDebitedFirst(text: string, debitIndex: number): boolean {
   return text.search(OWNER) > debitIndex && OWN_ACCOUNT_CREDITED.test(text);
 }
 
-/** Returns the first verb that moves money, or null. */
-export function findMoneyVerb(bankText: string): MoneyVerb | null {
-  const match = FIRST_VERB.exec(bankText);
-  return (
-    match && {
-      index: match.index,
-      isCredit: (match[1] ?? match[2]) !== undefined,
-    }
-  );
+/**
+ * Returns the index of the first verb when it starts a credit, or -1. A message that names
+ * both accounts starts with the owner's, unless it calls the other one "your".
+ */
+export function findCreditVerb(bankText: string): number {
+  const verb = FIRST_VERB.exec(bankText);
+  const isCredit =
+    verb !== null &&
+    ((verb[1] ?? verb[2]) !== undefined ||
+      isPayerDebitedFirst(bankText, verb.index));
+  return isCredit ? verb.index : -1;
 }
 
-/** A statement that names both accounts starts with the owner's, unless it calls the other one "your". */
-export function isOwnerCredited(statement: string, verb: MoneyVerb): boolean {
-  return (
-    (verb.isCredit || isPayerDebitedFirst(statement, verb.index)) &&
-    RECEIVER_OR_PAYER.test(statement) &&
-    !PAYEE_CREDITED.test(statement)
-  );
+/** False when the credit in `statement` went to someone whom the owner paid. */
+export function isOwnerCredited(statement: string): boolean {
+  return RECEIVER_OR_PAYER.test(statement) && !PAYEE_CREDITED.test(statement);
 }

@@ -29,7 +29,10 @@ const IFSC =
 const IFSC_SHAPE = /^[A-Z]{4}$/;
 const TIME_OR_NUMBER = /^ ?\d[\d:. -]*$/;
 const AMOUNT_FOLLOWS = /^ of (?:Rs|INR)/;
-const PAYER_LABEL = /^ ?(?:(?:from|fr|by)[ :]+)?/i;
+const PAYER_LABEL = /^ ?(?:(?:from|fr|by|payment from(?! phonepe))[ :]+)?/i;
+// What payment apps write when the payer leaves no remark. Some banks print it in the payer's field.
+const DEFAULT_REMARK =
+  /^(?:payment(?: from|$)|paid via|sent (?:using|from)|no remark|na$)/i;
 
 function isPayerField(field: string): boolean {
   return !BANK_CODE.test(field) && !TIME_OR_NUMBER.test(field);
@@ -77,7 +80,10 @@ export function findNarration(text: string): Narration | null {
     BANK_CODE.test(field)
   );
   return {
-    payerName: extractPayerName(payerField ?? ''),
+    payerName:
+      payerField === undefined || DEFAULT_REMARK.test(payerField)
+        ? ''
+        : extractPayerName(payerField),
     bankText: ['UPI', ...codes, 'UPI', reference].join('/'),
     startIndex: match.index,
     endIndex: referenceEnd + trailing.length,

@@ -9,8 +9,13 @@ import { findAmount } from '../findAmount';
 import { compilePattern } from '../patterns';
 import { ACCOUNT } from '../vocabulary';
 import { isPlainAlert } from './alertWords';
-import { getStatement, isOtherCredit, namesOtherRail } from './creditKind';
-import { findMoneyVerb, hasCreditWord, isOwnerCredited } from './direction';
+import {
+  getStatement,
+  isOtherCredit,
+  namesOtherRail,
+  readsAsPurpose,
+} from './creditKind';
+import { findCreditVerb, hasCreditWord, isOwnerCredited } from './direction';
 import { findReference } from './reference';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
@@ -33,20 +38,20 @@ export function parseSms(event: SmsEvent): ParseResult {
     return IGNORED;
   }
   const { payerName, bankText, textWithoutRemark } = splitMessage(message);
-  const verb = findMoneyVerb(bankText);
-  if (!verb) {
+  const verbIndex = findCreditVerb(bankText);
+  if (verbIndex < 0) {
     return IGNORED;
   }
 
   const reference = findReference(bankText);
   const lastFactIndex = Math.max(
-    verb.index,
+    verbIndex,
     reference?.endIndex ?? bankText.search(ACCOUNT_WORD)
   );
   const statement = getStatement(bankText, lastFactIndex);
   const footer = bankText.slice(statement.length);
   if (
-    !isOwnerCredited(statement, verb) ||
+    !isOwnerCredited(statement) ||
     (!reference?.isLabelledUpi && namesOtherRail(statement, footer)) ||
     isOtherCredit(statement, footer)
   ) {
@@ -68,7 +73,10 @@ export function parseSms(event: SmsEvent): ParseResult {
       return IGNORED;
     }
     doubt = 'noReference';
-  } else if (!isPlainAlert(statement, lastFactIndex)) {
+  } else if (
+    !isPlainAlert(statement, lastFactIndex) ||
+    readsAsPurpose(payerName)
+  ) {
     doubt = 'unreadable';
   }
   return createParseResult(

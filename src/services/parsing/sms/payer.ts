@@ -10,7 +10,7 @@ export interface PayerSpan {
 }
 
 const LEAD_IN =
-  /\b(?:from|frm|;(?=[^;.]{0,8}[^;\d]{1,60} debited\.)|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s.:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|virtual (?:payment )?address|sender|payer)[\s:-]{1,3}|upi:(?=[a-z])|(?:a\/c|account) [x*\d]{4,20}\/)?/gi;
+  /\b(?:from|frm|;(?=[^;.]{0,8}[^;\d]{1,60} debited\.)|(by)|(linked(?: to| with)?|vpa(?<!(?:your|ur|to) vpa))|(?:sender|payer|remitter)(?: name)?)[\s.:-]{1,3}(?:(?:vpa|upi[ -]?id|upi user|upi handle|virtual (?:payment )?address|sender|payer)[\s:-]{1,3}|upi:(?=[a-z])|(?:a\/c|account) [x*\d]{4,20}\/)?| upi\/(?=[\w.-]{1,64}@)/gi;
 // A quick test before the slow `SUBJECT`.
 const SUBJECT_VERB = / (?:sent|paid|transferred) /i;
 const SUBJECT = compilePattern(
@@ -29,10 +29,8 @@ const CHANNEL = compilePattern(
   '^(?:[a-z]+[ -])?upi$',
   '^(?:upi|bhim|imps|neft|rtgs|n?ach|ecs|transfer|trf|clearing|clg|che?q(?:ue)?|cash|atm|bank|you|u|reversal|refund|interest|cashback|way)(?:$|inward|[^a-z ]| (?:\\d|(?:of|from|for|by|no|ref|rrn|txn|upi|cr|credit|transfer|transaction|payment|deposit|mode|reversal|refund)\\b))'
 );
-const RAIL_OR_PURPOSE = compilePattern(
-  '^(?:upi|imps|neft|rtgs|n?ach|ecs|apbs?)(?: ?cr)?(?:$|[^a-z ])|^(?:dbt|pfms)\\b',
-  '\\bsalary\\b|\\b(?:subsidy|pension|dividend|interest|reversal|refund|cashback|settlement|disburs(?:al|ement)|proceeds)$'
-);
+const RAIL_OR_OWNER =
+  /^(?:(?:upi|imps|neft|rtgs|n?ach|ecs|apbs?)(?: ?cr)?(?:$|[^a-z ])|(?:dbt|pfms)\b|you$)/i;
 const OWN_ACCOUNT_BEFORE = compilePattern(
   `(?:${YOUR}|\\bto) (?:[a-z]+ ){0,3}${ACCOUNT}(?:[ .]{1,2}no)?[ .]{0,3}[x*\\d]* $`
 );
@@ -61,7 +59,7 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
   const name = extractPayerName(payerText);
   const isChannel =
     !isAddress &&
-    (RAIL_OR_PURPOSE.test(name) || (byWord && CHANNEL.test(name))) &&
+    (RAIL_OR_OWNER.test(name) || (byWord && CHANNEL.test(name))) &&
     !candidate.startsWith(' thru UPI', payerText.length);
   return name === '' || isChannel
     ? null

@@ -31,7 +31,7 @@ const NAME_END = compilePattern(
 );
 // Case-sensitive: in lower case these words are the bank's, in a name they are capitalised.
 const SENTENCE_CONTINUES =
-  / (?:for (?:UPI|order|refund|reversal|failed)|(?:of|for) (?:Rs|INR)|towards|against|debited|as|is|has|was|will|could|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:for|failed|declined|reversed|refunded|credited|received))\b/;
+  / (?:for (?:UPI|order|refund|reversal|failed)|(?:of|for) (?:Rs|INR)|towards|against|debited|(?:as|is|has|was|will|could)(?= )|and (?:credited|debited)|(?<=[A-Z][a-z]{0,20} )(?:for|failed|declined|reversed|refunded|credited|received))\b/;
 const NAME_BEFORE_ADDRESS =
   /^(?:([^@]* [^@ \d.-]+(?:-[A-Z][A-Za-z]+)?\.?|[A-Z][A-Za-z.]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
 // Some SMS gateways print the `@` of an address as `_`, `!` or `¡`.

@@ -14,7 +14,7 @@ export const PAYER_MARK = '§';
 const REMARK_LABEL =
   /\b(?:(?:payer )?(?:remarks?|rmks?)|note|msg|message|comments?|purpose) ?(?:[:"']|- )(?! ?upi\/)|\bpayer remark/i;
 const OWNER_GREETING = /^(?:Dear|Hi) (?![A-Z ]*UPI)[A-Z .&/]{2,40},/;
-const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+/gi;
+const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+(?:\.ifsc\.npci)?/gi;
 
 function removeRemark(text: string): string {
   const remarkIndex = text.search(REMARK_LABEL);
