@@ -20,13 +20,14 @@ const ALERT_WORDS =
   bal balance avl avbl avlbl aval avail available avlbal total tot clear clr final updated
   closing ledger incl chq clg`.split(/\s+/);
 
-// "Fino Payments Bank A/c", "Dear Asha Stores," and "Equitas: INR 60".
+// "Fino Payments Bank A/c".
 const BANK_NAME = `(?:(?!(?:to|in|into|from|on|by|for|of|your|ur|is|credited) )[a-z&.-]{1,20} ){1,4}(?:bank\\b|${ACCOUNT})`;
-const GREETING = '^(?:dear|hi|hello|hey) [^,!\\d]{1,40}(?=[^,!\\d]{0,40}[,!])';
-const HEADING = '^[a-z]{2,20}(?= ?[:-])';
+// "Dear Asha Stores," and "Equitas:".
+const GREETING_OR_HEADING =
+  /^(?:(?:dear|hi|hello|hey) [^,!\d]{1,40}[,!]|[a-z]{2,20} ?[:-])/i;
 // Letters that touch a digit belong to a date or an account number.
 const UNKNOWN_WORD = new RegExp(
-  `\\b(?=[a-z]{2,}\\b)(?!(?:${ALERT_WORDS.join('|')}|x+)\\b|${BANK_NAME})[a-z]+\\b(?<!${GREETING}|${HEADING})`,
+  `\\b(?=[a-z]{2,}\\b)(?!(?:${ALERT_WORDS.join('|')}|x+)\\b|${BANK_NAME})[a-z]+`,
   'gi'
 );
 const CLAUSE_END = /[-;()|]|,(?!\d)|$/;
@@ -54,7 +55,9 @@ export function isPlainAlert(
     0,
     lastFactIndex + statement.slice(lastFactIndex).search(CLAUSE_END)
   );
-  const unknownWords = clause.match(UNKNOWN_WORD);
+  const unknownWords = clause
+    .replace(GREETING_OR_HEADING, '')
+    .match(UNKNOWN_WORD);
   return (
     unknownWords === null ||
     (!/[a-z]/.test(unknownWords.join('')) && allowsCapitals(clause))
