@@ -244,3 +244,13 @@ test('a wipe between sign-in and the first sync stops the upload', async () => {
 
   expect(await personal.listRows()).toEqual([]);
 });
+
+test('a sync completes while timers are stopped, as they are in the background', async () => {
+  await counter.recordPayment();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  await syncInTurn(counter, personal).finally(() => jest.useRealTimers());
+
+  expect(await personal.listRows()).toHaveLength(1);
+});

@@ -102,3 +102,20 @@ test('a join keeps a note that is older than an edit of the other row', async ()
     { partyName: 'Milkman', note: 'January' },
   ]);
 });
+
+test("a note on a nameless SMS does not hide its notification's payer", async () => {
+  await editRow(phone.services, smsId, { note: 'January' });
+  await postNotification();
+
+  expect(await listRows()).toMatchObject([
+    { partyName: 'Ravi K', note: 'January' },
+  ]);
+});
+
+test('a name changed back to the detected one replaces an older rename', async () => {
+  await editRow(phone.services, smsId, { partyName: 'Milkman' });
+  await postNotification();
+  await editRow(phone.services, smsId, { partyName: 'Ravi K' });
+
+  expect(await listRows()).toMatchObject([{ partyName: 'Ravi K' }]);
+});
