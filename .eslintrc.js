@@ -11,6 +11,18 @@ const TRANSLATED_PROPS = [
   '.*[lL]abel',
 ];
 
+const TEXT_PROP = `/^(${TRANSLATED_PROPS.join('|')})$/`;
+const LETTER = '/[A-Za-z\\u0900-\\u0dff]/';
+const TEXT = `:matches(Literal[value=${LETTER}][raw=/^['"]/], TemplateLiteral[quasis.0.value.raw=${LETTER}], TemplateLiteral[quasis.1.value.raw=${LETTER}])`;
+// i18next/no-literal-string skips templates, object properties and JSX inside other props.
+const UNTRANSLATED_TEXT = [
+  `JSXText[value=${LETTER}]`,
+  `JSXElement > JSXExpressionContainer > ${TEXT}`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > ${TEXT}`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer > ${TEXT}`,
+  `Property[key.name=${TEXT_PROP}] > ${TEXT}`,
+].map((selector) => ({ selector, message: 'Translate this text with t().' }));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -37,6 +49,7 @@ module.exports = {
           'error',
           { mode: 'jsx-only', 'jsx-attributes': { include: TRANSLATED_PROPS } },
         ],
+        'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT],
         'react-native/no-color-literals': 'error',
       },
     },

@@ -10,6 +10,7 @@ const TITLES = new Set([
     'sri',
     'smt',
     'kum',
+    'km',
     'master',
     'prof',
   ],

@@ -31,6 +31,10 @@ describe('a background cold start', () => {
     expect(result.queuedEventCount).toBe(0);
   });
 
+  test('evaluates only the catalog in use', () => {
+    expect(result.evaluatedFiles.filter((file) => /^src\/locales\/.+\.json$/.test(file))).toEqual(['src/locales/en.json']);
+  });
+
   test('evaluates no screen, view or PDF code', () => {
     expect(result.evaluatedFiles).toContain('src/services/detection/detector.ts');
     expect(result.evaluatedFiles.filter((file) => SCREEN_ONLY_FILE.test(file))).toEqual([]);

@@ -8,6 +8,7 @@ test.each([
   ['Sandeep Gaikwad', 'GAIKWAD SANDEEP', 'agree'],
   ['Sandeep Gaikwad', 'SANDEEP MOHAN GAIKWAD', 'agree'],
   ['Mr. Sandeep Gaikwad', 'SHRI SANDEEP G', 'agree'],
+  ['Saroj Devi', 'KM SAROJ', 'agree'],
   ['S Sandeep', 'SANDEEP SHINDE', 'agree'],
   ["Leela D'Costa", 'LEELA DCOSTA', 'agree'],
   ['Sandeep Gaikwad', 'SANDEEP SHINDE', 'disagree'],
