@@ -52,7 +52,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             onSubmitEditing={submitStep}
             error={errorMessage}
             inputMode="numeric"
-            autoComplete="sms-otp"
+            autoComplete="one-time-code"
             autoFocus
             style={styles.code}
           />
