@@ -126,6 +126,19 @@ test('Home warns when the clock disagrees with the server', async ({
   ).toBeVisible();
 });
 
+test('signing out asks first and keeps the records', async ({ page }) => {
+  await signIn(page);
+  await postNotification(page, createPhonePeNotification());
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('Sign out?');
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByText('Sign in to back up')).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(page.getByTestId('hero-amount')).toHaveText('₹250.00');
+});
+
 test('a 401 returns to sign-in and keeps the records', async ({ page }) => {
   await signIn(page);
   await page.route('**/api/sync/**', (route) =>
@@ -134,6 +147,7 @@ test('a 401 returns to sign-in and keeps the records', async ({ page }) => {
   await addCashEntry(page, '60');
 
   await expect(page.getByLabel('Mobile number or email')).toHaveValue(email);
+  expect(await listAccessibilityViolations(page)).toEqual([]);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('hero-amount')).toHaveText('₹60.00');
 });

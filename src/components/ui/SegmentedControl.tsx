@@ -39,12 +39,20 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  segment: { flex: 1, justifyContent: 'center', padding: spacing.tiny },
+  // Short labels get equal segments; a long one widens its own instead of splitting.
+  segment: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    padding: spacing.tiny,
+  },
   selected: { backgroundColor: colors.selected },
 });

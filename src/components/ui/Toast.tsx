@@ -57,7 +57,8 @@ function ToastBar({ toast, onDismiss }: ToastBarProps) {
       <AppText
         role="alert"
         aria-live="polite"
-        variant="small"
+        variant="label"
+        color="onBright"
         style={styles.message}
       >
         {errorMessage ?? toast.message}
@@ -65,7 +66,7 @@ function ToastBar({ toast, onDismiss }: ToastBarProps) {
       {toast.action && (
         <Button
           isCompact
-          variant="link"
+          variant="secondary"
           label={toast.action.label}
           onPress={runAction}
         />
@@ -110,11 +111,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.field,
+    padding: spacing.tiny,
+    borderRadius: radii.dialog,
+    // Light, so that it does not read as one more card or field.
+    backgroundColor: colors.text,
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, padding: spacing.medium },
+  message: {
+    flex: 1,
+    paddingVertical: spacing.small,
+    paddingHorizontal: spacing.medium,
+  },
 });

@@ -10,7 +10,7 @@ import { ChartPlot, type PlotPalette } from './ChartPlot';
 
 const PLOT_HEIGHT = 110;
 // The axes have a fixed size. A bar's accessible name and the hero card carry its values too.
-const MAX_AXIS_FONT_SCALE = 1.2;
+const MAX_AXIS_FONT_SCALE = 1.1;
 const PALETTE: PlotPalette = {
   background: colors.page,
   grid: colors.border,
