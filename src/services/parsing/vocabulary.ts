@@ -10,4 +10,4 @@ export const BALANCE_LABEL =
   '(?:(?:avl|avbl|avlbl|aval|avail|available|total|clear|clr|current|final|new|updated)\\.? ?)?bal(?:ance)?\\b';
 /** An initial or a short form. The dot after it does not end a name. */
 export const NAME_ABBREVIATION =
-  '(?:[a-z]|mr|mrs|ms|dr|md|miss|prof|adv|st|ch|sk|kr|km|kum|smt|shri|sri|mohd|pvt|bros)';
+  '(?:[a-z]|mr|mrs|ms|dr|md|miss|prof|adv|st|ch|sk|kr|km|kum|smt|shri|sri|mohd|pvt|bros|co)';

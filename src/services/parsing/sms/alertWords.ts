@@ -31,8 +31,9 @@ const UNKNOWN_WORD = new RegExp(
   'gi'
 );
 const CLAUSE_END = /[-;()|]|,(?!\d)|$/;
-const PAYEE_IN_CAPITALS =
-  /^[^a-z:!]+[^a-z:!\d] received (?:Rs|INR|₹)| to (?:YO)?UR /;
+// A subject in capitals, initials or an Indian script is the payee, not the owner.
+const PAYEE_AS_SUBJECT = /^[^a-z:!]+[^a-z:!\d] received (?:Rs|INR|₹)/;
+const PAYEE_IN_CAPITALS = / to (?:YO)?UR /;
 
 /** In a UPI alert that is not all capitals, words in capitals are abbreviations and names. */
 function allowsCapitals(clause: string): boolean {
@@ -55,6 +56,9 @@ export function isPlainAlert(
     0,
     lastFactIndex + statement.slice(lastFactIndex).search(CLAUSE_END)
   );
+  if (PAYEE_AS_SUBJECT.test(clause)) {
+    return false;
+  }
   const unknownWords = clause
     .replace(GREETING_OR_HEADING, '')
     .match(UNKNOWN_WORD);

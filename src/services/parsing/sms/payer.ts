@@ -29,6 +29,7 @@ const CHANNEL = compilePattern(
   '^(?:[a-z]+[ -])?upi$',
   '^(?:upi|bhim|imps|neft|rtgs|n?ach|ecs|transfer|trf|clearing|clg|che?q(?:ue)?|cash|atm|bank|you|u|reversal|refund|interest|cashback|way)(?:$|inward|[^a-z ]| (?:\\d|(?:of|from|for|by|no|ref|rrn|txn|upi|cr|credit|transfer|transaction|payment|deposit|mode|reversal|refund)\\b))'
 );
+const BANK_UPI_CHANNEL = /^[A-Z]{3}-UPI\b/;
 const RAIL_OR_OWNER =
   /^(?:(?:upi|imps|neft|rtgs|n?ach|ecs|apbs?)(?: ?cr)?(?:$|[^a-z ])|(?:dbt|pfms)\b|you$)/i;
 const OWN_ACCOUNT_BEFORE = compilePattern(
@@ -59,7 +60,8 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
   const name = extractPayerName(payerText);
   const isChannel =
     !isAddress &&
-    (RAIL_OR_OWNER.test(name) || (byWord && CHANNEL.test(name))) &&
+    (RAIL_OR_OWNER.test(name) ||
+      (byWord && (CHANNEL.test(name) || BANK_UPI_CHANNEL.test(candidate)))) &&
     !candidate.startsWith(' thru UPI', payerText.length);
   return name === '' || isChannel
     ? null
