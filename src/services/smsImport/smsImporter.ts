@@ -8,6 +8,7 @@ import type { SmsCursor } from '../../types/device';
 import type { Observable } from '../../types/observable';
 import type { TimeRange, Transaction } from '../../types/records';
 import { yieldToEventLoop } from '../../utils/async';
+import { splitIntoChunks } from '../../utils/collections';
 import { createObservable } from '../../utils/observable';
 import type { CoreServices } from '../coreServices';
 import { createSighting } from '../detection/createSighting';
@@ -18,6 +19,7 @@ import {
   type RecordResult,
 } from '../detection/recordSightings';
 import { saveReviewItem } from '../review/saveReviewItem';
+import type { Database } from '../store/store';
 import { getAutomaticRange, getRequestedRange } from './importRanges';
 
 export interface ImportProgress extends RecordResult {
@@ -38,6 +40,8 @@ export interface SmsImporter {
 }
 
 const PAGE_SIZE = 400;
+// Bounds how long a live payment waits for the store.
+const MESSAGES_PER_STEP = 200;
 const INITIAL_PROGRESS: ImportProgress = {
   status: 'idle',
   scannedCount: 0,
@@ -58,7 +62,8 @@ export function createSmsImporter(
 
   const resetProgress = () => progress.setState(INITIAL_PROGRESS);
 
-  async function storePage(
+  async function storeMessages(
+    database: Database,
     messages: readonly SmsEvent[]
   ): Promise<RecordResult> {
     const sightings: Transaction[] = [];
@@ -80,12 +85,29 @@ export function createSmsImporter(
         doubtfulPayments.push(result.doubtfulPayment);
       }
     }
-    return store.write(async (database) => {
-      for (const doubtfulPayment of doubtfulPayments) {
-        await saveReviewItem(database, doubtfulPayment);
-      }
-      return recordSightings(database, sightings);
-    });
+    for (const doubtfulPayment of doubtfulPayments) {
+      await saveReviewItem(database, doubtfulPayment);
+    }
+    return recordSightings(database, sightings);
+  }
+
+  async function storePage(
+    messages: readonly SmsEvent[]
+  ): Promise<RecordResult> {
+    const pageResult = { addedCount: 0, mergedCount: 0 };
+    await store.writeSteps(
+      splitIntoChunks(messages, MESSAGES_PER_STEP).map(
+        (chunk) => async (database) => {
+          const { addedCount, mergedCount } = await storeMessages(
+            database,
+            chunk
+          );
+          pageResult.addedCount += addedCount;
+          pageResult.mergedCount += mergedCount;
+        }
+      )
+    );
+    return pageResult;
   }
 
   async function importRange(range: TimeRange): Promise<void> {

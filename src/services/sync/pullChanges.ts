@@ -18,7 +18,7 @@ import {
 import { markSynced } from './syncStates';
 
 // Bounds how long a live payment waits for the store during a restore.
-const RECORDS_PER_STEP = 500;
+const RECORDS_PER_STEP = 200;
 
 async function mergeRecords<Wire extends WireRecord>(
   database: Database,
