@@ -4,6 +4,8 @@ import type { PartyRecord, TransactionRecord } from './records';
 export const MAX_PUSH_RECORDS = 2000;
 /** The size of a push body after decompression. */
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+/** A shorter JSON body fits in one packet, so compressing it only costs time. */
+export const MIN_GZIP_LENGTH = 1024;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 type WithRequired<Fields, Key extends keyof Fields> = Pick<Fields, Key> &

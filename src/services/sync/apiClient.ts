@@ -113,20 +113,23 @@ export function createApiClient({
       return {
         pullChanges: (params) =>
           sendRequest({ url: '/sync/pull', params, headers, signal }),
-        pushChanges: (request) =>
-          sendRequest({
+        pushChanges(request) {
+          const json = JSON.stringify(request);
+          const isCompressed = json.length >= MIN_GZIP_LENGTH;
+          return sendRequest({
             method: 'post',
             url: '/sync/push',
-            data: encodeGzipBody(JSON.stringify(request)),
+            data: isCompressed ? encodeGzipBody(json) : json,
             // By default axios parses a string body again to validate it.
             transformRequest: [],
             headers: {
               ...headers,
               'Content-Type': 'application/json',
-              'Content-Encoding': 'gzip',
+              'Content-Encoding': isCompressed ? 'gzip' : undefined,
             },
             signal,
-          }),
+          });
+        },
         wipeCloudCopy: () =>
           sendRequest({
             method: 'delete',
