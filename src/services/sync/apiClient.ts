@@ -1,13 +1,14 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import type {
-  ErrorCode,
-  ErrorReply,
-  LoginReply,
-  PullQuery,
-  PullReply,
-  PushReply,
-  PushRequest,
-  StaleEpochReply,
+import {
+  MIN_GZIP_LENGTH,
+  type ErrorCode,
+  type ErrorReply,
+  type LoginReply,
+  type PullQuery,
+  type PullReply,
+  type PushReply,
+  type PushRequest,
+  type StaleEpochReply,
 } from '../../../protocol/messages';
 import type { Device } from '../../types/device';
 import type { Observable } from '../../types/observable';
@@ -125,7 +126,7 @@ export function createApiClient({
             headers: {
               ...headers,
               'Content-Type': 'application/json',
-              'Content-Encoding': isCompressed ? 'gzip' : undefined,
+              ...(isCompressed && { 'Content-Encoding': 'gzip' }),
             },
             signal,
           });
