@@ -18,7 +18,7 @@ function createColumns(t: TFunction) {
     isNumeric: true,
   });
   return {
-    date: { title: t('export.columns.date'), width: 60 },
+    date: { title: t('export.columns.date'), width: 77 },
     time: { title: t('export.columns.time'), width: 50 },
     method: { title: t('export.columns.method'), width: 64 },
     reference: { title: t('export.columns.reference'), width: 70 },
