@@ -1,12 +1,12 @@
 import type { Language } from '../types/settings';
-import bn from './bn.json';
 import en from './en.json';
-import gu from './gu.json';
-import hi from './hi.json';
-import kn from './kn.json';
-import mr from './mr.json';
-import ta from './ta.json';
-import te from './te.json';
+import { bn } from './lazy/bn';
+import { gu } from './lazy/gu';
+import { hi } from './lazy/hi';
+import { kn } from './lazy/kn';
+import { mr } from './lazy/mr';
+import { ta } from './lazy/ta';
+import { te } from './lazy/te';
 
 export type Catalog = typeof en;
 
@@ -22,7 +22,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   bn: 'বাংলা',
 };
 
-// Metro inlines each import at its use, so a catalog is evaluated only when its loader runs.
+// Metro defers a named import until its first use, but evaluates a default import at once.
+// The modules in `lazy/` name each catalog, so a cold start evaluates only those in use.
 const CATALOG_LOADERS: Record<Language, () => Catalog> = {
   en: () => en,
   hi: () => hi,

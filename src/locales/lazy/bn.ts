@@ -1,0 +1,1 @@
+export { default as bn } from '../bn.json';

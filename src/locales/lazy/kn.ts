@@ -1,0 +1,1 @@
+export { default as kn } from '../kn.json';

@@ -1,0 +1,1 @@
+export { default as mr } from '../mr.json';

@@ -1,0 +1,1 @@
+export { default as te } from '../te.json';
