@@ -27,7 +27,7 @@ export function createNameKey(name: string): string {
     .replace(/[\s\u200b-\u200d]+/g, '');
 }
 
-export function containsUpiAddress(text: string): boolean {
+function containsUpiAddress(text: string): boolean {
   return text.includes('@');
 }
 

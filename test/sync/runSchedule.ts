@@ -39,6 +39,7 @@ export async function runSchedule(seed: number) {
     server,
     phones: [],
     books: new Map(),
+    uploadedIds: new Set(),
   };
   const { phones } = simulation;
   // Record ids come from Math.random and break ties, so they must be seeded too.

@@ -14,25 +14,26 @@ import {
 import { saveTransactions } from '../../src/services/store/saveTransactions';
 import { findGroupMembers } from '../../src/services/store/transactionTable';
 import { ApiError } from '../../src/services/sync/apiClient';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/utils/durations';
-import { listAllTransactions } from '../support/storeContents';
+import { DAY_MS, SECOND_MS } from '../../src/utils/durations';
 import type { SyncPhone, SyncServer } from '../support/syncPhones';
 import {
-  allowReappearance,
   expectDeletion,
   expectEdit,
   expectPayment,
   type ExpectedBooks,
 } from './expectedBooks';
+import { purgeAfterAbsence, wipeCloudCopy } from './serverSteps';
 
 export interface Simulation {
   random: SeededRandom;
   server: SyncServer;
   phones: SyncPhone[];
   books: ExpectedBooks;
+  /** Sightings that the server held at any purge since the last wipe. */
+  uploadedIds: Set<string>;
 }
 
-type Step = (simulation: Simulation, phone: SyncPhone) => Promise<void>;
+export type Step = (simulation: Simulation, phone: SyncPhone) => Promise<void>;
 
 // Shared by many payments, so their grouping is ambiguous and only convergence is checked.
 const STALL_AMOUNT_PAISE = 1000;
@@ -82,14 +83,12 @@ const receiveStallPayment: Step = async ({ random, phones }, phone) => {
     amountPaise: STALL_AMOUNT_PAISE,
     partyName: random.pickItem(['Asha', 'Babu']),
   });
-  await random
-    .pickItem(phones)
-    .recordPayment({
-      amountPaise: STALL_AMOUNT_PAISE,
-      partyName: '',
-      upiApp: 'bank',
-      upiRef: pickUpiReference(random),
-    });
+  await random.pickItem(phones).recordPayment({
+    amountPaise: STALL_AMOUNT_PAISE,
+    partyName: '',
+    upiApp: 'bank',
+    upiRef: pickUpiReference(random),
+  });
 };
 
 const addCashEntry: Step = async (simulation, { store, device, deviceId }) => {
@@ -204,31 +203,6 @@ const syncOverBadNetwork: Step = async (simulation, phone) => {
 
 const changeClock: Step = async ({ random }, phone) => {
   phone.conditions.clockOffsetMs = random.pickItem([-DAY_MS, 0, DAY_MS]);
-};
-
-/** Every phone is absent for a month, during which the server purges. */
-const purgeAfterAbsence: Step = async ({ server, phones, books }) => {
-  for (const phone of phones) {
-    const unsent = (await listAllTransactions(phone.store)).filter(
-      (record) => record.syncState === 'local'
-    );
-    unsent.forEach((record) => allowReappearance(books, record.amountPaise));
-  }
-  server.advanceTime(32 * DAY_MS);
-  await server.purgeDeletions();
-  for (const phone of phones) {
-    await phone.signIn();
-  }
-};
-
-const wipeCloudCopy: Step = async ({ server, phones, books }, phone) => {
-  for (const other of phones) {
-    (await other.listRows()).forEach((row) =>
-      allowReappearance(books, row.amountPaise)
-    );
-  }
-  await phone.accounts.wipeCloudCopy();
-  server.advanceTime(HOUR_MS);
 };
 
 const STEP_WEIGHTS: [Step, number][] = [
