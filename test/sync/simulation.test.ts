@@ -1,6 +1,11 @@
 import { runSchedule } from './runSchedule';
 
-const SEEDS = Array.from({ length: 30 }, (_value, index) => index + 1);
+// In this schedule a phone's tombstone lists fewer members than the one that the server purged.
+const PARTIAL_TOMBSTONE_SEED = 2047;
+const SEEDS = [
+  ...Array.from({ length: 29 }, (_value, index) => index + 1),
+  PARTIAL_TOMBSTONE_SEED,
+];
 
 test.each(SEEDS)(
   'three phones end schedule %i with equal and correct books',

@@ -2,6 +2,7 @@ import type { Transaction } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
 import { DAY_MS } from '../../utils/durations';
 import { isGroupDeleted } from '../grouping/deriveRow';
+import { IDENTITY_WINDOW_MS } from '../grouping/matchRules';
 import { readMetadata, writeMetadata } from '../store/metadataTable';
 import { markEdited } from '../store/recordChanges';
 import { saveTransactions } from '../store/saveTransactions';
@@ -100,13 +101,20 @@ export async function removePurgedTransactions(
   ]);
   await transactionCodec.deleteRecords(database.connection, 'id', ids);
   await saveTransactions(database, survivors);
-  // The server's tombstone may have listed sightings that this phone's version does not. Offering them finds out.
-  const relatedIds = members.flatMap(({ id, separatedIds }) => [
-    id,
-    ...(separatedIds ?? []),
-  ]);
+  // The server's tombstone may have listed sightings that this phone's version does not.
+  // They have the same amount and a nearby time, and offering them finds out.
   await database.connection.runStatement(
-    "UPDATE transactions SET syncState = 'dirty' WHERE syncState = 'synced' AND id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(relatedIds)]
+    `UPDATE transactions SET syncState = 'dirty' FROM json_each(?) AS member
+     WHERE syncState = 'synced' AND amountPaise = member.value ->> 0
+       AND occurredAt BETWEEN member.value ->> 1 AND member.value ->> 2`,
+    [
+      JSON.stringify(
+        members.map(({ amountPaise, occurredAt }) => [
+          amountPaise,
+          occurredAt - IDENTITY_WINDOW_MS,
+          occurredAt + IDENTITY_WINDOW_MS,
+        ])
+      ),
+    ]
   );
 }
