@@ -52,8 +52,6 @@ const PRAGMAS = [
   'cache_size = -16000',
   // Android has no /tmp for statement journals, large sorts and VACUUM.
   'temp_store = MEMORY',
-  // A bulk write changes the same index pages in many commits; this copies them back less often.
-  'wal_autocheckpoint = 4000',
 ];
 
 function createOrm(connection: SqlConnection): SqliteRemoteDatabase {

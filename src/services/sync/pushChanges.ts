@@ -123,6 +123,7 @@ export async function pushChanges(
     cursor = { ...cursor, since: reply.nextSince ?? cursor.since };
     inFlight = nextBatch && (await sendBatch(nextBatch, cursor));
     await storeReply(batch, reply, cursor);
+    await yieldToEventLoop();
   }
   await clearDirtyQueue(device.keyValueStorage);
 }
