@@ -1,11 +1,10 @@
 import { pickUpiReference } from '../../dev/sampleShop/sampleValues';
 import type { SeededRandom } from '../../dev/sampleShop/seededRandom';
+import { deleteRow, editRow } from '../../src/services/books/rowActions';
 import {
   canSplitSighting,
-  deleteRow,
-  editRow,
   splitSighting,
-} from '../../src/services/books/rowActions';
+} from '../../src/services/books/splitAndJoin';
 import { partyCodec, saveParties } from '../../src/services/store/partyTable';
 import {
   createTransaction,

@@ -3,7 +3,8 @@ import { collapseWhitespace } from '../../utils/text';
 import type { Store } from '../store/store';
 import { findGroupMembers } from '../store/transactionTable';
 import { findPossibleRepeats } from './possibleRepeats';
-import { canSplitSighting, type RowEdit } from './rowActions';
+import { type RowEdit } from './rowActions';
+import { canSplitSighting } from './splitAndJoin';
 import { loadListedRows, type ListedRow } from './rowList';
 
 export interface RowSighting extends Transaction {

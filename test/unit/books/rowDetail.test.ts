@@ -1,10 +1,10 @@
 import { startNodePhone } from '../../../dev/node/nodePhone';
 import { markPossibleRepeats } from '../../../src/services/books/possibleRepeats';
+import { deleteRow } from '../../../src/services/books/rowActions';
 import {
-  deleteRow,
   joinRows,
   splitSighting,
-} from '../../../src/services/books/rowActions';
+} from '../../../src/services/books/splitAndJoin';
 import {
   createTextEdit,
   getRowDetail,

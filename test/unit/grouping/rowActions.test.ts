@@ -2,10 +2,12 @@ import { startNodePhone } from '../../../dev/node/nodePhone';
 import {
   deleteRow,
   editRow,
-  joinRows,
   restoreRow,
-  splitSighting,
 } from '../../../src/services/books/rowActions';
+import {
+  joinRows,
+  splitSighting,
+} from '../../../src/services/books/splitAndJoin';
 import { addParty } from '../../../src/services/ledger/partyActions';
 import { HOUR_MS } from '../../../src/utils/durations';
 import { createBankSms, createPhonePeNotification } from '../../support/events';
@@ -118,4 +120,15 @@ test('a name changed back to the detected one replaces an older rename', async (
   await editRow(phone.services, smsId, { partyName: 'Ravi K' });
 
   expect(await listRows()).toMatchObject([{ partyName: 'Ravi K' }]);
+});
+
+test('a split leaves a link on one of the two rows', async () => {
+  await editRow(phone.services, smsId, { partyId: 'milkman' });
+  await postNotification();
+  await editRow(phone.services, smsId, { note: 'January' });
+  await splitSighting(phone.services, smsId);
+
+  expect(
+    (await listRows()).filter((row) => row.partyId === 'milkman')
+  ).toMatchObject([{ id: smsId }]);
 });

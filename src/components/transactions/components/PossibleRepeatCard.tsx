@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
-import { joinRows } from '../../../services/books/rowActions';
+import { joinRows } from '../../../services/books/splitAndJoin';
 import type { ListedRow } from '../../../services/books/rowList';
 import { getRowName } from '../../../services/books/rowName';
 import { formatDateAndTime } from '../../../utils/dateFormat';

@@ -4,7 +4,7 @@ import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
-import { joinRows, splitSighting } from '../../../services/books/rowActions';
+import { joinRows, splitSighting } from '../../../services/books/splitAndJoin';
 import type { RowSighting } from '../../../services/books/rowDetail';
 import { getDetectedName } from '../../../services/grouping/sighting';
 import { formatDateAndTime } from '../../../utils/dateFormat';
