@@ -37,3 +37,14 @@ test('a list under the lock does not mount all its items', async ({ page }) => {
 
   expect(await countPartyCards(page)).toBeLessThan(MAX_MOUNTED_CARDS);
 });
+
+test('a background tab under another screen does not mount all its items', async ({
+  page,
+}) => {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await postNotification(page, createPhonePeNotification());
+
+  expect(await countPartyCards(page)).toBeLessThan(MAX_MOUNTED_CARDS);
+});

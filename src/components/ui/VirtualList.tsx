@@ -1,6 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, useLayoutEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
 import { ContentHiddenContext } from './ModalLayer';
@@ -10,16 +13,23 @@ import { ContentHiddenContext } from './ModalLayer';
  * It would otherwise measure every item as 0 high and mount them all.
  */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const navigationRoot = useContext(NavigationContainerRefContext);
   const isHidden = useContext(ContentHiddenContext);
   const containerRef = useRef<View>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
-  useLayoutEffect(() => {
-    setIsCollapsed(
-      !isFocused && containerRef.current?.getBoundingClientRect().height === 0
-    );
-  }, [isFocused]);
+  // Any navigation counts: a background tab loses its size only when a screen covers the tabs.
+  useEffect(
+    () =>
+      navigationRoot?.addListener('state', () =>
+        setIsCollapsed(
+          !navigation.isFocused() &&
+            containerRef.current?.getBoundingClientRect().height === 0
+        )
+      ),
+    [navigation, navigationRoot]
+  );
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
