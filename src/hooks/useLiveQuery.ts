@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from './useServices';
 
 export interface LiveQuery<Data> {
@@ -7,11 +7,16 @@ export interface LiveQuery<Data> {
   data: Data | undefined;
   /** True while `data` is the result of a previous `runQuery`. */
   isStale: boolean;
+  /** True until the first result or failure. */
+  isPending: boolean;
   hasFailed: boolean;
   reload(): void;
 }
 
-/** Runs `runQuery`, which must be memoized, on focus and after every commit while the screen is focused. */
+/**
+ * Runs `runQuery`, which must be memoized, and runs it again after every commit.
+ * A screen without focus catches up when it regains focus.
+ */
 export function useLiveQuery<Data>(
   runQuery: () => Promise<Data>
 ): LiveQuery<Data> {
@@ -22,6 +27,16 @@ export function useLiveQuery<Data>(
     source?: unknown;
   }>({ hasFailed: false });
   const reloadRef = useRef<() => void>(null);
+  /** The `runQuery` whose result is in state, if no commit has followed it. */
+  const freshQueryRef = useRef<unknown>(null);
+
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        freshQueryRef.current = null;
+      }),
+    [store]
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -31,6 +46,7 @@ export function useLiveQuery<Data>(
 
       // Commits that arrive during a run are coalesced into one more run.
       async function requestRun(): Promise<void> {
+        freshQueryRef.current = null;
         isRequested = true;
         if (isRunning) {
           return;
@@ -46,6 +62,8 @@ export function useLiveQuery<Data>(
             }
           );
           if (isActive) {
+            freshQueryRef.current =
+              outcome.hasFailed || isRequested ? null : runQuery;
             setResult({ ...outcome, source: runQuery });
           }
         }
@@ -54,7 +72,9 @@ export function useLiveQuery<Data>(
 
       reloadRef.current = requestRun;
       const unsubscribe = store.subscribe(requestRun);
-      void requestRun();
+      if (freshQueryRef.current !== runQuery) {
+        void requestRun();
+      }
       return () => {
         isActive = false;
         unsubscribe();
@@ -66,6 +86,7 @@ export function useLiveQuery<Data>(
   return {
     data: result.data,
     isStale: result.source !== runQuery,
+    isPending: result.source === undefined,
     hasFailed: result.hasFailed,
     reload,
   };

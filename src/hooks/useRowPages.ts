@@ -1,22 +1,27 @@
 import { useCallback, useState } from 'react';
-import {
-  markPossibleRepeats,
-  type MarkedRow,
-} from '../services/books/possibleRepeats';
 import type { RowFilter } from '../services/books/rowFilter';
-import { listRowPage, type RowCursor } from '../services/books/rowList';
+import {
+  listRowPage,
+  type ListedRow,
+  type RowCursor,
+} from '../services/books/rowList';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
 const MAX_WINDOW_SIZE = 3 * PAGE_SIZE;
-const NO_ROWS: MarkedRow[] = [];
+const NO_ROWS: ListedRow[] = [];
 
-export interface RowPages {
+export interface LoadedRows {
   /** A sliding window of at most `MAX_WINDOW_SIZE` rows. */
-  rows: MarkedRow[];
+  rows: ListedRow[];
   /** True when the window has dropped rows from its start. */
   hasPrevious: boolean;
+}
+
+export interface RowPages<Content> {
+  /** The result of `loadContent`. Undefined until the first one, and after a failure. */
+  content: Content | undefined;
   /** For the list's `key`: changes when `rows` restart from the first page. */
   resetCount: number;
   /** For `QueryStatus`. */
@@ -36,8 +41,14 @@ interface RowWindow {
   limit: number;
 }
 
-/** Lists the rows that match `filter`, which must be memoized. A commit re-reads only the window. */
-export function useRowPages(filter: RowFilter): RowPages {
+/**
+ * Pages through the rows that match `filter`. `loadContent` adds what the list shows with them.
+ * Both must be memoized. A commit re-reads only the window.
+ */
+export function useRowPages<Content>(
+  filter: RowFilter,
+  loadContent: (loadedRows: LoadedRows) => Promise<Content>
+): RowPages<Content> {
   const { store } = useServices();
   const firstPage = { filter, cursors: [], limit: PAGE_SIZE };
   const [rowWindow, setRowWindow] = useState<RowWindow>({
@@ -59,13 +70,17 @@ export function useRowPages(filter: RowFilter): RowPages {
         limit,
         order: 'newestFirst',
       });
-      return {
-        rows: await markPossibleRepeats(store, page.rows),
-        resetCount,
+      const loadedRows = {
+        rows: page.rows,
         hasPrevious: cursor !== undefined,
+      };
+      return {
+        ...loadedRows,
+        content: await loadContent(loadedRows),
+        resetCount,
         hasNext: page.nextCursor !== null,
       };
-    }, [store, filter, cursor, limit, resetCount])
+    }, [store, filter, loadContent, cursor, limit, resetCount])
   );
   const { rows = NO_ROWS, hasPrevious = false, hasNext } = query.data ?? {};
   if (!query.isStale && hasPrevious && rows.length === 0) {
@@ -102,8 +117,7 @@ export function useRowPages(filter: RowFilter): RowPages {
   }
 
   return {
-    rows,
-    hasPrevious,
+    content: query.data?.content,
     resetCount: query.data?.resetCount ?? 0,
     query,
     loadMore,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceViews } from '../../hooks/useDeviceViews';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { shareReminder } from '../../services/upi/shareReminder';
@@ -23,6 +24,7 @@ export function RemindButton({ partyName, balancePaise }: RemindButtonProps) {
   const services = useServices();
   const { captureView } = useDeviceViews();
   const { shopUpiId } = useSettings();
+  const isDrawn = useIsDrawn();
   const qrViewRef = useRef<View>(null);
   const reminder = useAction(async () => {
     const qrView = qrViewRef.current;
@@ -44,7 +46,7 @@ export function RemindButton({ partyName, balancePaise }: RemindButtonProps) {
         isBusy={reminder.isRunning}
       />
       <ErrorText message={reminder.errorMessage} />
-      {shopUpiId !== '' && (
+      {isDrawn && shopUpiId !== '' && (
         <View aria-hidden style={styles.clip}>
           <View ref={qrViewRef} collapsable={false} style={styles.qrImage}>
             <ShopQrCode amountPaise={balancePaise} size={QR_IMAGE_SIZE} />

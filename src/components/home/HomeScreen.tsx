@@ -8,6 +8,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { useTotals } from '../../hooks/useTotals';
+import type { MarkedRow } from '../../services/books/possibleRepeats';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { SyncNotices } from '../account';
 import { EntrySheet } from '../entries';
@@ -16,6 +17,8 @@ import { ReviewBanner } from '../review';
 import { RowList, TransactionCard } from '../transactions';
 import { Button, ButtonRow, EmptyState, Screen } from '../ui';
 import { TodayCard } from './components/TodayCard';
+
+const renderRow = (row: MarkedRow) => <TransactionCard row={row} />;
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -59,12 +62,13 @@ export function HomeScreen() {
         emptyState={
           <EmptyState title={t('home.emptyTitle')} hint={t('home.emptyHint')} />
         }
-        renderRow={(row) => <TransactionCard row={row} />}
+        renderRow={renderRow}
       />
       <View
         style={styles.floatingButton}
+        // The height is 0 while another screen covers this one.
         onLayout={({ nativeEvent }) =>
-          setButtonHeight(nativeEvent.layout.height)
+          setButtonHeight(nativeEvent.layout.height || buttonHeight)
         }
       >
         <Button

@@ -26,7 +26,11 @@ export function PartyDetailScreen({
 
   if (!ledger) {
     return (
-      <Screen title={t('party.title')} onBack={navigation.goBack}>
+      <Screen
+        title={t('party.title')}
+        onBack={navigation.goBack}
+        isScrollable={!query.isPending}
+      >
         {ledger === null ? (
           <EmptyState
             title={t('party.missingTitle')}

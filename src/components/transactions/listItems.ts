@@ -7,6 +7,8 @@ export type ListItem =
   | { type: 'day'; key: string; day: TimeRange }
   | { type: 'row'; key: string; day: TimeRange; row: MarkedRow };
 
+export const HEADER_ITEM: ListItem = { type: 'header', key: 'header' };
+
 interface ListLayout {
   items: ListItem[];
   /** The local days that have a heading. */
@@ -26,9 +28,7 @@ export function buildListLayout(
     isGroupedByDay,
   }: { hasPrevious: boolean; isGroupedByDay: boolean }
 ): ListLayout {
-  const items: ListItem[] = hasPrevious
-    ? []
-    : [{ type: 'header', key: 'header' }];
+  const items: ListItem[] = hasPrevious ? [] : [HEADER_ITEM];
   const days: TimeRange[] = [];
   const dayIndices: number[] = [];
   let day: TimeRange | undefined;

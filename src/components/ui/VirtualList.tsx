@@ -6,7 +6,11 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { ContentHiddenContext } from './ModalLayer';
+
+/** How far beyond the viewport items are mounted after the first frame, in points. */
+const DRAW_DISTANCE = 250;
 
 /**
  * A FlashList that is frozen while its screen has no size, as under the app lock.
@@ -16,6 +20,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   const navigation = useNavigation();
   const navigationRoot = useContext(NavigationContainerRefContext);
   const isHidden = useContext(ContentHiddenContext);
+  const isDrawn = useIsDrawn();
   const containerRef = useRef<View>(null);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -34,7 +39,11 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <Freeze freeze={isHidden || isCollapsed}>
-        <FlashList keyboardShouldPersistTaps="handled" {...props} />
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          drawDistance={isDrawn ? DRAW_DISTANCE : 0}
+          {...props}
+        />
       </Freeze>
     </View>
   );

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { useLiveQuery } from '../../../hooks/useLiveQuery';
-import { useRowPages } from '../../../hooks/useRowPages';
+import { useRowPages, type LoadedRows } from '../../../hooks/useRowPages';
 import { useServices } from '../../../hooks/useServices';
 import {
   addRunningBalances,
@@ -23,14 +22,9 @@ export interface PartyLedger {
 /** Loads all of Party Detail as one result, so the balance and the entries change together. */
 export function usePartyLedger(partyId: string) {
   const { store } = useServices();
-  const pages = useRowPages(useMemo(() => ({ partyId }), [partyId]));
-  const rows = pages.query.data === undefined ? undefined : pages.rows;
-  const { hasPrevious } = pages;
-  const query = useLiveQuery(
-    useCallback(async (): Promise<PartyLedger | null | undefined> => {
-      if (!rows) {
-        return undefined;
-      }
+  const filter = useMemo(() => ({ partyId }), [partyId]);
+  const loadLedger = useCallback(
+    async ({ rows, hasPrevious }: LoadedRows): Promise<PartyLedger | null> => {
       const party = await getParty(store, partyId);
       return (
         party && {
@@ -41,13 +35,18 @@ export function usePartyLedger(partyId: string) {
           offeredRows: await listOfferedRows(store, partyId),
         }
       );
-    }, [store, partyId, rows, hasPrevious])
+    },
+    [store, partyId]
+  );
+  const { content, query, loadMore, loadPrevious } = useRowPages(
+    filter,
+    loadLedger
   );
   return {
     /** Undefined while loading or after a failure; null when the party is deleted. */
-    ledger: query.data,
-    query: pages.query.hasFailed ? pages.query : query,
-    loadMore: pages.loadMore,
-    loadPrevious: pages.loadPrevious,
+    ledger: content,
+    query,
+    loadMore,
+    loadPrevious,
   };
 }

@@ -1,28 +1,32 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
+  memo,
   useCallback,
   useImperativeHandle,
-  useMemo,
   useRef,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLiveQuery, type LiveQuery } from '../../../hooks/useLiveQuery';
-import { useRowPages } from '../../../hooks/useRowPages';
+import type { LiveQuery } from '../../../hooks/useLiveQuery';
+import { useRowPages, type LoadedRows } from '../../../hooks/useRowPages';
 import { useServices } from '../../../hooks/useServices';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
-import type { MarkedRow } from '../../../services/books/possibleRepeats';
+import {
+  markPossibleRepeats,
+  type MarkedRow,
+} from '../../../services/books/possibleRepeats';
 import type { RowFilter } from '../../../services/books/rowFilter';
 import { getTotalsByDay } from '../../../services/books/totals';
 import { spacing } from '../../../theme';
 import { QueryStatus, VirtualList } from '../../ui';
-import { buildListLayout, type ListItem } from '../listItems';
+import { buildListLayout, HEADER_ITEM, type ListItem } from '../listItems';
 import { DayHeading } from './DayHeading';
 
 /** In screen heights. */
 const PRELOAD_DISTANCE = 1.5;
+const HEADER_ONLY = [HEADER_ITEM];
 
 interface RowListProps {
   /** Must be memoized. */
@@ -31,6 +35,7 @@ interface RowListProps {
   /** The query behind `header`. The list shows one error state for it and its own. */
   headerQuery: LiveQuery<unknown>;
   emptyState: ReactNode;
+  /** A new function renders every row again. */
   renderRow(row: MarkedRow): ReactNode;
   isGroupedByDay?: boolean;
   /** Room under the last row for a floating button. */
@@ -39,6 +44,14 @@ interface RowListProps {
 
 const getItemKey = (item: ListItem) => item.key;
 const getItemType = (item: ListItem) => item.type;
+
+interface RowItemProps extends Pick<RowListProps, 'renderRow'> {
+  row: MarkedRow;
+}
+
+const RowItem = memo(({ row, renderRow }: RowItemProps) => (
+  <View style={styles.row}>{renderRow(row)}</View>
+));
 
 /** The live list of the rows that match `filter`, newest first. */
 export function RowList({
@@ -53,26 +66,20 @@ export function RowList({
   const { store } = useServices();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
-  const {
-    rows,
-    hasPrevious,
-    resetCount,
-    query,
-    loadMore,
-    loadPrevious,
-    loadFirstPage,
-  } = useRowPages(filter);
-  const { items, days, dayIndices } = useMemo(
-    () => buildListLayout(rows, { hasPrevious, isGroupedByDay }),
-    [rows, hasPrevious, isGroupedByDay]
+  const loadContent = useCallback(
+    async ({ rows, hasPrevious }: LoadedRows) => {
+      const { items, days, dayIndices } = buildListLayout(
+        await markPossibleRepeats(store, rows),
+        { hasPrevious, isGroupedByDay }
+      );
+      const totalsByDay =
+        days.length > 0 ? await getTotalsByDay(store, filter, days) : null;
+      return { items, dayIndices, totalsByDay, hasRows: rows.length > 0 };
+    },
+    [store, filter, isGroupedByDay]
   );
-  const { data: totalsByDay } = useLiveQuery(
-    useCallback(
-      async () =>
-        days.length > 0 ? getTotalsByDay(store, filter, days) : null,
-      [store, filter, days]
-    )
-  );
+  const { content, resetCount, query, loadMore, loadPrevious, loadFirstPage } =
+    useRowPages(filter, loadContent);
 
   // Pressing the open tab returns to the newest row, which the window may have dropped.
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
@@ -101,11 +108,16 @@ export function RowList({
         <DayHeading
           day={item.day}
           today={today}
-          totals={totalsByDay?.get(item.day.from)}
+          totals={content?.totalsByDay?.get(item.day.from)}
         />
       );
     }
-    return <View style={styles.row}>{renderRow(item.row)}</View>;
+    return <RowItem row={item.row} renderRow={renderRow} />;
+  }
+
+  // Mounting with the header and the rows together lays the list out once.
+  if (query.isPending || headerQuery.isPending) {
+    return <QueryStatus query={status} />;
   }
 
   return (
@@ -113,11 +125,11 @@ export function RowList({
       // Remounts at the top. Scrolling there would race with the list's own position keeping.
       key={resetCount}
       testID="row-list"
-      data={items}
+      data={content?.items ?? HEADER_ONLY}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      stickyHeaderIndices={dayIndices}
+      stickyHeaderIndices={content?.dayIndices}
       onEndReached={loadMore}
       onEndReachedThreshold={PRELOAD_DISTANCE}
       onStartReached={loadPrevious}
@@ -130,7 +142,7 @@ export function RowList({
             { paddingBottom: bottomInset + spacing.medium },
           ]}
         >
-          {rows.length === 0 &&
+          {!content?.hasRows &&
             !status.hasFailed &&
             (query.isStale ? <QueryStatus query={status} /> : emptyState)}
         </View>
