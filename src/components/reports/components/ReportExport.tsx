@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceViews } from '../../../hooks/useDeviceViews';
+import { useIsDrawn } from '../../../hooks/useIsDrawn';
 import { paperColors, type CapturedChart } from '../../../services/export';
 import type { BarChart } from '../../../services/reports/barChart';
 import type { TimeRange } from '../../../types/records';
@@ -26,6 +27,7 @@ interface ReportExportProps {
 /** Export PDF, with an off-screen copy of the plot in paper colours for it to capture. */
 export function ReportExport({ range, chart }: ReportExportProps) {
   const { captureView } = useDeviceViews();
+  const isDrawn = useIsDrawn();
   const plotRef = useRef<View>(null);
 
   async function captureChart(): Promise<CapturedChart> {
@@ -43,12 +45,14 @@ export function ReportExport({ range, chart }: ReportExportProps) {
         collapsable={false}
         style={styles.offScreen}
       >
-        <ChartPlot
-          chart={chart}
-          palette={PALETTE}
-          width={PLOT_WIDTH}
-          height={PLOT_HEIGHT}
-        />
+        {isDrawn && (
+          <ChartPlot
+            chart={chart}
+            palette={PALETTE}
+            width={PLOT_WIDTH}
+            height={PLOT_HEIGHT}
+          />
+        )}
       </View>
       <ReportPdfButton range={range} captureChart={captureChart} />
     </>
