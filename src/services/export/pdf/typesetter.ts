@@ -15,7 +15,7 @@ const LINE_HEIGHT_EM = 1.45;
 /** A word that fits at this fraction of the font size is shrunk. A longer one is split. */
 const MIN_FONT_SCALE = 0.65;
 /** Keeps the tallest row within a page. Only text made of the widest glyphs exceeds it. */
-const MAX_LINE_COUNT = 28;
+const MAX_LINE_COUNT = 35;
 
 export interface TextStyle {
   fontSize: number;
