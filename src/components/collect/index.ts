@@ -1,3 +1,2 @@
 export { CollectScreen } from './CollectScreen';
-export { RemindButton } from './RemindButton';
 export { ShopUpiIdSheet } from './ShopUpiIdSheet';

@@ -20,7 +20,7 @@ export { LanguageOptions } from './LanguageOptions';
 export { ListRow, SwitchRow } from './ListRow';
 export { ContentHiddenContext } from './ModalLayer';
 export { NoticeCard, type NoticeCardProps } from './NoticeCard';
-export { OptionList, type Option } from './OptionList';
+export { OptionList } from './OptionList';
 export { ProgressBar } from './ProgressBar';
 export { QueryStatus } from './QueryStatus';
 export { Screen } from './Screen';
