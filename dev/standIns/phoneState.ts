@@ -30,6 +30,7 @@ export interface PhoneState {
   /** `prompt` leaves the answer to the panel's Fingerprint and Cancel buttons. */
   authenticationResult: AuthenticationResult | 'prompt';
   isRecentsPreviewHidden: boolean;
+  isKeptAwake: boolean;
   hasUpiApp: boolean;
   isAirplaneMode: boolean;
   isInForeground: boolean;
@@ -67,6 +68,7 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   isBiometricEnrolled: true,
   authenticationResult: 'success',
   isRecentsPreviewHidden: false,
+  isKeptAwake: false,
   hasUpiApp: true,
   isAirplaneMode: false,
   isInForeground: true,

@@ -77,6 +77,9 @@ function createDevice(
     },
     permissions: createPermissions(model),
     security: createDeviceSecurity(model),
+    display: {
+      setKeptAwake: async (isKeptAwake) => model.updateState({ isKeptAwake }),
+    },
     externalApps: createExternalApps(model),
     network: selectState(model, (state) =>
       state.isAirplaneMode ? 'offline' : 'online'

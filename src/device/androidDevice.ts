@@ -10,6 +10,7 @@ import { createNetworkState } from './network';
 import { createPermissions } from './permissions';
 import { security } from './security';
 import NativeClock from './specs/NativeClock';
+import NativeDisplay from './specs/NativeDisplay';
 import NativeEventQueue from './specs/NativeEventQueue';
 import NativeSmsInbox from './specs/NativeSmsInbox';
 import { createSpeechEngine } from './speech/speechEngine';
@@ -31,6 +32,7 @@ export const androidDevice: Device = {
     getElapsedTime: () => NativeClock.getElapsedTime(),
   },
   permissions: createPermissions(),
+  display: NativeDisplay,
   // Getters keep these two adapters' libraries out of a background cold start:
   // Metro evaluates a default import together with the importing module.
   get security() {

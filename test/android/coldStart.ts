@@ -37,6 +37,7 @@ const PASSIVE_MODULES = {
   NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => false }),
   KhanakAudio: { getStatus: async () => ({ ringerMode: 'normal', volume: 1 }) },
   KhanakSmsInbox: {},
+  KhanakDisplay: {},
   NativeMicrotasksCxx: { queueMicrotask },
   KhanakClock: { getElapsedTime: () => performance.now() },
   KhanakListener: { getStatus: async () => ({ isConnected: true }) },

@@ -15,6 +15,7 @@ import type {
   AppVisibility,
   Clock,
   DeviceSecurity,
+  Display,
   ExternalApps,
   NetworkState,
   Permissions,
@@ -39,6 +40,7 @@ export interface Device {
   clock: Clock;
   permissions: Permissions;
   security: DeviceSecurity;
+  display: Display;
   externalApps: ExternalApps;
   network: NetworkState;
   visibility: AppVisibility;

@@ -39,6 +39,11 @@ export interface DeviceSecurity {
   setRecentsPreviewHidden(isHidden: boolean): Promise<void>;
 }
 
+export interface Display {
+  /** Suspends the screen timeout while the app is visible. */
+  setKeptAwake(isKeptAwake: boolean): Promise<void>;
+}
+
 export interface ShareRequest {
   title: string;
   message?: string;
