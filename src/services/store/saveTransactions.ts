@@ -55,6 +55,7 @@ export async function saveTransactions(
     return Object.assign(transactionCodec.createBlankRecord(), record, {
       localId,
       groupId,
+      rearrangedAt: previous?.rearrangedAt ?? null,
     });
   });
 

@@ -57,6 +57,8 @@ export const transactions = sqliteTable(
     sentAt: integer(),
     memberIds: text({ mode: 'json' }).$type<string[]>(),
     separatedIds: text({ mode: 'json' }).$type<string[]>(),
+    /** Cached grouping: the time of the last sighting that took a member from this group or moved one into it. Never synced. */
+    rearrangedAt: integer(),
   },
   (table) => [
     index('transactions_by_amount').on(table.amountPaise, table.occurredAt),
