@@ -144,6 +144,7 @@ export function createSpeechEngine(
 ): SpeechEngine {
   return {
     listInstalledLanguages: async () => getState().installedVoices,
+    waitUntilReady: () => Promise.resolve(),
     async speakText(text, language) {
       recordOutput({ kind: 'speech', text, language });
       await speaker?.speakText(text, language);

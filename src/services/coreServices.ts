@@ -15,6 +15,9 @@ export interface CoreServices {
   i18n: I18n;
 }
 
+/** What alerts need. They also work when the store cannot be opened. */
+export type AlertServices = Pick<CoreServices, 'device' | 'settings' | 'i18n'>;
+
 export const DEVICE_ID_KEY = 'deviceId';
 
 /** The id is kept beside the sightings that carry it, so the two cannot diverge. */

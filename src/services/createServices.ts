@@ -4,6 +4,7 @@ import {
   loadAccountService,
   type AccountService,
 } from './account/accountService';
+import { loadAlertJournal } from './alerts/alertJournal';
 import { createAnnouncer, type Announcer } from './alerts/announcer';
 import { createLocalAlertChannel } from './alerts/localAlertChannel';
 import { loadVoiceSelector, type VoiceSelector } from './alerts/voiceSelector';
@@ -30,17 +31,18 @@ export interface Services extends CoreServices {
 export async function createServices(device: Device): Promise<Services> {
   const core = await createCoreServices(device);
   const apiClient = createApiClient(device);
-  const [parseEvent, voices, accounts] = await Promise.all([
+  const [parseEvent, voices, accounts, journal] = await Promise.all([
     loadEventParser(core.store),
     loadVoiceSelector(core),
     loadAccountService(core, apiClient),
+    loadAlertJournal(core),
   ]);
   const announcer = createAnnouncer(
     core,
     createLocalAlertChannel(core, voices),
     voices
   );
-  const detector = createDetector(core, parseEvent, announcer);
+  const detector = createDetector({ ...core, parseEvent, announcer, journal });
   const smsImporter = createSmsImporter(core, parseEvent, detector);
   const sync = createSyncClient(core, apiClient, accounts);
   const syncScheduler = startSyncScheduler(core, sync);

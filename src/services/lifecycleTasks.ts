@@ -11,7 +11,10 @@ async function runSteps(
   steps: readonly Step[]
 ): Promise<void> {
   const logError = (error: unknown) => runtime.device.logError(taskName, error);
-  const services = await runtime.getServices().catch(logError);
+  const services = await runtime.getServices().catch((error) => {
+    logError(error);
+    return runtime.warnOfStartFailure(error).catch(logError);
+  });
   if (services) {
     for (const step of steps) {
       await step(services).catch(logError);

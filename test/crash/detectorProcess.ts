@@ -1,11 +1,17 @@
-import { appendFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import {
+  appendFileSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { openNodeDatabase, startNodePhone } from '../../dev/node/nodePhone';
-import { createAnnouncer } from '../../src/services/alerts/announcer';
-import { createDetector } from '../../src/services/detection/detector';
 
 // Drains the queue in DIRECTORY, and sends itself SIGKILL at its KILL_STEP-th step.
-// A step is the moment before or after a statement, a queue removal or an announcement.
+// A step is the moment before or after a statement, a queue removal or a part of an alert.
 
 const [directory, killStep] = process.argv.slice(2);
 const queueDirectory = path.join(directory, 'queue');
@@ -35,36 +41,49 @@ async function openDatabase() {
   };
 }
 
+const keyValueStorage = {
+  async getItem(key) {
+    const file = path.join(directory, key);
+    return existsSync(file) ? readFileSync(file, 'utf8') : null;
+  },
+  async setItem(key, value) {
+    countStep();
+    writeFileSync(path.join(directory, key), value);
+  },
+};
+
+// There is no step between marking a payment as spoken and speaking it, where a kill loses the speech.
+const speaker = {
+  playChime: addKillPoints(() => setImmediate()),
+  async speakText(text) {
+    appendFileSync(path.join(directory, 'announced.txt'), `${text}\n`);
+    countStep();
+  },
+};
+
 async function drainQueue() {
-  let currentEvent;
+  let dueEvents = [];
   const eventQueue = {
-    readEvents: async () => [currentEvent],
+    readEvents: async () => dueEvents,
     removeEvent: addKillPoints((id) => rmSync(path.join(queueDirectory, id))),
   };
-  const phone = await startNodePhone({
+  const { services } = await startNodePhone({
     openDatabase,
-    overrides: { eventQueue },
+    speaker,
+    // No event is older than this clock, so each payment gets a sentence of its own.
+    state: { fixedTime: 1 },
+    overrides: { eventQueue, keyValueStorage },
   });
-  const { services } = phone;
-  const recordingChannel = {
-    announce: addKillPoints((_hash, text) =>
-      appendFileSync(path.join(directory, 'announced.txt'), `${text}\n`)
-    ),
-  };
-  const detector = createDetector(
-    services,
-    services.parseEvent,
-    createAnnouncer(services, recordingChannel, services.voices)
-  );
 
   for (const id of readdirSync(queueDirectory).sort()) {
-    currentEvent = {
-      id,
-      payload: readFileSync(path.join(queueDirectory, id), 'utf8'),
-    };
-    const { postedAt, receivedAt } = JSON.parse(currentEvent.payload);
-    phone.updateState({ fixedTime: postedAt ?? receivedAt });
-    await detector.processQueue();
+    dueEvents = [
+      { id, payload: readFileSync(path.join(queueDirectory, id), 'utf8') },
+    ];
+    await services.detector.processQueue();
+    // The alerts of up to two events wait in the channel.
+    if (Number(id) % 2 === 0) {
+      await services.announcer.waitUntilIdle();
+    }
   }
 }
 

@@ -102,12 +102,12 @@ test("the day's total is exact", async () => {
   });
 });
 
-test('no payment was announced twice', () => {
+test('each payment was spoken exactly once', () => {
   const sentences = readFileSync(path.join(directory, 'announced.txt'), 'utf8')
     .trim()
     .split('\n');
 
-  expect(new Set(sentences).size).toBe(sentences.length);
-  // Only a kill between the commit and the announcement leaves a payment unspoken.
-  expect(sentences.length).toBeGreaterThan(PAYMENT_COUNT * 0.9);
+  expect(sentences).toEqual(
+    rupeeAmounts.map((rupees) => `Received rupees ${rupees} from Ravi`)
+  );
 });

@@ -73,6 +73,7 @@ export function createSpeechEngine(): SpeechEngine {
 
   return {
     speakText,
+    waitUntilReady: () => mutex.waitForUnlock(),
     async listInstalledLanguages() {
       await mutex.runExclusive(refreshVoices);
       return LANGUAGES.filter((language) => findBestVoice(voices, language));

@@ -1,22 +1,28 @@
 import type { TFunction } from 'i18next';
-import type { AlertChannel } from '../../types/alerts';
+import type { AlertChannel, BeforeSpeech } from '../../types/alerts';
 import type { Transaction } from '../../types/records';
 import { createId } from '../../utils/ids';
-import type { CoreServices } from '../coreServices';
+import type { AlertServices } from '../coreServices';
+import { isDiskFullError } from '../store/storeErrors';
 import { formatBacklogSentence, formatPaymentSentence } from './spokenText';
 import type { VoiceSelector } from './voiceSelector';
 
 /** Composes alerts in the voice language and queues them on the channel without waiting. */
 export interface Announcer {
-  announcePayment(payment: Transaction): void;
+  announcePayment(payment: Transaction, beforeSpeech: BeforeSpeech): void;
   /** Announces one summary; does nothing for no payments. */
-  announceBacklog(payments: readonly Transaction[]): void;
+  announceBacklog(
+    payments: readonly Transaction[],
+    beforeSpeech: BeforeSpeech
+  ): void;
+  /** Warns, once per `eventId`, that `error` keeps a payment from being stored. */
+  announceFailure(eventId: string, error: unknown): void;
   announceTest(): void;
   waitUntilIdle(): Promise<void>;
 }
 
 export function createAnnouncer(
-  { i18n, device }: CoreServices,
+  { i18n, device }: AlertServices,
   channel: AlertChannel,
   voices: VoiceSelector
 ): Announcer {
@@ -24,34 +30,45 @@ export function createAnnouncer(
 
   function queueAlert(
     hash: string,
-    formatText: (t: TFunction) => string
+    formatText: (t: TFunction) => string,
+    beforeSpeech?: BeforeSpeech
   ): void {
+    const text = formatText(i18n.getFixedT(voices.getVoiceLanguage()));
     const pendingAlert = channel
-      .announce(hash, formatText(i18n.getFixedT(voices.getVoiceLanguage())))
+      .announce(hash, text, beforeSpeech)
       .catch((error) => device.logError('announcer.announce', error))
       .finally(() => pendingAlerts.delete(pendingAlert));
     pendingAlerts.add(pendingAlert);
   }
 
   return {
-    announcePayment({ id, rawHash, amountPaise, partyName }) {
+    announcePayment({ id, rawHash, amountPaise, partyName }, beforeSpeech) {
       // Two payments in one minute can share a rawHash, so the id is part of the alert's hash.
-      queueAlert(`${rawHash}:${id}`, (t) =>
-        formatPaymentSentence(t, amountPaise, partyName)
+      queueAlert(
+        `${rawHash}:${id}`,
+        (t) => formatPaymentSentence(t, amountPaise, partyName),
+        beforeSpeech
       );
     },
-    announceBacklog(payments) {
+    announceBacklog(payments, beforeSpeech) {
       const [first] = payments;
       if (first) {
         const totalPaise = payments.reduce(
           (sum, payment) => sum + payment.amountPaise,
           0
         );
-        queueAlert(`backlog:${first.id}`, (t) =>
-          formatBacklogSentence(t, payments.length, totalPaise)
+        queueAlert(
+          `backlog:${first.id}`,
+          (t) => formatBacklogSentence(t, payments.length, totalPaise),
+          beforeSpeech
         );
       }
     },
+    // No amount is spoken: without the store, a repeat cannot be told from a new payment.
+    announceFailure: (eventId, error) =>
+      queueAlert(`failure:${eventId}`, (t) =>
+        t(isDiskFullError(error) ? 'voice.diskFull' : 'voice.storeFailed')
+      ),
     announceTest: () =>
       queueAlert(`test:${createId()}`, (t) => t('voice.test')),
     async waitUntilIdle() {

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
-import type { AlertChannel } from '../../types/alerts';
+import type { AlertChannel, BeforeSpeech } from '../../types/alerts';
 import type { Language } from '../../types/settings';
 import { waitWithTimeout } from '../../utils/async';
 import { SECOND_MS } from '../../utils/durations';
-import type { CoreServices } from '../coreServices';
+import type { AlertServices } from '../coreServices';
 import type { VoiceSelector } from './voiceSelector';
 
 const STEP_TIMEOUT_MS = 2 * SECOND_MS;
@@ -12,7 +12,7 @@ const SPEECH_TIMEOUT_MS = 35 * SECOND_MS;
 
 /** Plays the chime, the haptic tap and the voice line, one alert at a time. */
 export function createLocalAlertChannel(
-  { device, settings }: CoreServices,
+  { device, settings }: AlertServices,
   voices: VoiceSelector
 ): AlertChannel {
   const { audio, speech } = device;
@@ -33,7 +33,11 @@ export function createLocalAlertChannel(
     }
   }
 
-  async function playAlert(text: string, language: Language): Promise<void> {
+  async function playAlert(
+    text: string,
+    language: Language,
+    beforeSpeech?: BeforeSpeech
+  ): Promise<void> {
     const { soundOn, voiceOn } = settings.getState();
     const ringerMode =
       (await runStep('getStatus', () => audio.getStatus()))?.ringerMode ??
@@ -45,7 +49,18 @@ export function createLocalAlertChannel(
     if (ringerMode !== 'silent') {
       await runStep('triggerHaptic', async () => audio.triggerHaptic());
     }
-    if (isAudible && voiceOn) {
+    const isSpoken = isAudible && voiceOn;
+    if (isSpoken) {
+      await runStep(
+        'waitUntilReady',
+        () => speech.waitUntilReady(),
+        SPEECH_TIMEOUT_MS
+      );
+    }
+    if (beforeSpeech) {
+      await runStep('beforeSpeech', beforeSpeech);
+    }
+    if (isSpoken) {
       const result = await runStep(
         'speakText',
         () => speech.speakText(text, language),
@@ -58,12 +73,12 @@ export function createLocalAlertChannel(
   }
 
   return {
-    async announce(hash, text) {
+    async announce(hash, text, beforeSpeech) {
       if (!announcedHashes.has(hash)) {
         announcedHashes.add(hash);
         // `text` is in the language of this moment, which may change while the alert waits.
         const language = voices.getVoiceLanguage();
-        await mutex.runExclusive(() => playAlert(text, language));
+        await mutex.runExclusive(() => playAlert(text, language, beforeSpeech));
       }
     },
   };

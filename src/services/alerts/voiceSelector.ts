@@ -1,5 +1,5 @@
 import type { Language } from '../../types/settings';
-import type { CoreServices } from '../coreServices';
+import type { AlertServices } from '../coreServices';
 
 export interface VoiceSelector {
   /** Returns `voiceLang`, or English when that voice is not installed. Never waits for the engine. */
@@ -14,7 +14,7 @@ const STORAGE_KEY = 'installedVoices';
 export async function loadVoiceSelector({
   device,
   settings,
-}: CoreServices): Promise<VoiceSelector> {
+}: AlertServices): Promise<VoiceSelector> {
   let installedLanguages: Language[] | null = JSON.parse(
     (await device.keyValueStorage.getItem(STORAGE_KEY)) ?? 'null'
   );

@@ -1,10 +1,15 @@
 import { Mutex } from 'async-mutex';
-import type { EventParser, IncomingEvent } from '../../types/detection';
+import type {
+  EventParser,
+  IncomingEvent,
+  ParsedPayment,
+} from '../../types/detection';
 import type { QueuedEvent } from '../../types/device';
 import type { Observable } from '../../types/observable';
 import type { Transaction } from '../../types/records';
 import { MINUTE_MS } from '../../utils/durations';
 import { createObservable } from '../../utils/observable';
+import type { AlertJournal } from '../alerts/alertJournal';
 import type { Announcer } from '../alerts/announcer';
 import type { CoreServices } from '../coreServices';
 import { saveReviewItem } from '../review/saveReviewItem';
@@ -12,6 +17,7 @@ import { isDiskFullError } from '../store/storeErrors';
 import { createSighting } from './createSighting';
 import { decodeEvent, getEventTime } from './incomingEvent';
 import { recordSightings } from './recordSightings';
+import { visitQueuedEvents } from './visitQueuedEvents';
 
 /** Why events are still waiting in the queue after the last run, or null. */
 export type DetectorFault = 'diskFull' | 'storeFailed' | null;
@@ -25,15 +31,31 @@ export interface Detector {
   processQueue(): Promise<void>;
 }
 
-const QUEUE_PAGE_SIZE = 50;
+interface DetectorServices extends CoreServices {
+  parseEvent: EventParser;
+  announcer: Announcer;
+  journal: AlertJournal;
+}
+
+/** What one pass over the queue reports at its end. */
+interface QueueRun {
+  backlog: Transaction[];
+  lastUnsaved: { eventId: string; error: unknown } | null;
+  fault: DetectorFault;
+}
+
 /** A payment older than this is summarised, not announced. */
 export const BACKLOG_AGE_MS = 2 * MINUTE_MS;
 
-export function createDetector(
-  { device, store, settings, deviceId }: CoreServices,
-  parseEvent: EventParser,
-  announcer: Announcer
-): Detector {
+export function createDetector({
+  device,
+  store,
+  settings,
+  deviceId,
+  parseEvent,
+  announcer,
+  journal,
+}: DetectorServices): Detector {
   const fault = createObservable<DetectorFault>(null);
   const mutex = new Mutex();
 
@@ -47,13 +69,34 @@ export function createDetector(
     );
   }
 
-  /** Returns the sighting when the event added a row. */
-  async function storeEvent({
-    payload,
-  }: QueuedEvent): Promise<Transaction | null> {
+  function announcePayment(payment: Transaction, run: QueueRun): void {
+    if (device.clock.getTime() - payment.occurredAt > BACKLOG_AGE_MS) {
+      run.backlog.push(payment);
+    } else {
+      announcer.announcePayment(payment, () => journal.markSpoken([payment]));
+    }
+  }
+
+  /** Returns the sighting to announce, if the event added a row. */
+  function storePayment(
+    event: IncomingEvent,
+    payment: ParsedPayment
+  ): Promise<Transaction | null> {
+    const now = device.clock.getTime();
+    const sighting = createSighting(event, payment, deviceId, now);
+    return journal.commitPayment(async (database) => {
+      const { addedCount } = await recordSightings(database, [sighting]);
+      return addedCount > 0 ? sighting : null;
+    });
+  }
+
+  async function processEvent(
+    { id, payload }: QueuedEvent,
+    run: QueueRun
+  ): Promise<void> {
     const event = decodeEvent(payload);
     if (!event || precedesDeletion(event)) {
-      return null;
+      return;
     }
     const result = parseEvent(event);
     if (result.kind === 'review') {
@@ -61,59 +104,42 @@ export function createDetector(
         (database) => saveReviewItem(database, result.doubtfulPayment),
         { isUrgent: true }
       );
+    } else if (result.kind === 'payment') {
+      const payment = await storePayment(event, result.payment).catch(
+        (error) => {
+          run.lastUnsaved = { eventId: id, error };
+          throw error;
+        }
+      );
+      if (payment) {
+        announcePayment(payment, run);
+      }
     }
-    if (result.kind !== 'payment') {
-      return null;
-    }
-    const sighting = createSighting(
-      event,
-      result.payment,
-      deviceId,
-      device.clock.getTime()
-    );
-    const { addedCount } = await store.write(
-      (database) => recordSightings(database, [sighting]),
-      { isUrgent: true }
-    );
-    return addedCount > 0 ? sighting : null;
   }
 
   async function drainQueue(): Promise<void> {
-    const backlog: Transaction[] = [];
-    let latestFault: DetectorFault = null;
+    const run: QueueRun = { backlog: [], lastUnsaved: null, fault: null };
     function recordFault(error: unknown): void {
       device.logError('detector.processQueue', error);
-      latestFault = isDiskFullError(error) ? 'diskFull' : 'storeFailed';
+      run.fault = isDiskFullError(error) ? 'diskFull' : 'storeFailed';
     }
 
-    async function processEvent(queuedEvent: QueuedEvent): Promise<void> {
-      const payment = await storeEvent(queuedEvent);
-      if (
-        payment &&
-        device.clock.getTime() - payment.occurredAt > BACKLOG_AGE_MS
-      ) {
-        backlog.push(payment);
-      } else if (payment) {
-        announcer.announcePayment(payment);
-      }
-      await device.eventQueue.removeEvent(queuedEvent.id);
+    for (const payment of journal.takeRecoveredPayments()) {
+      announcePayment(payment, run);
     }
+    await visitQueuedEvents(device.eventQueue, (queuedEvent) =>
+      // A failed event stays queued for the next run and does not block the ones behind it.
+      processEvent(queuedEvent, run)
+        .then(() => device.eventQueue.removeEvent(queuedEvent.id))
+        .catch(recordFault)
+    ).catch(recordFault);
 
-    async function processPages(): Promise<void> {
-      let page: QueuedEvent[] = [];
-      do {
-        const afterId = page.at(-1)?.id ?? null;
-        page = await device.eventQueue.readEvents(afterId, QUEUE_PAGE_SIZE);
-        for (const queuedEvent of page) {
-          // A failed event stays queued for the next run and does not block the ones behind it.
-          await processEvent(queuedEvent).catch(recordFault);
-        }
-      } while (page.length === QUEUE_PAGE_SIZE);
+    const { backlog, lastUnsaved } = run;
+    announcer.announceBacklog(backlog, () => journal.markSpoken(backlog));
+    if (lastUnsaved) {
+      announcer.announceFailure(lastUnsaved.eventId, lastUnsaved.error);
     }
-
-    await processPages().catch(recordFault);
-    announcer.announceBacklog(backlog);
-    fault.setState(latestFault);
+    fault.setState(run.fault);
   }
 
   return { fault, processQueue: () => mutex.runExclusive(drainQueue) };

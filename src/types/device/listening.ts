@@ -90,6 +90,8 @@ export interface AudioOutput {
 export interface SpeechEngine {
   /** Starts the engine if needed. Lists offline voices only; empty with no engine. */
   listInstalledLanguages(): Promise<Language[]>;
+  /** Resolves when the engine is no longer starting or listing its voices. */
+  waitUntilReady(): Promise<void>;
   /** Resolves when the utterance has ended. */
   speakText(text: string, language: Language): Promise<void>;
   stopSpeaking(): Promise<void>;
