@@ -26,9 +26,15 @@ export async function openBrowserDatabase(
   return {
     queryRows: (sql, params = []) =>
       sendRequest({ kind: 'execute', sql, params }),
+    async queryValue(sql, params = []) {
+      const [row] = await sendRequest({ kind: 'execute', sql, params });
+      return row?.[0] ?? null;
+    },
     async runStatement(sql, params = []) {
       await sendRequest({ kind: 'execute', sql, params });
     },
+    // This VFS keeps no write-ahead log.
+    runCheckpoint: async () => undefined,
     close: async () => worker.terminate(),
   };
 }

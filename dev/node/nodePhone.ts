@@ -1,9 +1,12 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { Worker } from 'node:worker_threads';
 import { gzipSync } from 'node:zlib';
 import SqliteDatabase from 'better-sqlite3';
 import type { Services } from '../../src/services/createServices';
 import type { SqlConnection, SqlValue } from '../../src/types/device';
+import { memoizeByString } from '../../src/utils/memoize';
 import {
   createSimulatedPhone,
   type SimulatedPhone,
@@ -11,19 +14,40 @@ import {
 } from '../standIns/simulatedPhone';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
+const WORKER_PATH = path.join(__dirname, '../../dev/node/checkpointWorker.cjs');
 
-/** Prepares each statement anew, as op-sqlite does on the phone. */
+/** Keeps the same statements prepared as the phone does, and also checkpoints on another thread. */
 export async function openNodeDatabase(
   databasePath: string
 ): Promise<SqlConnection> {
   const database = new SqliteDatabase(databasePath);
+  const getStatement = memoizeByString((sql) =>
+    database.prepare<[SqlValue[]], SqlValue>(sql)
+  );
+  let checkpointWorker: Worker | undefined;
   return {
     queryRows: async (sql, params = []) =>
       database.prepare<[SqlValue[]], SqlValue[]>(sql).raw().all(params),
-    async runStatement(sql, params = []) {
-      database.prepare(sql).run(params);
+    queryValue: async (sql, params = []) =>
+      getStatement(sql).pluck().get(params) ?? null,
+    async runStatement(sql, params) {
+      if (params) {
+        getStatement(sql).run(params);
+      } else {
+        database.exec(sql);
+      }
+    },
+    async runCheckpoint() {
+      checkpointWorker ??= new Worker(WORKER_PATH, {
+        workerData: databasePath,
+        execArgv: [],
+      });
+      checkpointWorker.unref();
+      checkpointWorker.postMessage('checkpoint');
+      await once(checkpointWorker, 'message');
     },
     async close() {
+      await checkpointWorker?.terminate();
       database.close();
     },
   };

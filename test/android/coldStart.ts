@@ -79,6 +79,21 @@ export async function runColdStart(event: IncomingEvent): Promise<ColdStartResul
             await connection.runStatement(sql, params);
             return { rows: [] };
           },
+          prepareStatement(sql: string) {
+            let boundParams: SqlValue[] = [];
+            return {
+              async bind(params: SqlValue[]) {
+                boundParams = params;
+              },
+              async execute() {
+                if (sql.startsWith('SELECT')) {
+                  return { rows: [{ value: await connection.queryValue(sql, boundParams) }] };
+                }
+                await connection.runStatement(sql, boundParams);
+                return { rows: [] };
+              },
+            };
+          },
         }),
       },
       nativeModuleProxy: {

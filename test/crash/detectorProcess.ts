@@ -37,6 +37,7 @@ async function openDatabase() {
   return {
     ...connection,
     queryRows: addKillPoints(connection.queryRows),
+    queryValue: addKillPoints(connection.queryValue),
     runStatement: addKillPoints(connection.runStatement),
   };
 }

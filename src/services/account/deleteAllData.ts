@@ -16,11 +16,7 @@ async function eraseStore({ store, deviceId }: Services): Promise<void> {
     }
     await writeMetadata(database, DEVICE_ID_KEY, deviceId);
   });
-  // Deleted rows remain in free pages and in the write-ahead log until both files are rewritten.
-  await store.read(async ({ connection }) => {
-    await connection.runStatement('VACUUM');
-    await connection.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
-  });
+  await store.compact();
 }
 
 /** Signs out first, so that no deletion is pushed and nothing is pulled back. Keeps the languages. */

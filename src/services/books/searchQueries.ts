@@ -31,9 +31,8 @@ function buildReferenceQuery(reference: string): SQL {
   const bySuffix = sql`SELECT groupId FROM transaction_rows INDEXED BY rows_by_reference_suffix
     WHERE upiRef IS NOT NULL AND lower(substr(upiRef, -4)) = substr(${reference}, -4)
       AND lower(substr(upiRef, ${-reference.length})) = ${reference}`;
-  const byPrefix = sql`SELECT groupId FROM transaction_rows INDEXED BY rows_by_reference_prefix
-    WHERE upiRef IS NOT NULL AND lower(substr(upiRef, 1, 6)) = substr(${reference}, 1, 6)
-      AND lower(substr(upiRef, 1, ${reference.length})) = ${reference}`;
+  const byPrefix = sql`SELECT groupId FROM transactions INDEXED BY transactions_by_reference
+    WHERE length(${reference}) >= 6 AND upiRef COLLATE NOCASE BETWEEN ${reference} AND ${`${reference}~`}`;
   return sql`${bySuffix} UNION ALL ${byPrefix}`;
 }
 

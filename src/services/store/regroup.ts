@@ -12,6 +12,7 @@ import {
   IDENTITY_WINDOW_MS,
   LATE_WINDOW_MS,
 } from '../grouping/matchRules';
+import { IS_FAR_REACHING } from './schema';
 import type { Database } from './store';
 import { selectTransactions, type StoredTransaction } from './transactionTable';
 
@@ -28,21 +29,26 @@ interface RegroupTask {
 const WINDOW_MARGIN_MS = HOUR_MS;
 
 // Selects whole groups: those with a member in a task's window, and those up to IDENTITY_WINDOW_MS
-// outside it that a late delivery, an identifier or an owner's action may tie to a change.
-const CONTEXT_CONDITION = `groupId IN (
+// outside it that a late delivery, an owner's action or an identifier may tie to a change.
+const CONTEXT_CONDITION = `source <> 'manual' AND groupId IN (
   WITH task AS MATERIALIZED (
-    SELECT value ->> 0 AS amountPaise, value ->> 1 AS fromTime, value ->> 2 AS toTime FROM json_each(?))
-  SELECT stored.groupId FROM task
-  CROSS JOIN transactions AS stored INDEXED BY transactions_by_amount
-    ON stored.amountPaise = task.amountPaise
-    AND stored.occurredAt BETWEEN fromTime - ${IDENTITY_WINDOW_MS} AND toTime + ${IDENTITY_WINDOW_MS}
-  WHERE stored.source <> 'manual' AND (
-    (stored.occurredAt >= fromTime
-      AND (stored.occurredAt <= toTime OR stored.offlineSince <= toTime OR stored.sentAt <= toTime))
-    OR stored.memberIds IS NOT NULL
-    OR stored.upiRef IN (SELECT value FROM json_each(?))
-    OR stored.appTransactionId IN (SELECT value FROM json_each(?))
-    OR stored.id IN (SELECT value FROM json_each(?))))`;
+    SELECT value ->> 0 AS amountPaise, value ->> 1 AS fromTime, value ->> 2 AS toTime FROM jsonb_each(?))
+  SELECT groupId FROM task CROSS JOIN transactions INDEXED BY transactions_by_amount USING (amountPaise)
+  WHERE occurredAt BETWEEN fromTime AND toTime
+  UNION ALL
+  SELECT groupId FROM task CROSS JOIN transactions INDEXED BY transactions_far_reaching USING (amountPaise)
+  WHERE ${IS_FAR_REACHING}
+    AND occurredAt BETWEEN fromTime - ${IDENTITY_WINDOW_MS} AND toTime + ${IDENTITY_WINDOW_MS}
+    AND (memberIds IS NOT NULL
+      OR ((occurredAt >= fromTime OR sentAt >= fromTime) AND (offlineSince <= toTime OR sentAt <= toTime)))
+  UNION ALL
+  SELECT groupId FROM (
+    SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON upiRef = value COLLATE NOCASE
+    UNION ALL
+    SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON appTransactionId = value
+    UNION ALL
+    SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON transactions.id = value)
+  WHERE occurredAt BETWEEN ? AND ?)`;
 
 const getTime = (sighting: StoredTransaction) => sighting.occurredAt;
 
@@ -63,16 +69,16 @@ async function loadContext(
   tasks: readonly RegroupTask[]
 ): Promise<Map<number, StoredGroup>> {
   const changed = tasks.flatMap((task) => task.changed);
-  const stored = await selectTransactions(
-    database,
-    CONTEXT_CONDITION,
-    [
+  const stored = await selectTransactions(database, CONTEXT_CONDITION, [
+    ...[
       tasks.map((task) => [task.changed[0].amountPaise, task.from, task.to]),
       changed.flatMap((sighting) => sighting.upiRef ?? []),
       changed.flatMap((sighting) => sighting.appTransactionId ?? []),
       changed.flatMap((sighting) => sighting.memberIds ?? []),
-    ].map((values) => JSON.stringify(values))
-  );
+    ].map((values) => JSON.stringify(values)),
+    findMinimum(tasks, (task) => task.from) - IDENTITY_WINDOW_MS,
+    findMaximum(tasks, (task) => task.to) + IDENTITY_WINDOW_MS,
+  ]);
   return groupByKey(stored, (sighting) => sighting.amountPaise);
 }
 

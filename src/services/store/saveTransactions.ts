@@ -1,3 +1,4 @@
+import { fromWireTransaction } from '../../../protocol/wire';
 import type { Transaction } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
 import { createNameKey } from '../../utils/names';
@@ -52,7 +53,9 @@ export async function saveTransactions(
     const previous = previousById.get(record.id);
     const localId = previous?.localId ?? highestLocalId + index + 1;
     const groupId = previous?.groupId ?? localId;
-    return Object.assign(transactionCodec.createBlankRecord(), record, {
+    // `fromWireTransaction` copies field by field, which is several times faster than a spread.
+    return Object.assign(fromWireTransaction(record), {
+      syncState: record.syncState,
       localId,
       groupId,
       rearrangedAt: previous?.rearrangedAt ?? null,

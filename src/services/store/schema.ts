@@ -36,6 +36,9 @@ const createSyncColumns = () => ({
   syncState: text().$type<SyncState>().notNull(),
 });
 
+/** True of the few sightings that can join a group by anything but a nearby time or an identifier. */
+export const IS_FAR_REACHING = `(memberIds is not null or offlineSince is not null or sentAt - occurredAt not between -3600000 and 3600000)`;
+
 /** Sightings and manual entries. Written only by `saveTransactions`, `syncState` aside. */
 export const transactions = sqliteTable(
   'transactions',
@@ -62,6 +65,16 @@ export const transactions = sqliteTable(
   },
   (table) => [
     index('transactions_by_amount').on(table.amountPaise, table.occurredAt),
+    index('transactions_far_reaching')
+      .on(table.amountPaise, table.occurredAt)
+      .where(sql.raw(IS_FAR_REACHING)),
+    // Ignores case for the sake of the search.
+    index('transactions_by_reference')
+      .on(sql`upiRef collate nocase`)
+      .where(sql`upiRef is not null`),
+    index('transactions_by_app_id')
+      .on(table.appTransactionId)
+      .where(sql`appTransactionId is not null`),
     index('transactions_by_group').on(table.groupId),
     index('transactions_by_notification')
       .on(table.notificationWhen)
@@ -77,7 +90,7 @@ export const transactions = sqliteTable(
 
 /**
  * One row per group that is not deleted. Derived from `transactions`. Its triggers, reference
- * indexes and search summaries, which drizzle cannot express, are in `0001_triggers.sql`.
+ * index and search summaries, which drizzle cannot express, are in `0001_triggers.sql`.
  */
 export const transactionRows = sqliteTable(
   'transaction_rows',

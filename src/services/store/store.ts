@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../types/observable';
 import { yieldToEventLoop } from '../../utils/async';
 import { createEmitter } from '../../utils/observable';
 import { applyMigrations } from './applyMigrations';
+import { createCheckpointer } from './checkpointer';
 import { runInTransaction } from './runInTransaction';
 import { StoreOpenError } from './storeErrors';
 
@@ -42,6 +43,8 @@ export interface Store {
     options?: WriteOptions
   ): Promise<void>;
   subscribe(listener: (origin: ChangeOrigin) => void): Unsubscribe;
+  /** Rewrites the database and its log, in both of which deleted records otherwise remain. */
+  compact(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -49,6 +52,9 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // FULL syncs the log at every commit, so a committed payment survives power loss.
   'synchronous = FULL',
+  'wal_autocheckpoint = 0',
+  // The checkpointer's connection can hold the write lock for an instant.
+  'busy_timeout = 5000',
   'cache_size = -16000',
   // Android has no /tmp for statement journals, large sorts and VACUUM.
   'temp_store = MEMORY',
@@ -92,6 +98,7 @@ export async function openStore(
   const database: Database = { connection, orm: createOrm(connection) };
   // Reads take the mutex too: on one connection they would see uncommitted rows.
   const mutex = new Mutex();
+  const checkpointer = createCheckpointer(connection, mutex);
   const changes = createEmitter<ChangeOrigin>();
   let urgentWriteCount = 0;
 
@@ -109,6 +116,7 @@ export async function openStore(
       { priority }
     );
     changes.emit(origin);
+    checkpointer.startIfDue();
     return result;
   }
 
@@ -118,6 +126,9 @@ export async function openStore(
   ): Promise<void> {
     const remainingSteps = [...steps];
     while (remainingSteps.length > 0) {
+      await checkpointer.waitIfLogIsLong();
+      // An urgent write's alert starts before the next step does.
+      await yieldToEventLoop();
       await write(async () => {
         do {
           await remainingSteps.shift()?.(database);
@@ -132,6 +143,11 @@ export async function openStore(
     write,
     writeSteps,
     subscribe: changes.subscribe,
-    close: () => mutex.runExclusive(() => connection.close()),
+    compact: () =>
+      checkpointer.runBetweenCheckpoints(async () => {
+        await connection.runStatement('VACUUM');
+        await connection.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
+      }),
+    close: () => checkpointer.runBetweenCheckpoints(() => connection.close()),
   };
 }

@@ -1,10 +1,10 @@
 import type { Column } from 'drizzle-orm';
 import type { SqlConnection, SqlValue } from '../../types/device';
+import { memoizeByString } from '../../utils/memoize';
 
 /** Bulk reads and writes of whole records, bypassing drizzle's per-value query builder. */
 export interface TableCodec<Entity> {
-  /** Returns an object with every column null. Filling it is much faster than adding properties. */
-  createBlankRecord(): object;
+  /** `condition` stays prepared, so its values belong in `params`. */
   selectRecords(
     connection: SqlConnection,
     condition: string,
@@ -21,46 +21,73 @@ export interface TableCodec<Entity> {
   ): Promise<void>;
 }
 
-export function createTableCodec<Entity extends Record<string, unknown>>(
+type FieldValue = SqlValue | boolean | string[];
+
+/** Any number of records is inserted with these few prepared statements. */
+const RECORDS_PER_INSERT = [50, 10, 3, 1];
+
+function buildJsonField({ name, dataType }: Column): string {
+  switch (dataType) {
+    case 'boolean':
+      return `'${name}', json(iif(${name}, 'true', 'false'))`;
+    case 'json':
+      return `'${name}', json(${name})`;
+    default:
+      return `'${name}', ${name}`;
+  }
+}
+
+export function createTableCodec<Entity extends Record<string, FieldValue>>(
   tableName: string,
   columnsByName: Record<keyof Entity, Column>
 ): TableCodec<Entity> {
   const columns = Object.values<Column>(columnsByName);
   const columnNames = columns.map((column) => column.name);
-  const blankRecord = Object.fromEntries(
-    columnNames.map((name) => [name, null])
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const inserts = RECORDS_PER_INSERT.map((recordCount) => ({
+    recordCount,
+    sql: `INSERT INTO ${tableName} (${columnNames.join()}) VALUES ${Array(recordCount).fill(placeholders).join()}`,
+  }));
+  // One JSON text crosses from native code once, and `JSON.parse` builds the records natively.
+  const getSelectQuery = memoizeByString(
+    (condition) =>
+      `SELECT json_group_array(json_object(${columns.map(buildJsonField).join()}))
+       FROM (SELECT * FROM ${tableName} WHERE ${condition})`
   );
-  const createBlankRecord = (): Record<string, unknown> => ({ ...blankRecord });
-  // One JSON parameter keeps the statement short and crosses into native code once.
-  // `->>` stores a boolean as 0 or 1 and an array as JSON text, as drizzle does.
-  const insertStatement = `INSERT INTO ${tableName} (${columnNames.join()})
-    SELECT ${columnNames.map((_name, index) => `value ->> '$[${index}]'`).join()} FROM jsonb_each(?)`;
 
-  function decodeRecord(values: SqlValue[]): Entity {
-    const record = createBlankRecord();
-    columns.forEach((column, index) => {
-      if (values[index] !== null) {
-        record[column.name] = column.mapFromDriverValue(values[index]);
+  /** Stores a boolean as 0 or 1 and an array as JSON text, as drizzle does. */
+  function encodeRecords(records: readonly Entity[]): SqlValue[] {
+    const params: SqlValue[] = [];
+    for (const record of records) {
+      for (const name of columnNames) {
+        const value = record[name] ?? null;
+        if (typeof value === 'boolean') {
+          params.push(Number(value));
+        } else if (typeof value === 'object' && value !== null) {
+          params.push(JSON.stringify(value));
+        } else {
+          params.push(value);
+        }
       }
-    });
-    return record as Entity;
+    }
+    return params;
   }
 
   return {
-    createBlankRecord,
     async selectRecords(connection, condition, params) {
-      const rows = await connection.queryRows(
-        `SELECT ${columnNames.join()} FROM ${tableName} WHERE ${condition}`,
-        params
+      return JSON.parse(
+        String(await connection.queryValue(getSelectQuery(condition), params))
       );
-      return rows.map(decodeRecord);
     },
     async insertRecords(connection, records) {
-      if (records.length > 0) {
-        const rows = records.map((record) =>
-          columnNames.map((name) => record[name])
-        );
-        await connection.runStatement(insertStatement, [JSON.stringify(rows)]);
+      let start = 0;
+      for (const { recordCount, sql } of inserts) {
+        for (; start + recordCount <= records.length; start += recordCount) {
+          await connection.runStatement(
+            sql,
+            encodeRecords(records.slice(start, start + recordCount))
+          );
+        }
       }
     },
     async deleteRecords(connection, column, values) {

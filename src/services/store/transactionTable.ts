@@ -50,8 +50,9 @@ export function findGroupMembers(
 export async function findHighestLocalId({
   connection,
 }: Database): Promise<number> {
-  const [row] = await connection.queryRows(
-    'SELECT coalesce(max(localId), 0) FROM transactions'
+  return Number(
+    await connection.queryValue(
+      'SELECT coalesce(max(localId), 0) FROM transactions'
+    )
   );
-  return Number(row?.[0]);
 }

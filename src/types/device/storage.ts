@@ -4,8 +4,12 @@ export type SqlValue = string | number | null;
 export interface SqlConnection {
   /** Runs a statement that returns rows, each as an array of column values. */
   queryRows(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
-  /** Runs a statement and discards any rows. */
+  /** Runs a query of one value, which is null without a row. It stays prepared, so `sql` must hold no data. */
+  queryValue(sql: string, params?: SqlValue[]): Promise<SqlValue>;
+  /** Runs a statement and discards any rows. With `params`, it stays prepared. */
   runStatement(sql: string, params?: SqlValue[]): Promise<void>;
+  /** Runs a passive checkpoint on a second connection, which blocks no statement of this one. */
+  runCheckpoint(): Promise<void>;
   close(): Promise<void>;
 }
 
