@@ -32,6 +32,17 @@ test('the code on screen pays the shop the typed amount', async ({ page }) => {
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });
 
+test('the display stays on until Collect is closed', async ({ page }) => {
+  const isKeptAwake = () =>
+    page.evaluate(() => window.phone.getState().isKeptAwake);
+  await openCollect(page);
+  await expect.poll(isKeptAwake).toBe(true);
+
+  await getButton(page, 'Back').click();
+
+  await expect.poll(isKeptAwake).toBe(false);
+});
+
 test('an invalid amount withholds the code', async ({ page }) => {
   await openCollect(page);
 

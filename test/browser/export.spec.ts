@@ -1,5 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
+import { MINUTE_MS } from '../../src/utils/durations';
 import {
+  advanceTime,
   listAccessibilityViolations,
   listOutputs,
   openPhone,
@@ -69,6 +71,31 @@ test('a tap outside the progress dialog does not cancel the export', async ({
 
   await page.mouse.click(10, 10);
   await suspended.evaluate(({ resumeExport }) => resumeExport());
+
+  await expect.poll(() => listSharedFileNames(page)).toHaveLength(1);
+});
+
+test('an export that ends behind the lock is shared after the unlock', async ({
+  page,
+}) => {
+  await page.evaluate(async () => {
+    const { settings } = await window.phone.runtime.getServices();
+    await settings.updateSettings({ lockOn: true });
+  });
+  const suspended = await suspendNextExport(page);
+  await tapButton(page, 'Export PDF');
+  await updatePhoneState(page, {
+    isInForeground: false,
+    authenticationResult: 'rejected',
+  });
+  await suspended.evaluate(({ resumeExport }) => resumeExport());
+  await advanceTime(page, 2 * MINUTE_MS);
+  await updatePhoneState(page, { isInForeground: true });
+  await expect(page.getByText('Khanak is locked')).toBeVisible();
+  expect(await listSharedFileNames(page)).toEqual([]);
+
+  await updatePhoneState(page, { authenticationResult: 'success' });
+  await tapButton(page, 'Unlock');
 
   await expect.poll(() => listSharedFileNames(page)).toHaveLength(1);
 });

@@ -1,5 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
+import { DAY_MS, MINUTE_MS } from '../../src/utils/durations';
 import {
+  advanceTime,
   listAccessibilityViolations,
   listOutputs,
   listSpokenTexts,
@@ -26,6 +28,19 @@ function openReview(page: Page) {
 test.beforeEach(async ({ page }) => {
   await openPhone(page);
   await expect(page.getByText('No payments yet today')).toBeVisible();
+});
+
+test('an expired item leaves the count on Home without a commit', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await postNotification(page, createChatStyleNotification());
+  await expect(page.getByText('1 message to review')).toBeVisible();
+
+  await advanceTime(page, 31 * DAY_MS);
+  await page.clock.fastForward(MINUTE_MS);
+
+  await expect(page.getByText('1 message to review')).toBeHidden();
 });
 
 test('an over-limit payment counts only after the owner adds it', async ({

@@ -1,10 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { parseAmountInput } from '../../utils/money';
-import { AmountField, Button, Screen } from '../ui';
+import { AmountField, Button, ContentHiddenContext, Screen } from '../ui';
 import { ArrivedPayments } from './components/ArrivedPayments';
 import { CollectSetup } from './components/CollectSetup';
 import { ShopQrCard } from './components/ShopQrCard';
@@ -16,6 +17,8 @@ export function CollectScreen() {
   const { shopUpiId } = useSettings();
   const [amountText, setAmountText] = useState('');
   const [isEditingUpiId, setIsEditingUpiId] = useState(false);
+  const isLocked = useContext(ContentHiddenContext);
+  useKeepAwake(shopUpiId !== '' && !isLocked);
 
   if (shopUpiId === '') {
     return <CollectSetup />;

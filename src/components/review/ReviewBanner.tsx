@@ -2,6 +2,7 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { usePeriodicReload } from '../../hooks/usePeriodicReload';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { countReviewItems } from '../../services/review/listReviewItems';
@@ -11,9 +12,10 @@ export function ReviewBanner() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const services = useServices();
-  const { data: count = 0 } = useLiveQuery(
+  const { data: count = 0, reload } = useLiveQuery(
     useCallback(() => countReviewItems(services), [services])
   );
+  usePeriodicReload(reload, count > 0);
   return count === 0 ? null : (
     <Banner
       tone="info"

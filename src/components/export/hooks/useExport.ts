@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
@@ -13,7 +13,7 @@ import {
   type ExportOptions,
   type StatementRequest,
 } from '../../../services/export';
-import { ContentHiddenContext } from '../../ui';
+import { useWaitUntilShown } from './useWaitUntilShown';
 
 const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
 /** Progress is rounded to this many steps, so that few of its reports cause a render. */
@@ -57,12 +57,11 @@ async function writeFile(
 export function useExport(): Exporter {
   const { t } = useTranslation();
   const services = useServices();
-  const isLocked = useContext(ContentHiddenContext);
+  const waitUntilShown = useWaitUntilShown();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(null);
 
-  // The share sheet must not open over the lock screen or after its screen has closed.
-  useEffect(() => () => controllerRef.current?.abort(), [isLocked]);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   const { runAction, errorMessage } = useAction(async (task: ExportTask) => {
     const controller = new AbortController();
@@ -83,6 +82,8 @@ export function useExport(): Exporter {
         onProgress: showProgress,
         signal: controller.signal,
       });
+      // The share sheet must not open over another app or the lock screen.
+      await waitUntilShown();
       setState({ status: 'idle' });
       if (!controller.signal.aborted) {
         await services.device.externalApps.openShareSheet({
