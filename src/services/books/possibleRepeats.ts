@@ -34,6 +34,9 @@ export async function findPossibleRepeats(
   const groupIds = rows
     .filter((row) => row.pairing === 'namelessSmsOnly')
     .map((row) => row.groupId);
+  if (groupIds.length === 0) {
+    return new Map();
+  }
   const pairs = await connection.queryRows(ORIGINAL_QUERY, [
     JSON.stringify(groupIds),
   ]);
