@@ -90,7 +90,7 @@ export const transactions = sqliteTable(
 
 /**
  * One row per group that is not deleted. Derived from `transactions`. Its triggers, reference
- * index and search summaries, which drizzle cannot express, are in `0001_triggers.sql`.
+ * index and search summaries, which drizzle cannot express, are only in the migrations.
  */
 export const transactionRows = sqliteTable(
   'transaction_rows',
@@ -103,8 +103,15 @@ export const transactionRows = sqliteTable(
   },
   (table) => [
     index('rows_by_time').on(table.occurredAt),
-    index('rows_by_name').on(table.nameKey, table.partyId, table.occurredAt),
-    // These two cover the sums and searches that use them, which then never read the table.
+    // These three cover the sums and searches that use them, which then never read the table.
+    index('rows_by_name').on(
+      table.nameKey,
+      table.partyId,
+      table.occurredAt,
+      table.direction,
+      table.upiApp,
+      table.amountPaise
+    ),
     index('rows_by_party')
       .on(
         table.partyId,
