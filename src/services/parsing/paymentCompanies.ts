@@ -8,14 +8,14 @@ const PAYOUT_NAME = compilePattern(
   `^${BRAND}[ .-]?(?:pvt|priv|ltd|limit|india|payments? ser|cashback|reward|refund|loan|postpaid|later|settle|payout)`,
   '^(?:one ?97 ?comm|google ?india ?d|resilient ?innov|npci bhim|bhim ?cashback|goog-payments?@)'
 );
-const BRAND_ONLY = compilePattern(`^${BRAND}(?: for business| business)?$`);
+const STARTS_WITH_BRAND = compilePattern(`^${BRAND}(?: |$)`);
 
 /** Payment companies pay out the day's takings, loans and rewards under their own names. */
 export function isPayoutName(payerName: string): boolean {
   return PAYOUT_NAME.test(payerName);
 }
 
-/** An app's bare name may stand for a payout or for a customer who used the app. */
+/** Any other name of an app may stand for a payout or for a customer who used the app. */
 export function isPaymentAppName(payerName: string): boolean {
-  return BRAND_ONLY.test(payerName);
+  return STARTS_WITH_BRAND.test(payerName);
 }

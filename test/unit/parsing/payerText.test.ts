@@ -65,7 +65,8 @@ const payers = fc.oneof(
     .map(([words, separator]) => `${words.join(separator)}@ybl`)
 );
 
-const createSms = (body: string) => createBankSms({ body });
+const createSms = (body: string) =>
+  createBankSms({ sender: 'AD-SBIUPI-S', body });
 const createNotification = (packageName: string, title: string, text: string) =>
   createPhonePeNotification({ packageName, title, text });
 
@@ -84,7 +85,11 @@ test.each<Template>([
   [
     'Paytm',
     (note) =>
-      createNotification('net.one97.paytm', 'Received ₹60 from ASHA RAO', note),
+      createNotification(
+        'net.one97.paytm',
+        'Received ₹60 from ASHA RAO',
+        `Deposited in your UCO Bank - 4410. Note: ${note}`
+      ),
   ],
   [
     'Paytm for Business',
@@ -92,7 +97,7 @@ test.each<Template>([
       createNotification(
         'com.paytm.business',
         'Received ₹60 from ASHA RAO',
-        note
+        `"${note}"`
       ),
   ],
   [

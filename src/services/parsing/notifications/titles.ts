@@ -1,4 +1,8 @@
-import { joinAlternatives } from '../patterns';
+import {
+  compileGlobalPattern,
+  getCachedPattern,
+  joinAlternatives,
+} from '../patterns';
 
 /** Stands where a payer would in a summary of the day or a reward. */
 export const SUMMARY_OR_REWARD = joinAlternatives(
@@ -8,21 +12,32 @@ export const SUMMARY_OR_REWARD = joinAlternatives(
 );
 
 /** Words with which an app says that a notification is about something other than a customer's payment. */
-export const OTHER_SUBJECT = joinAlternatives(
+const OTHER_SUBJECT = joinAlternatives(
   '\\b(?:refund|revers|settle|cash ?back|reward|scratch|request|mandate|autopay|remind|summary|report|fail|declin|unsuccessful|pending)',
-  '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo)s?\\b',
+  '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo|sample|review|feedback|comment|message|chat|rental|subscription|fee|dispute)s?\\b',
   '\\b(?:not received|first payment|received (?:your|by)|up ?to)\\b|^pay ',
   SUMMARY_OR_REWARD,
   'अनुरोध|विफल|नहीं|रिफंड|कैशबैक|सेटलमेंट'
 );
 
+const PAYER_CLAUSE = compileGlobalPattern(
+  ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`
+);
+
 const TITLE_AMOUNT = '(?:₹|rs\\.?) ?[0-9,.]{1,16}';
+
+/** A title that says money came in and leaves the amount to the text. */
+export const MONEY_IN_TITLE = joinAlternatives(
+  '(?:new )?(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
+  "you(?:'ve| have)? (?:received|got) (?:money|paid|a payment)"
+);
 
 /** The titles that an app with chats writes itself. Any other title may be a person's name. */
 const APP_TITLE = `^${joinAlternatives(
-  '(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully)?',
-  `received ${TITLE_AMOUNT}|${TITLE_AMOUNT} received`,
-  'payment|phonepe|google pay|gpay|paytm|amazon|amazon pay(?: upi)?'
+  MONEY_IN_TITLE,
+  '(?:पैसे|भुगतान|पेमेंट) (?:प्राप्त(?: हु[आए])?|मिल[ेा]|मिळाले)',
+  `(?:you(?:'ve| have)? )?received ${TITLE_AMOUNT}|${TITLE_AMOUNT} (?:received|credited)`,
+  'payment|(?:phonepe|google pay|gpay|paytm|amazon|amazon pay)(?: upi)?'
 )}[^a-z0-9:]{0,6}$`;
 
 /** Any title that names no other subject before the payer's name. */
@@ -39,4 +54,13 @@ export const CONSUMER_APPS = new Set([
 /** Returns the pattern of the titles under which the text is the app's own. */
 export function getTitlePattern(packageName: string): string {
   return CONSUMER_APPS.has(packageName) ? APP_TITLE : NEUTRAL_TITLE;
+}
+
+export function namesOtherSubject(text: string): boolean {
+  return getCachedPattern(OTHER_SUBJECT).test(text);
+}
+
+/** Returns `text` without its "from NAME", which the payer controls. */
+export function removePayer(text: string): string {
+  return text.replace(PAYER_CLAUSE, '');
 }

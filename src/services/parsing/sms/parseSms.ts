@@ -3,29 +3,22 @@ import type {
   ReviewReason,
   SmsEvent,
 } from '../../../types/detection';
+import { memoizeByString } from '../../../utils/memoize';
+import { readAmount } from '../findAmount';
 import { normalizeMessage } from '../normalizeMessage';
 import { createParseResult, IGNORED } from '../paymentFacts';
-import { findAmount } from '../findAmount';
-import { compilePattern } from '../patterns';
-import { ACCOUNT } from '../vocabulary';
-import { isPlainAlert } from './alertWords';
-import {
-  getStatement,
-  isOtherCredit,
-  namesOtherRail,
-  readsAsPurpose,
-} from './creditKind';
-import { findCreditVerb, hasCreditWord, isOwnerCredited } from './direction';
-import { findReference } from './reference';
+import { readsAsPurpose } from './payer/purpose';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
+import { hasCreditWord } from './template/direction';
+import { readTemplate } from './template/readTemplate';
+import { readReference } from '../findReference';
 
-const UPI_SIGN = /upi\b|\b(?:upi|vpa|qr\b|\d{12}\b)|@/i;
-const ACCOUNT_WORD = compilePattern(ACCOUNT);
-const UPI_LABEL = /\bupi ?(?:ref|rrn|[:/\d])/i;
-// Billers print the whole account number, and games credit a wallet.
-const BANK_ACCOUNT =
-  /(?<!wallet )(?:a\/c|\bacc?t?|\baccount)[ .:a-z]{0,14}(?:\d{0,4}[x*.]{1,16}\d{2}|\d{3,4}\b)/i;
+const UPI_SENDER = /upi/i;
+const UNLABELLED_REFERENCE = /\b\d{12}\b/;
+
+// A bank has few templates, so most messages need no more than their payer read.
+const getTemplateReading = memoizeByString(readTemplate);
 
 /** The one grammar for every bank's SMS. docs/adding-a-bank.md describes its steps. */
 export function parseSms(event: SmsEvent): ParseResult {
@@ -38,53 +31,36 @@ export function parseSms(event: SmsEvent): ParseResult {
     return IGNORED;
   }
   const { payerName, bankText, textWithoutRemark } = splitMessage(message);
-  const verbIndex = findCreditVerb(bankText);
-  if (verbIndex < 0) {
+  const { kind, amountSpan, referenceIndex, namesUpi, namesBankAccount } =
+    getTemplateReading(bankText.replace(/[1-9]/g, '0'));
+  if (kind === 'other') {
     return IGNORED;
   }
 
-  const reference = findReference(bankText);
-  const lastFactIndex = Math.max(
-    verbIndex,
-    reference?.endIndex ?? bankText.search(ACCOUNT_WORD)
-  );
-  const statement = getStatement(bankText, lastFactIndex);
-  const footer = bankText.slice(statement.length);
-  if (
-    !isOwnerCredited(statement) ||
-    (!reference?.isLabelledUpi && namesOtherRail(statement, footer)) ||
-    isOtherCredit(statement, footer)
-  ) {
-    return IGNORED;
-  }
-
-  const amountPaise = findAmount(bankText);
+  const isUpi = namesUpi || UPI_SENDER.test(event.sender);
   let doubt: ReviewReason | null = null;
   if (senderKind === 'unlisted') {
-    if (!reference || !BANK_ACCOUNT.test(statement)) {
+    if (referenceIndex === null || !namesBankAccount) {
       return IGNORED;
     }
     doubt = 'unknownSender';
-  } else if (!reference) {
-    if (
-      amountPaise === undefined ||
-      !(UPI_SIGN.test(`${event.sender} ${statement}`) || UPI_LABEL.test(footer))
-    ) {
+  } else if (referenceIndex === null) {
+    if (!amountSpan || !(isUpi || UNLABELLED_REFERENCE.test(bankText))) {
       return IGNORED;
     }
     doubt = 'noReference';
   } else if (
-    !isPlainAlert(statement, lastFactIndex) ||
-    readsAsPurpose(payerName)
+    kind === 'doubtful' ||
+    readsAsPurpose(payerName, bankText, isUpi)
   ) {
     doubt = 'unreadable';
   }
   return createParseResult(
     {
-      amountPaise: amountPaise ?? null,
+      amountPaise: amountSpan && readAmount(bankText, amountSpan),
       partyName: payerName,
       upiApp: 'bank',
-      upiRef: reference?.digits ?? null,
+      upiRef: readReference(bankText, referenceIndex),
       appTransactionId: null,
     },
     doubt,

@@ -1,5 +1,8 @@
-import { findNarration } from './narration';
-import { findPayer } from './payer';
+import { ADDRESS_MARK, PAYER_ADDRESS_MARK, PAYER_NAME_MARK } from './marks';
+import { findPayers } from './payer/findPayers';
+import { findNarration, type Narration } from './payer/narration';
+import { isAddress, type PayerSpan } from './payer/payerName';
+import { removeRemark } from './payer/remark';
 
 export interface MessageParts {
   payerName: string;
@@ -8,41 +11,51 @@ export interface MessageParts {
   textWithoutRemark: string;
 }
 
-/** Stands for the payer's name in `bankText`. A UPI address leaves only its `@`. */
-export const PAYER_MARK = '§';
-
-const REMARK_LABEL =
-  /\b(?:(?:payer )?(?:remarks?|rmks?)|note|msg|message|comments?|purpose) ?(?:[:"']|- )(?! ?upi\/)|\bpayer remark/i;
 const OWNER_GREETING = /^(?:Dear|Hi) (?![A-Z ]*UPI)[A-Z .&/]{2,40},/;
-const ADDRESS = /(?<![\w.*-])[\w.*-]+@[a-z0-9]+(?:\.ifsc\.npci)?/gi;
+// SBI writes "credited@SBI UPI".
+const ADDRESS =
+  /(?<![\w.*-])(?!credited@)[\w.*-]+@[a-z0-9]+(?:\.ifsc\.npci)?/gi;
 
-function removeRemark(text: string): string {
-  const remarkIndex = text.search(REMARK_LABEL);
-  return remarkIndex > 0 ? text.slice(0, remarkIndex) : text;
+/** The semicolon ends any name that precedes the narration. */
+function replaceNarration(
+  text: string,
+  narration: Narration | null,
+  payerText?: string
+): string {
+  if (!narration) {
+    return text;
+  }
+  const { payerName, bankText, startIndex, endIndex } = narration;
+  const payerField = payerName && `/${payerText ?? payerName}`;
+  return `${text.slice(0, startIndex)};${bankText}${payerField}${text.slice(endIndex)}`;
+}
+
+function maskPayer(
+  text: string,
+  { name, startIndex, endIndex }: PayerSpan
+): string {
+  const mark = isAddress(name) ? PAYER_ADDRESS_MARK : PAYER_NAME_MARK;
+  return text.slice(0, startIndex) + mark + text.slice(endIndex);
 }
 
 /** Separates what the payer controls from what the bank wrote, so that only the latter is judged. */
 export function splitMessage(message: string): MessageParts {
   const text = removeRemark(message);
   const narration = findNarration(text);
-  const prose = narration
-    ? `${text.slice(0, narration.startIndex)};${narration.bankText}${narration.mayHaveRemark ? '' : text.slice(narration.endIndex)}`
-    : text;
-  const payer = findPayer(prose);
+  const prose = replaceNarration(text, narration, PAYER_NAME_MARK);
+  const payers = findPayers(prose);
 
-  let bankText = payer
-    ? prose.slice(0, payer.startIndex) +
-      (payer.name.includes('@') ? '@' : PAYER_MARK) +
-      prose.slice(payer.endIndex)
-    : prose;
-  if (/\w@/.test(bankText)) {
-    bankText = bankText.replace(ADDRESS, '@');
+  let bankText = payers.reduceRight(maskPayer, prose);
+  if (bankText.includes('@')) {
+    bankText = bankText.replace(ADDRESS, ADDRESS_MARK);
+  }
+  const names = payers.map(({ name }) => name);
+  if (narration?.payerName) {
+    names.push(narration.payerName);
   }
   return {
-    payerName: (narration?.payerName || payer?.name) ?? '',
+    payerName: names.find((name) => !isAddress(name)) ?? names[0] ?? '',
     bankText: bankText.replace(OWNER_GREETING, ''),
-    textWithoutRemark: narration?.mayHaveRemark
-      ? text.slice(0, narration.endIndex)
-      : text,
+    textWithoutRemark: replaceNarration(text, narration),
   };
 }

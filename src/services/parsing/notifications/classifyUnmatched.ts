@@ -1,0 +1,52 @@
+import type { NotificationEvent, ParseResult } from '../../../types/detection';
+import type { ParserRule } from '../../../types/parserRule';
+import type { NonEmptyArray } from '../../../utils/collections';
+import { findAmount } from '../findAmount';
+import { compilePattern, getCachedPattern } from '../patterns';
+import { createParseResult, IGNORED } from '../paymentFacts';
+import { INDIAN_RECEIVED } from './indianSentences';
+import { getTitlePattern, namesOtherSubject, removePayer } from './titles';
+
+const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
+const MONEY_IN = compilePattern(
+  '\\b(?:received|credited|(?:paid|sent) you|to your bank|new payment|you got)\\b',
+  INDIAN_RECEIVED,
+  'प्राप्त|जमा|প্রাপ্ত|પ્રાપ્ત|ਪ੍ਰਾਪਤ|ପ୍ରାପ୍ତ|அனுப்பியுள்ளார்|ಜಮೆ'
+);
+const MONEY = /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|money|payment)\b|भुगतान/i;
+
+/** Sends a notification that no rule reads to Review when the app's own words suggest money in. */
+export function classifyUnmatched(
+  event: NotificationEvent,
+  rules: NonEmptyArray<ParserRule>
+): ParseResult {
+  const { packageName, title } = event;
+  const isAppTitle = getCachedPattern(getTitlePattern(packageName)).test(title);
+  const isHidden =
+    (isAppTitle || title === '') && HIDDEN_BY_ANDROID.test(event.text);
+  const isAppText =
+    isAppTitle &&
+    !event.isConversation &&
+    rules.some((rule) => rule.field === 'text');
+  const text = isAppText || isHidden ? event.text : '';
+  const appWords = removePayer(`${title}\n${text}`);
+  const amountPaise = findAmount(appWords);
+  const looksLikeMoneyIn =
+    MONEY_IN.test(appWords) &&
+    (isAppTitle ? MONEY.test(appWords) : amountPaise !== undefined) &&
+    !namesOtherSubject(appWords);
+  if (!isHidden && !looksLikeMoneyIn) {
+    return IGNORED;
+  }
+  return createParseResult(
+    {
+      amountPaise: amountPaise ?? null,
+      partyName: '',
+      upiApp: rules[0].upiApp,
+      upiRef: null,
+      appTransactionId: null,
+    },
+    isHidden ? 'hidden' : 'unreadable',
+    { ...event, text }
+  );
+}

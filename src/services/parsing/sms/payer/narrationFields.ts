@@ -1,0 +1,67 @@
+import { memoizeByString } from '../../../../utils/memoize';
+import { readPayer, type Payer } from './payerName';
+
+const CHANNEL_CODE =
+  /^(?:C|P2[APMV]M?|UPI|MOB|TRTR|TRF|TRANSFER|RRN|REC|IN|INW|INWARD|PAY|COLLECT|QR|From|FROM)?$/;
+const STATUS_CODE =
+  /^(?:(?:[Cc]r|[Dd]r|CR|DR?|REF|REV|RVR?SL|RET|RTN|RRC|DRC|(?:CR)?ADJ|CREDIT|DEBIT|REVERSAL|RETURN|REFUND|Credit|Debit|Reversal|Refund)(?:[ _-]|$)){1,2}$/;
+// The payer's bank, as its IFSC or the first four letters of it.
+const IFSC =
+  /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|AUBL|BDBL|CIUB|CSBK|DBSS|DCBL|DLXB|ESFB|ESMF|FINO|HSBC|JAKA|JIOP|KARB|KLGB|KVBL|NSPB|PPIW|PSIB|RATN|SCBL|SRCB|TMBL|UJVN|[A-Z]{4}0[A-Z\d]{6})$/;
+const TIME_OR_NUMBER =
+  /^[\dXx*][\dXx*:. -]*$|^[A-Za-z]{0,6}\d{6}\w*$|^\w{0,6} ?XX+\d+$/;
+const PAYER_LABEL =
+  /^ ?(?:(?:from|frm|fr|by|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
+// An app's default remark reads like the bank's prose, and is not.
+const APP_REMARK =
+  /^(?:payment from ph(?:onepe)?|(?:paid via|sent using) [a-z ]{1,20})$/i;
+// These separate no fields: the slash of `M/S` and `S/O`, a hyphen or underscore in an address,
+// and the hyphen of a double surname.
+const INSIDE_FIELD =
+  '(?<!\\b[MSDWCB]/(?=[SsOo]\\b)|(?<![A-Z][a-z]*|\\d{12})[a-z\\d][-_](?=[a-z\\d._-]*@)| [A-Z][a-z]+-(?=[A-Z][a-z]+-))';
+
+const getSeparatorPattern = memoizeByString(
+  (separators) => new RegExp(`[${separators}]${INSIDE_FIELD}`)
+);
+
+/** True for text that can be a name, a UPI address or a remark. */
+export function isFreeText(field: string): boolean {
+  return !(
+    CHANNEL_CODE.test(field) ||
+    STATUS_CODE.test(field) ||
+    IFSC.test(field) ||
+    TIME_OR_NUMBER.test(field)
+  );
+}
+
+export function isStatusCode(field: string): boolean {
+  return STATUS_CODE.test(field);
+}
+
+function readField(part: string): Payer {
+  if (!isFreeText(part) || APP_REMARK.test(part)) {
+    return { name: part, length: part.length };
+  }
+  const value = part.replace(PAYER_LABEL, '');
+  const { name, length } = readPayer(value);
+  const isWhole = length >= value.replace(/[ .]+$/, '').length;
+  return {
+    name,
+    length: isWhole ? part.length : part.length - value.length + length,
+  };
+}
+
+/** Returns the fields that `text` starts with and their length. They end where the bank's prose resumes. */
+export function readFields(text: string, separators: string) {
+  const fields: string[] = [];
+  let fieldsLength = 0;
+  for (const part of text.split(getSeparatorPattern(separators))) {
+    const { name, length } = readField(part);
+    fields.push(name);
+    fieldsLength += length;
+    if (length < part.length) {
+      break;
+    }
+  }
+  return { fields, length: fieldsLength + fields.length - 1 };
+}

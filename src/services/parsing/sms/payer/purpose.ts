@@ -1,0 +1,46 @@
+import { compilePattern, joinWords } from '../../patterns';
+import { PAYER_NAME_MARK } from '../marks';
+import { hasOtherCreditWord } from '../../words/classifyWords';
+import { STRONG_DENIAL } from '../../words/otherWords';
+import { isAddress } from './payerName';
+
+const PURPOSE = compilePattern(
+  `${joinWords('subsidy|pension|dividend|interest|payouts?|disburs[a-z]*|proceeds|pending|offer')}$`,
+  `(?:${STRONG_DENIAL.source})[ \\d]*$`,
+  joinWords(
+    'salary|^(?:[0-9]+ )?(?:customers|payers|payments|transactions|txns)'
+  ),
+  // An abbreviation such as STLMT: no name has so many consonants in a row.
+  joinWords('[b-df-hj-np-tv-xz]{6,}')
+);
+// Case-sensitive: a name would capitalise them.
+const SENTENCE_WORD = /\b(?:your|our|this|user|sweep)\b|[Xx*]{2}\d/;
+// Firms have addresses at a bank's own handle. Customers choose theirs at an app's, such as `ybl`.
+const PURPOSE_ADDRESS =
+  /(?:refund|cashback|reward|payout|settle).*@(?:(?!ok)[a-z]*bank|icici|sbi|kotak|indus|rbl)$/i;
+const NAMED_AS_PAYER = compilePattern(
+  `(?:from|frm|payer|sender|remitter|customer|name|\\d/)[ :=-]{0,3}${PAYER_NAME_MARK}`,
+  `${PAYER_NAME_MARK} (?:(?:thru|through|via|using) upi|has|just|sent|paid|transferred)`
+);
+
+/**
+ * True when `payerName` may be the reason for the credit. The less the message
+ * says that it is a UPI payment from someone, the more of the name is suspect.
+ */
+export function readsAsPurpose(
+  payerName: string,
+  bankText: string,
+  isUpi: boolean
+): boolean {
+  if (isAddress(payerName)) {
+    return PURPOSE_ADDRESS.test(payerName);
+  }
+  if (PURPOSE.test(payerName) || SENTENCE_WORD.test(payerName)) {
+    return true;
+  }
+  if (!isUpi) {
+    return hasOtherCreditWord(payerName);
+  }
+  const firstAndLastWord = payerName.replace(/ .* /, ' ');
+  return !NAMED_AS_PAYER.test(bankText) && hasOtherCreditWord(firstAndLastWord);
+}

@@ -1,0 +1,30 @@
+import { compileGlobalPattern, compilePattern } from '../../patterns';
+import { REFERENCE_FILLER, REFERENCE_LABEL } from '../../vocabulary';
+
+const REMARK_LABEL = compilePattern(
+  // Some banks put the narration under the same label.
+  "\\b(?:with )?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )(?! ?upi(?: [a-z]{2,6})?[/-])",
+  '\\bpayer remark|\\bfor "(?!upi)',
+  ', info:(?! ?upi)(?<=\\bupi\\b.{1,120})',
+  '[,;](?<=\\d{12}.) (?:note|remarks?) '
+);
+const LONG_NUMBER = /\d{12}(?![\d@])/;
+const LABELLED_REFERENCE = compileGlobalPattern(
+  `\\b(?:(?:imps|neft|rtgs) )?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}\\d{12}\\b`
+);
+
+/**
+ * Returns `message` up to the payer's remark, whose end is unknown. Where the bank prints the
+ * reference only after the remark, the last one is kept: the payer can have typed an earlier one.
+ */
+export function removeRemark(message: string): string {
+  const remarkIndex = message.search(REMARK_LABEL);
+  if (remarkIndex <= 0) {
+    return message;
+  }
+  const text = message.slice(0, remarkIndex);
+  const reference = LONG_NUMBER.test(text)
+    ? undefined
+    : message.slice(remarkIndex).match(LABELLED_REFERENCE)?.pop();
+  return reference === undefined ? text : `${text};${reference}`;
+}
