@@ -1,29 +1,38 @@
+import { isDeleted } from '../../protocol/conflicts';
 import type { WireTransaction } from '../../protocol/messages';
 import { DAY_MS } from '../durations';
 import {
   formatRecordKey,
   type Account,
+  type PurgedRecord,
   type RecordKey,
   type RecordStore,
   type StoredRecord,
 } from '../store';
+import { listPurgedDigestIds } from './purgedPayments';
 
 const DELETION_RETENTION_MS = 30 * DAY_MS;
 
-/** Omits members that are deletions themselves: each is purged in its own time, with its own members. */
-async function listMemberKeys(
+function parseTransactions(
+  records: (StoredRecord | PurgedRecord)[]
+): WireTransaction[] {
+  return records.flatMap(({ kind, json }) =>
+    kind === 'transaction' && json !== null ? JSON.parse(json) : []
+  );
+}
+
+/**
+ * Lists the members of `deletions`, and the digests of both. Omits members that are
+ * deletions themselves: each is purged in its own time, with its own members.
+ */
+async function listRelatedKeys(
   store: RecordStore,
   userId: string,
   deletions: StoredRecord[]
 ): Promise<RecordKey[]> {
+  const tombstones = parseTransactions(deletions);
   const memberIds = [
-    ...new Set(
-      deletions
-        .filter(({ kind }) => kind === 'transaction')
-        .flatMap(
-          ({ json }) => (JSON.parse(json) as WireTransaction).memberIds ?? []
-        )
-    ),
+    ...new Set(tombstones.flatMap((tombstone) => tombstone.memberIds ?? [])),
   ];
   const members = await store.findRecords(userId, memberIds);
   const deletedKeys = new Set(
@@ -31,7 +40,11 @@ async function listMemberKeys(
       .filter((member) => member.json !== null && member.isDeleted)
       .map(formatRecordKey)
   );
-  return memberIds
+  const digestIds = [
+    ...tombstones,
+    ...parseTransactions(members).filter((member) => !isDeleted(member)),
+  ].flatMap(listPurgedDigestIds);
+  return [...new Set([...memberIds, ...digestIds])]
     .map((id): RecordKey => ({ kind: 'transaction', id }))
     .filter((key) => !deletedKeys.has(formatRecordKey(key)));
 }
@@ -42,14 +55,14 @@ async function purgeAccount(
   maxStamp: number
 ): Promise<void> {
   const deletions = await store.listDeletions(account.userId, maxStamp);
-  const memberKeys = await listMemberKeys(store, account.userId, deletions);
+  const relatedKeys = await listRelatedKeys(store, account.userId, deletions);
   const purgedThrough = deletions.reduce(
     (highest, { stamp }) => Math.max(highest, stamp),
     account.purgedThrough
   );
   await store.purgeRecords(
     account,
-    [...deletions, ...memberKeys],
+    [...deletions, ...relatedKeys],
     purgedThrough
   );
 }

@@ -24,6 +24,7 @@ import {
   assertNoLostWrites,
   createStaleEpochError,
 } from './epochs';
+import { findSightingsOfPurgedPayments } from './purgedPayments';
 import { resolveVersion } from './resolveVersion';
 import { validateRecords, type ValidatedRecords } from './validateRecords';
 
@@ -31,7 +32,8 @@ function planWrites<Wire extends WireRecord>(
   kind: RecordKind,
   { recordsById, refused }: ValidatedRecords<Wire>,
   storedRecords: (StoredRecord | PurgedRecord)[],
-  now: number
+  now: number,
+  purgedPaymentIds?: ReadonlySet<string>
 ): { outcome: PushOutcome<Wire>; writes: RecordWrite[] } {
   const storedById = new Map(
     storedRecords
@@ -47,7 +49,10 @@ function planWrites<Wire extends WireRecord>(
   const writes: RecordWrite[] = [];
   for (const pushed of recordsById.values()) {
     const stored = storedById.get(pushed.id);
-    if (stored?.json === null) {
+    if (
+      stored?.json === null ||
+      (!stored && purgedPaymentIds?.has(pushed.id))
+    ) {
       outcome.purged.push(pushed.id);
       continue;
     }
@@ -107,6 +112,11 @@ export async function pushRecords(
     ...transactions.recordsById.keys(),
     ...parties.recordsById.keys(),
   ];
+  const purgedPaymentIds = await findSightingsOfPurgedPayments(
+    store,
+    account,
+    transactions.recordsById.values()
+  );
 
   // Optimistic concurrency: a pass repeats only after another request has changed one of `ids`.
   for (;;) {
@@ -115,7 +125,8 @@ export async function pushRecords(
       'transaction',
       transactions,
       storedRecords,
-      now
+      now,
+      purgedPaymentIds
     );
     const partyPlan = planWrites('party', parties, storedRecords, now);
     // Parties are stamped first, so that a pull delivers them no later than their entries.

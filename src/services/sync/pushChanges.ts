@@ -24,6 +24,10 @@ async function applyOutcome<Wire extends WireRecord>(
   { accepted, superseded, purged }: PushOutcome<Wire>,
   now: number
 ): Promise<void> {
+  // First, because it depends on which records the server lacked before this push.
+  if (purged.length > 0) {
+    await table.removePurged(database, purged, now);
+  }
   const sentById = new Map(sent.map((record) => [record.id, record]));
   await markSynced(
     database,
@@ -48,9 +52,6 @@ async function applyOutcome<Wire extends WireRecord>(
       database,
       superseded.filter((record) => uneditedIds.has(record.id))
     );
-  }
-  if (purged.length > 0) {
-    await table.removePurged(database, purged, now);
   }
 }
 

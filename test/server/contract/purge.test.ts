@@ -52,6 +52,34 @@ describeContract('purge', (buildApi) => {
     }
   );
 
+  test.each([
+    ['the same reference', {}, 'purged'],
+    [
+      'a time a week earlier',
+      { occurredAt: START_TIME - 7 * DAY_MS },
+      'purged',
+    ],
+    [
+      'a time two weeks earlier',
+      { occurredAt: START_TIME - 14 * DAY_MS },
+      'accepted',
+    ],
+    ['another amount', { amountPaise: 700 }, 'accepted'],
+    ['another reference', { upiRef: '621845309713' }, 'accepted'],
+  ] as const)(
+    'after a purge, a new sighting with %s (%j) is %s',
+    async (_description, fields, outcome) => {
+      const upiRef = '621845309712';
+      const member = buildTransaction({ upiRef });
+      await pushTransactions(member, buildDeletion(member));
+      await api.purgeAfter(31 * DAY_MS);
+      const sighting = buildTransaction({ upiRef, ...fields });
+      expect((await pushTransactions(sighting))[outcome]).toEqual([
+        sighting.id,
+      ]);
+    }
+  );
+
   test('a deletion takes its members and no other record', async () => {
     const member = buildTransaction();
     const unrelated = buildTransaction();
