@@ -91,7 +91,10 @@ export function createHealthMonitor(services: Services): HealthMonitor {
       detectorFault: detector.fault.getState(),
       isStarting: isStartPending || startTimer !== null,
     });
-    setState({ health: { ...status, ...report }, hasFailed: false });
+    const state = { health: { ...status, ...report }, hasFailed: false };
+    if (JSON.stringify(state) !== JSON.stringify(getState())) {
+      setState(state);
+    }
   }
 
   function refreshHealth(): Promise<void> {
