@@ -1,4 +1,5 @@
 import type { Services } from './createServices';
+import { refreshCachedGroups } from './detection/refreshCachedGroups';
 import { refreshReviewItems } from './review/refreshReviewItems';
 import type { Runtime } from './runtime';
 
@@ -43,5 +44,6 @@ export function runForegroundTask(runtime: Runtime): Promise<void> {
     (services) => refreshReviewItems(services, services.parseEvent),
     ({ smsImporter }) => smsImporter.importAfterGap(),
     ({ voices }) => voices.refreshVoices(),
+    ({ store }) => refreshCachedGroups(store),
   ]);
 }

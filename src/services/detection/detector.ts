@@ -17,6 +17,7 @@ import { isDiskFullError } from '../store/storeErrors';
 import { createSighting } from './createSighting';
 import { decodeEvent, getEventTime } from './incomingEvent';
 import { recordSightings } from './recordSightings';
+import { findUnheardPayment } from './unheardPayment';
 import { visitQueuedEvents } from './visitQueuedEvents';
 
 /** Why events are still waiting in the queue after the last run, or null. */
@@ -77,7 +78,7 @@ export function createDetector({
     }
   }
 
-  /** Returns the sighting to announce, if the event added a row. */
+  /** Returns the payment to announce, if the event added a row. */
   function storePayment(
     event: IncomingEvent,
     payment: ParsedPayment
@@ -85,8 +86,10 @@ export function createDetector({
     const now = device.clock.getTime();
     const sighting = createSighting(event, payment, deviceId, now);
     return journal.commitPayment(async (database) => {
-      const { addedCount } = await recordSightings(database, [sighting]);
-      return addedCount > 0 ? sighting : null;
+      const { addedCount, groups } = await recordSightings(database, [
+        sighting,
+      ]);
+      return addedCount > 0 ? findUnheardPayment(sighting, groups) : null;
     });
   }
 

@@ -7,7 +7,7 @@ import {
   IDENTITY_WINDOW_MS,
 } from '../grouping/matchRules';
 import { isSms } from '../grouping/sighting';
-import { saveTransactions } from '../store/saveTransactions';
+import { saveTransactions, type SaveResult } from '../store/saveTransactions';
 import type { Database } from '../store/store';
 import { selectTransactions } from '../store/transactionTable';
 import { linkToParties, unlinkEarlierPayments } from './automaticLinks';
@@ -21,11 +21,10 @@ export interface RecordResult {
 
 // Superset of the stored sightings that `isRedelivery` can accept, other than reposts.
 const REDELIVERY_CONDITION = `localId IN (
-  SELECT stored.localId FROM json_each(?) AS incoming
-  CROSS JOIN transactions AS stored INDEXED BY transactions_by_amount
-    ON stored.amountPaise = incoming.value ->> 0
-    AND stored.occurredAt BETWEEN incoming.value ->> 1 AND incoming.value ->> 2
-  WHERE stored.rawHash IN (SELECT value FROM json_each(?)))`;
+  SELECT localId FROM json_each(?) CROSS JOIN transactions ON upiRef = value COLLATE NOCASE
+  UNION ALL
+  SELECT localId FROM json_each(?) CROSS JOIN transactions INDEXED BY transactions_by_amount
+    ON amountPaise = value ->> 0 AND occurredAt = value ->> 1)`;
 
 /** True when `incoming` is the event behind `stored` again: a queue retry, a repost or a second import. */
 function isRedelivery(stored: Transaction, incoming: Transaction): boolean {
@@ -82,21 +81,13 @@ function findRedeliveryCandidates(
   database: Database,
   sightings: readonly Transaction[]
 ): Promise<Transaction[]> {
-  const windows = [
-    ...groupByKey(sightings, (sighting) => sighting.amountPaise),
-  ].map(([amountPaise, sameAmount]) => {
-    const times = sameAmount.map((sighting) => sighting.occurredAt);
-    const margin = sameAmount.some(isSms) ? IDENTITY_WINDOW_MS : 0;
-    return [
-      amountPaise,
-      Math.min(...times) - margin,
-      Math.max(...times) + margin,
-    ];
-  });
-  const hashes = sightings.map((sighting) => sighting.rawHash);
+  const references = sightings.flatMap((sighting) => sighting.upiRef ?? []);
+  const amountsAndTimes = sightings
+    .filter((sighting) => sighting.upiRef === null)
+    .map((sighting) => [sighting.amountPaise, sighting.occurredAt]);
   return selectTransactions(database, REDELIVERY_CONDITION, [
-    JSON.stringify(windows),
-    JSON.stringify(hashes),
+    JSON.stringify(references),
+    JSON.stringify(amountsAndTimes),
   ]);
 }
 
@@ -138,14 +129,14 @@ async function selectNewSightings(
 export async function recordSightings(
   database: Database,
   sightings: readonly Transaction[]
-): Promise<RecordResult> {
+): Promise<RecordResult & Pick<SaveResult, 'groups'>> {
   const newSightings = await selectNewSightings(database, sightings);
   if (newSightings.length === 0) {
-    return { addedCount: 0, mergedCount: 0 };
+    return { addedCount: 0, mergedCount: 0, groups: [] };
   }
   const records = await linkToParties(database, newSightings);
-  const { rowCountChange } = await saveTransactions(database, records);
+  const { rowCountChange, groups } = await saveTransactions(database, records);
   await unlinkEarlierPayments(database, records);
   const addedCount = Math.max(rowCountChange, 0);
-  return { addedCount, mergedCount: newSightings.length - addedCount };
+  return { addedCount, mergedCount: newSightings.length - addedCount, groups };
 }

@@ -1,93 +1,74 @@
 import {
-  findMaximum,
   findMinimum,
   groupByKey,
   type NonEmptyArray,
 } from '../../utils/collections';
-import { buildClusters, type Cluster, type Clustering } from './clusters';
+import { buildClusters, type Cluster } from './clusters';
 import {
   getEarliestMatchTime,
+  getPayerKey,
   MatchScore,
   scoreOtherPhone,
   scoreRepeat,
-  scoreSmsPairing,
 } from './matchRules';
 import {
-  compareByTime,
-  isNotification,
-  isSms,
-  type Sighting,
-} from './sighting';
+  createGroup,
+  listMembers,
+  mergeGroups,
+  type Group,
+  type Placement,
+  type Sides,
+} from './placements';
+import { compareByTime, type Sighting } from './sighting';
+import { applyChain, findBestChain, type PairingContext } from './smsPairing';
 
-interface Group<Item> {
+/** The sightings of one payment. */
+export interface SightingGroup<Item> extends Pick<Group<Item>, 'rearrangedAt'> {
+  /** In time order. */
   members: NonEmptyArray<Item>;
-  notifications: Item[];
-  messages: Item[];
-  latestTime: number;
 }
 
-/** Returns the cached group id of a cluster whose placement cannot have changed, otherwise null. */
-type CachedGroupLookup<Item> = (cluster: Cluster<Item>) => number | null;
-
-function createGroup<Item extends Sighting>(
-  members: NonEmptyArray<Item>
-): Group<Item> {
-  return {
-    members,
-    notifications: members.filter(isNotification),
-    messages: members.filter(isSms),
-    latestTime: findMaximum(members, (member) => member.occurredAt),
-  };
+export interface CachedGroup {
+  groupId: number;
+  rearrangedAt: number | null;
 }
 
-function findBestScore(
-  left: readonly Sighting[],
-  right: readonly Sighting[],
-  scorePair: (left: Sighting, right: Sighting) => number
-): number {
-  let bestScore: number = MatchScore.none;
-  for (const leftSighting of left) {
-    for (const rightSighting of right) {
-      bestScore = Math.max(bestScore, scorePair(leftSighting, rightSighting));
-    }
-  }
-  return bestScore;
+/** Returns the cached group of a cluster whose placement cannot have changed, otherwise null. */
+type CachedGroupLookup<Item> = (cluster: Cluster<Item>) => CachedGroup | null;
+
+interface PlacementContext<Item> extends PairingContext<Item> {
+  notificationsByPayer: Map<string, Placement<Item>[]>;
 }
 
-function scoreGroups(left: Group<Sighting>, right: Group<Sighting>): number {
-  if (left.notifications.length > 0 && right.notifications.length > 0) {
-    // Phones pair one to one: a second notification from a phone can only be a repeat.
-    const sharesDevice = left.notifications.some((member) =>
-      right.notifications.some((other) => member.deviceId === other.deviceId)
-    );
-    return findBestScore(
-      left.notifications,
-      right.notifications,
-      sharesDevice ? scoreRepeat : scoreOtherPhone
-    );
-  }
-  if (left.messages.length > 0 && right.messages.length > 0) {
-    return MatchScore.none;
-  }
-  return Math.max(
-    findBestScore(left.notifications, right.messages, scoreSmsPairing),
-    findBestScore(right.notifications, left.messages, scoreSmsPairing)
+function sharesPhone(left: Group<Sighting>, right: Group<Sighting>): boolean {
+  return left.notifications.some(({ sighting }) =>
+    right.notifications.some(
+      (other) => sighting.deviceId === other.sighting.deviceId
+    )
   );
 }
 
-/** Returns the best-scoring group for `candidate`; the oldest wins a tie. */
-function findBestGroup<Item extends Sighting>(
+/** Returns the group whose notification `candidate` repeats, on its own phone or another. The oldest wins a tie. */
+function findRepeatedGroup<Item extends Sighting>(
   candidate: Group<Item>,
-  groups: readonly Group<Item>[],
-  canMerge: Clustering<Item>['canMerge']
-): Group<Item> | undefined {
-  const earliestTime = findMinimum(candidate.members, getEarliestMatchTime);
-  let bestGroup: Group<Item> | undefined;
+  { notificationsByPayer, canMerge }: PlacementContext<Item>
+): Group<Item> | null {
+  let bestGroup: Group<Item> | null = null;
   let bestScore: number = MatchScore.none;
-  for (const group of groups) {
-    if (group.latestTime >= earliestTime) {
-      const score = scoreGroups(group, candidate);
-      if (score > bestScore && canMerge(group.members, candidate.members)) {
+  for (const { sighting: incoming } of candidate.notifications) {
+    const samePayer = notificationsByPayer.get(getPayerKey(incoming)) ?? [];
+    for (const { sighting, group } of samePayer) {
+      const isSamePhone = sighting.deviceId === incoming.deviceId;
+      const score = (isSamePhone ? scoreRepeat : scoreOtherPhone)(
+        sighting,
+        incoming
+      );
+      // Phones pair one to one: a second notification from a phone can only be a repeat.
+      if (
+        score > bestScore &&
+        (isSamePhone || !sharesPhone(group, candidate)) &&
+        canMerge(listMembers(group), listMembers(candidate))
+      ) {
         bestGroup = group;
         bestScore = score;
       }
@@ -96,38 +77,79 @@ function findBestGroup<Item extends Sighting>(
   return bestGroup;
 }
 
+function placeCluster<Item extends Sighting>(
+  candidate: Group<Item>,
+  time: number,
+  context: PlacementContext<Item>
+): void {
+  const repeatedGroup = findRepeatedGroup(candidate, context);
+  if (repeatedGroup) {
+    mergeGroups(repeatedGroup, candidate);
+  } else if (!candidate.isPairFixed) {
+    const lastMove = findBestChain(candidate, context);
+    if (lastMove) {
+      applyChain(candidate, lastMove, time);
+    }
+  }
+}
+
 /**
- * Groups detected sightings of one amount. Each cluster, in time order, joins an
- * earlier group or starts one. A placement therefore depends on earlier clusters
- * only, which lets `getCachedGroupId` stand in for the ones already placed.
+ * Groups detected sightings of one amount. Each cluster, in time order, joins an earlier
+ * group or starts one, and may rearrange earlier pairs. `getCachedGroup` can stand in for
+ * the clusters before a time, if none of their groups has been rearranged since that time.
  */
 export function groupSightingsOfAmount<Item extends Sighting>(
   sightings: readonly Item[],
-  getCachedGroupId: CachedGroupLookup<Item> = () => null
-): NonEmptyArray<Item>[] {
+  getCachedGroup: CachedGroupLookup<Item> = () => null
+): SightingGroup<Item>[] {
+  if (sightings.length < 2) {
+    return sightings.map((only) => ({ members: [only], rearrangedAt: null }));
+  }
   const { clusters, canMerge } = buildClusters(
     [...sightings].sort(compareByTime)
   );
-  const groups: Group<Item>[] = [];
+  const placed: Sides<Item> = { notifications: [], messages: [] };
+  const notificationsByPayer = new Map<string, Placement<Item>[]>();
   const groupByCachedId = new Map<number, Group<Item>>();
 
   for (const cluster of clusters) {
     const candidate = createGroup(cluster);
-    const cachedId = getCachedGroupId(cluster);
-    const group =
-      cachedId === null
-        ? findBestGroup(candidate, groups, canMerge)
-        : groupByCachedId.get(cachedId);
-    if (group) {
-      Object.assign(group, createGroup([...group.members, ...cluster]));
+    const cached = getCachedGroup(cluster);
+    const cachedGroup = cached && groupByCachedId.get(cached.groupId);
+    if (cachedGroup) {
+      mergeGroups(cachedGroup, candidate);
+    } else if (cached) {
+      candidate.rearrangedAt = cached.rearrangedAt;
+      groupByCachedId.set(cached.groupId, candidate);
     } else {
-      groups.push(candidate);
-      if (cachedId !== null) {
-        groupByCachedId.set(cachedId, candidate);
-      }
+      placeCluster(candidate, cluster[0].occurredAt, {
+        placed,
+        notificationsByPayer,
+        earliestTime: findMinimum(cluster, getEarliestMatchTime),
+        canMerge,
+      });
+    }
+    placed.notifications.push(...candidate.notifications);
+    placed.messages.push(...candidate.messages);
+    for (const placement of candidate.notifications) {
+      const payerKey = getPayerKey(placement.sighting);
+      const samePayer = notificationsByPayer.get(payerKey) ?? [];
+      samePayer.push(placement);
+      notificationsByPayer.set(payerKey, samePayer);
     }
   }
-  return groups.map((group) => group.members.sort(compareByTime));
+
+  return placed.notifications
+    .concat(placed.messages)
+    .filter(
+      (placement) =>
+        placement ===
+        (placement.group.notifications[0] ?? placement.group.messages[0])
+    )
+    .map(({ group }) => ({
+      members: listMembers(group).sort(compareByTime) as NonEmptyArray<Item>,
+      rearrangedAt: group.rearrangedAt,
+    }));
 }
 
 /** The definition of the owner's rows: a pure function of all records, in any order. */
@@ -143,7 +165,7 @@ export function groupSightings<Item extends Sighting>(
   return [
     ...manualEntries.map((entry): NonEmptyArray<Item> => [entry]),
     ...[...sightingsByAmount.values()].flatMap((sameAmount) =>
-      groupSightingsOfAmount(sameAmount)
+      groupSightingsOfAmount(sameAmount).map((group) => group.members)
     ),
   ];
 }

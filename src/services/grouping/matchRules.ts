@@ -4,6 +4,7 @@ import { createNameKey } from '../../utils/names';
 import {
   compareNames,
   getComparableWords,
+  hashInitials,
   type NameAgreement,
 } from './nameAgreement';
 import { getDetectedName, type Sighting } from './sighting';
@@ -18,13 +19,13 @@ const REPEAT_WINDOW_MS = 10 * SECOND_MS;
 /** How well two sightings of one amount match. The highest score wins. */
 export const MatchScore = {
   none: 0,
-  lateOtherPhone: 1,
-  offlineGapSms: 2,
-  lateNamedSms: 3,
-  timelySms: 4,
-  closeSms: 5,
-  timelyNamedSms: 6,
-  closeNamedSms: 7,
+  offlineGapSms: 1,
+  lateNamedSms: 2,
+  timelySms: 3,
+  closeSms: 4,
+  timelyNamedSms: 5,
+  closeNamedSms: 6,
+  lateOtherPhone: 7,
   timelyOtherPhone: 8,
   repeat: 9,
   repost: 10,
@@ -37,11 +38,16 @@ function getTimeDistance(left: Sighting, right: Sighting): number {
   return Math.abs(left.occurredAt - right.occurredAt);
 }
 
+export function getPayerKey(sighting: Sighting): string {
+  return getCachedNameKey(getDetectedName(sighting));
+}
+
 export function hasSamePayer(left: Sighting, right: Sighting): boolean {
-  return (
-    getCachedNameKey(getDetectedName(left)) ===
-    getCachedNameKey(getDetectedName(right))
-  );
+  return getPayerKey(left) === getPayerKey(right);
+}
+
+export function getPayerInitials(sighting: Sighting): number {
+  return hashInitials(getCachedWords(getDetectedName(sighting)));
 }
 
 export function comparePayers(left: Sighting, right: Sighting): NameAgreement {
@@ -117,11 +123,21 @@ export function scoreRepeat(left: Sighting, right: Sighting): number {
   return isRepeat ? score : MatchScore.none;
 }
 
+/** Returns the network's time of a sighting minus the phone's. */
+function getClockOffset({ sentAt, occurredAt }: Sighting): number {
+  return sentAt === null ? 0 : sentAt - occurredAt;
+}
+
 /** Scores two notifications from different phones. */
 export function scoreOtherPhone(left: Sighting, right: Sighting): number {
-  const distance = getTimeDistance(left, right);
+  const delay = right.occurredAt - left.occurredAt;
+  const distance = Math.min(
+    Math.abs(delay),
+    Math.abs(delay + getClockOffset(right) - getClockOffset(left))
+  );
   if (
     distance > LATE_WINDOW_MS ||
+    Math.abs(delay) > IDENTITY_WINDOW_MS ||
     left.upiApp !== right.upiApp ||
     !hasSamePayer(left, right)
   ) {
@@ -132,52 +148,102 @@ export function scoreOtherPhone(left: Sighting, right: Sighting): number {
     : MatchScore.lateOtherPhone;
 }
 
-/** The operator's clock can run ahead, so a later `sentAt` is ignored. */
-function getSentTime(sighting: Sighting): number {
-  return Math.min(sighting.sentAt ?? Infinity, sighting.occurredAt);
+/** The score of a notification and an SMS, by their timing and then by their names. */
+const SMS_SCORES = {
+  close: { agree: MatchScore.closeNamedSms, unknown: MatchScore.closeSms },
+  timely: { agree: MatchScore.timelyNamedSms, unknown: MatchScore.timelySms },
+  offlineGap: {
+    agree: MatchScore.lateNamedSms,
+    unknown: MatchScore.offlineGapSms,
+  },
+  late: { agree: MatchScore.lateNamedSms, unknown: MatchScore.none },
+} as const;
+
+function isInRange(value: number, minimum: number, maximum: number): boolean {
+  return value >= minimum && value <= maximum;
+}
+
+/** `clockOffset` is added to the times of `notification`. */
+function getSmsTiming(
+  notification: Sighting,
+  sms: Sighting,
+  clockOffset: number
+): keyof typeof SMS_SCORES | null {
+  const { occurredAt, offlineSince, deviceId } = notification;
+  const receivedDelay = sms.occurredAt - occurredAt - clockOffset;
+  let sentDelay = (sms.sentAt ?? sms.occurredAt) - occurredAt - clockOffset;
+  if (deviceId === sms.deviceId) {
+    // Both times are from one clock, and the operator's can run ahead of it.
+    sentDelay = Math.min(sentDelay, receivedDelay);
+  }
+  const distance = Math.min(Math.abs(receivedDelay), Math.abs(sentDelay));
+  if (distance <= PAIRING_WINDOW_MS) {
+    return distance <= CLOSE_WINDOW_MS ? 'close' : 'timely';
+  }
+  if (
+    offlineSince !== null &&
+    (isInRange(receivedDelay, offlineSince - occurredAt, 0) ||
+      isInRange(sentDelay, offlineSince - occurredAt, 0))
+  ) {
+    return 'offlineGap';
+  }
+  return isInRange(receivedDelay, 0, LATE_WINDOW_MS) ||
+    isInRange(sentDelay, 0, LATE_WINDOW_MS)
+    ? 'late'
+    : null;
+}
+
+function scoreSmsAtOffset(
+  notification: Sighting,
+  sms: Sighting,
+  clockOffset: number
+): number {
+  const timing = getSmsTiming(notification, sms, clockOffset);
+  if (timing === null) {
+    return MatchScore.none;
+  }
+  const agreement = comparePayers(notification, sms);
+  return agreement === 'disagree'
+    ? MatchScore.none
+    : SMS_SCORES[timing][agreement];
 }
 
 export function scoreSmsPairing(notification: Sighting, sms: Sighting): number {
   if (getTimeDistance(notification, sms) > IDENTITY_WINDOW_MS) {
     return MatchScore.none;
   }
-  const agreement = comparePayers(notification, sms);
-  if (agreement === 'disagree') {
-    return MatchScore.none;
-  }
-  const isNamed = agreement === 'agree';
-  const { occurredAt: postedAt, offlineSince } = notification;
-  const sentAt = getSentTime(sms);
-  const distance = Math.min(
-    Math.abs(sms.occurredAt - postedAt),
-    Math.abs(sentAt - postedAt)
-  );
-  if (distance <= CLOSE_WINDOW_MS) {
-    return isNamed ? MatchScore.closeNamedSms : MatchScore.closeSms;
-  }
-  if (distance <= PAIRING_WINDOW_MS) {
-    return isNamed ? MatchScore.timelyNamedSms : MatchScore.timelySms;
-  }
-  const isInOfflineGap =
-    offlineSince !== null &&
-    [sms.occurredAt, sentAt].some(
-      (time) => time >= offlineSince && time <= postedAt
-    );
-  if (isInOfflineGap) {
-    return isNamed ? MatchScore.lateNamedSms : MatchScore.offlineGapSms;
-  }
-  const delay = sms.occurredAt - postedAt;
-  return isNamed && delay > 0 && delay <= LATE_WINDOW_MS
-    ? MatchScore.lateNamedSms
-    : MatchScore.none;
+  const score = scoreSmsAtOffset(notification, sms, 0);
+  // The phone's own time still counts, because the server's clock can be the wrong one.
+  return notification.sentAt === null || notification.deviceId === sms.deviceId
+    ? score
+    : Math.max(
+        score,
+        scoreSmsAtOffset(notification, sms, getClockOffset(notification))
+      );
 }
 
-/** Returns the earliest `occurredAt` of a sighting that can score against `sighting`. */
+function getWindowStart(sighting: Sighting, windowMs: number): number {
+  const { occurredAt, offlineSince } = sighting;
+  const earliest =
+    Math.min(occurredAt - windowMs, offlineSince ?? Infinity) +
+    Math.min(getClockOffset(sighting), 0);
+  return Math.max(earliest, occurredAt - IDENTITY_WINDOW_MS);
+}
+
+/** No earlier sighting scores against `sighting` unless its `getLatestTime` reaches this time. */
 export function getEarliestMatchTime(sighting: Sighting): number {
-  const earliest = Math.min(
-    sighting.occurredAt - LATE_WINDOW_MS,
-    sighting.offlineSince ?? Infinity,
-    getSentTime(sighting) - PAIRING_WINDOW_MS
+  return getWindowStart(sighting, LATE_WINDOW_MS);
+}
+
+/** As `getEarliestMatchTime`, for a notification and an SMS whose names do not agree. */
+export function getEarliestTimelyTime(sighting: Sighting): number {
+  return getWindowStart(sighting, PAIRING_WINDOW_MS);
+}
+
+/** Returns the later of the two times at which `sighting` is matched. */
+export function getLatestTime({ occurredAt, sentAt }: Sighting): number {
+  return Math.min(
+    Math.max(occurredAt, sentAt ?? occurredAt),
+    occurredAt + IDENTITY_WINDOW_MS
   );
-  return Math.max(earliest, sighting.occurredAt - IDENTITY_WINDOW_MS);
 }

@@ -53,3 +53,16 @@ export function compareNames(
     ? 'agree'
     : 'disagree';
 }
+
+/* eslint-disable no-bitwise -- a bit set */
+
+/** Returns the set of the first letters of `words`, modulo 32. */
+export function hashInitials(words: readonly string[]): number {
+  return words.reduce((bits, word) => bits | (1 << word.charCodeAt(0)), 0);
+}
+
+/** A quick necessary condition for agreement: one name has every initial of the other. */
+export function canInitialsAgree(left: number, right: number): boolean {
+  const common = left & right;
+  return common !== 0 && (common === left || common === right);
+}

@@ -5,10 +5,14 @@ import {
   type NonEmptyArray,
 } from '../../utils/collections';
 import { HOUR_MS } from '../../utils/durations';
-import { hasSameIdentifier } from '../grouping/clusters';
+import {
+  findFirstAffectedTime,
+  findLastAffectedTime,
+} from '../grouping/affectedTimes';
 import { groupSightingsOfAmount } from '../grouping/groupSightings';
 import {
   getEarliestMatchTime,
+  getLatestTime,
   IDENTITY_WINDOW_MS,
   LATE_WINDOW_MS,
 } from '../grouping/matchRules';
@@ -34,13 +38,15 @@ const CONTEXT_CONDITION = `source <> 'manual' AND groupId IN (
   WITH task AS MATERIALIZED (
     SELECT value ->> 0 AS amountPaise, value ->> 1 AS fromTime, value ->> 2 AS toTime FROM jsonb_each(?))
   SELECT groupId FROM task CROSS JOIN transactions INDEXED BY transactions_by_amount USING (amountPaise)
-  WHERE occurredAt BETWEEN fromTime AND toTime
+  WHERE occurredAt BETWEEN fromTime - ${HOUR_MS} AND toTime + ${HOUR_MS}
+    AND (occurredAt BETWEEN fromTime AND toTime OR sentAt BETWEEN fromTime AND toTime)
   UNION ALL
   SELECT groupId FROM task CROSS JOIN transactions INDEXED BY transactions_far_reaching USING (amountPaise)
   WHERE ${IS_FAR_REACHING}
     AND occurredAt BETWEEN fromTime - ${IDENTITY_WINDOW_MS} AND toTime + ${IDENTITY_WINDOW_MS}
     AND (memberIds IS NOT NULL
-      OR ((occurredAt >= fromTime OR sentAt >= fromTime) AND (offlineSince <= toTime OR sentAt <= toTime)))
+      OR ((occurredAt >= fromTime OR sentAt >= fromTime)
+        AND (sentAt <= toTime OR offlineSince + min(coalesce(sentAt - occurredAt, 0), 0) <= toTime)))
   UNION ALL
   SELECT groupId FROM (
     SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON upiRef = value COLLATE NOCASE
@@ -49,8 +55,6 @@ const CONTEXT_CONDITION = `source <> 'manual' AND groupId IN (
     UNION ALL
     SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON transactions.id = value)
   WHERE occurredAt BETWEEN ? AND ?)`;
-
-const getTime = (sighting: StoredTransaction) => sighting.occurredAt;
 
 function createTask(
   changed: StoredGroup,
@@ -82,32 +86,6 @@ async function loadContext(
   return groupByKey(stored, (sighting) => sighting.amountPaise);
 }
 
-/** Returns the time before which no cluster gains, loses or changes a member. */
-function findFirstAffectedTime(
-  changed: StoredGroup,
-  stored: readonly StoredTransaction[]
-): number {
-  const firstChangeTime = findMinimum(changed, getTime);
-  const relatedIds = new Set(
-    changed.flatMap(({ id, memberIds, separatedIds }) => [
-      id,
-      ...(memberIds ?? []),
-      ...(separatedIds ?? []),
-    ])
-  );
-  const isRelated = (sighting: StoredTransaction) =>
-    relatedIds.has(sighting.id) ||
-    sighting.memberIds?.some((id) => relatedIds.has(id)) ||
-    changed.some((other) => hasSameIdentifier(sighting, other));
-  const relatedGroupIds = new Set(
-    stored.filter(isRelated).map((sighting) => sighting.groupId)
-  );
-  const relatedMembers = stored.filter((sighting) =>
-    relatedGroupIds.has(sighting.groupId)
-  );
-  return Math.min(firstChangeTime, findMinimum(relatedMembers, getTime));
-}
-
 /** Returns the groups that differ from the cache, or a wider task when `stored` is too narrow to tell. */
 function runTask(
   task: RegroupTask,
@@ -122,13 +100,15 @@ function runTask(
   const cachedGroups = groupByKey(stored, (sighting) => sighting.groupId);
 
   const changedGroups = groupSightingsOfAmount(sightings, ([first]) =>
-    first.occurredAt < firstAffectedTime ? first.groupId : null
+    first.occurredAt < firstAffectedTime ? first : null
   ).filter(
-    (members) =>
-      cachedGroups.get(members[0].groupId)?.length !== members.length ||
+    ({ members, members: [first], rearrangedAt }) =>
+      cachedGroups.get(first.groupId)?.length !== members.length ||
+      // Beyond the window, the sightings that rearranged a group are not loaded.
+      (first.rearrangedAt !== rearrangedAt && first.occurredAt <= task.to) ||
       members.some(
         (member) =>
-          changedIds.has(member.id) || member.groupId !== members[0].groupId
+          changedIds.has(member.id) || member.groupId !== first.groupId
       )
   );
 
@@ -136,8 +116,7 @@ function runTask(
     (sighting) => sighting.occurredAt >= firstAffectedTime
   );
   const earliestTime = findMinimum(regrouped, getEarliestMatchTime);
-  const latestTime =
-    findMaximum(changedGroups.flat(), getTime) + LATE_WINDOW_MS;
+  const latestTime = findLastAffectedTime(changedGroups, regrouped);
   if (earliestTime < task.from || latestTime > task.to) {
     return createTask(
       task.changed,
@@ -145,7 +124,12 @@ function runTask(
       Math.max(latestTime, task.to)
     );
   }
-  return changedGroups;
+  return changedGroups.map(({ members, rearrangedAt }) => {
+    for (const member of members) {
+      member.rearrangedAt = rearrangedAt;
+    }
+    return members;
+  });
 }
 
 /**
@@ -163,7 +147,7 @@ export async function findChangedGroups(
     createTask(
       sameAmount,
       findMinimum(sameAmount, getEarliestMatchTime),
-      findMaximum(sameAmount, getTime) + LATE_WINDOW_MS
+      findMaximum(sameAmount, getLatestTime) + LATE_WINDOW_MS
     )
   );
   while (tasks.length > 0) {

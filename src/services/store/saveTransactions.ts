@@ -17,6 +17,8 @@ import {
 export interface SaveResult {
   /** Visible rows after the save minus visible rows before it. */
   rowCountChange: number;
+  /** The groups that were written, deleted ones included. */
+  groups: StoredGroup[];
 }
 
 const getGroupId = (members: StoredGroup) => members[0].localId;
@@ -39,7 +41,7 @@ export async function saveTransactions(
   records: readonly Transaction[]
 ): Promise<SaveResult> {
   if (records.length === 0) {
-    return { rowCountChange: 0 };
+    return { rowCountChange: 0, groups: [] };
   }
   const previousVersions = await findTransactionsByIds(
     database,
@@ -107,5 +109,5 @@ export async function saveTransactions(
     connection,
     rows.sort((left, right) => left.groupId - right.groupId)
   );
-  return { rowCountChange: rows.length - replacedRowCount };
+  return { rowCountChange: rows.length - replacedRowCount, groups };
 }

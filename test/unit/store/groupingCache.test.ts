@@ -34,7 +34,8 @@ const neighborOffsets = fc.uniqueArray(fc.constantFrom(-3, -2, -1, 1, 2, 3), {
 });
 
 const sightingArbitrary = fc.record({
-  gapMs: durationArbitrary,
+  // Mostly short, so that sightings compete for partners.
+  gapMs: fc.oneof(durationArbitrary, fc.constantFrom(30_000, 3 * MINUTE_MS)),
   source: fc.constantFrom('notification', 'sms'),
   amountPaise: fc.constantFrom(1000, 1000, 1000, 2000),
   partyName: fc.constantFrom('', 'Ravi Kumar', 'RAVI K', 'Meena'),
@@ -42,6 +43,12 @@ const sightingArbitrary = fc.record({
   reference: fc.integer({ min: 1, max: 8 }),
   key: fc.option(fc.integer({ min: 1, max: 3 })),
   delayMs: optionalDuration,
+  clockOffsetMs: fc.option(
+    fc
+      .tuple(durationArbitrary, fc.constantFrom(-1, 1))
+      .map(([duration, sign]) => duration * sign),
+    { freq: 2 }
+  ),
   saveOrder: fc.nat(),
   action: fc.option(
     fc.record({
@@ -68,20 +75,28 @@ function buildWrites(specifications) {
         reference,
         key,
         delayMs,
+        clockOffsetMs,
       },
       index
     ) => {
       occurredAt += gapMs;
       const earlierTime = delayMs === null ? null : occurredAt - delayMs;
+      const serverTime =
+        clockOffsetMs === null ? null : occurredAt + clockOffsetMs;
       const sourceFields =
         source === 'sms'
-          ? { upiApp: 'bank', upiRef: `ref${reference}`, sentAt: earlierTime }
+          ? {
+              upiApp: 'bank',
+              upiRef: `ref${reference}`,
+              sentAt: earlierTime ?? serverTime,
+            }
           : {
               upiApp: 'phonepe',
               upiRef: reference <= 2 ? `ref${reference}` : null,
               notificationKey: key && `key${key}`,
               notificationWhen: key,
               offlineSince: earlierTime,
+              sentAt: serverTime,
             };
       return createTransaction(
         {

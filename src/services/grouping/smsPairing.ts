@@ -1,0 +1,107 @@
+import type { Clustering } from './clusters';
+import { getPairWeight, listLinks } from './links';
+import {
+  createEmptyGroup,
+  listSightings,
+  setSide,
+  type Group,
+  type SideName,
+  type Sides,
+} from './placements';
+import type { Sighting } from './sighting';
+
+/** Bounds the work for one sighting. Pairing is optimal for up to one payment more than this. */
+const MAX_DISPLACEMENTS = 3;
+
+export interface PairingContext<Item> {
+  /** The sightings that precede the new one, oldest first. */
+  placed: Sides<Item>;
+  /** Sightings before this time are no candidates. */
+  earliestTime: number;
+  canMerge: Clustering<Item>['canMerge'];
+}
+
+/** One step of a chain: what the previous step displaced enters `group`, and displaces its own source there. */
+export interface Move<Item> {
+  group: Group<Item>;
+  /** The change in the pairs' total weight if the chain ends here. */
+  gain: number;
+  /** Null for the first step, whose `group` is the new sighting's own. */
+  previous: Move<Item> | null;
+}
+
+function getSide(group: Group<Sighting>): SideName {
+  return group.messages.length > 0 ? 'messages' : 'notifications';
+}
+
+function isInChain<Item>(move: Move<Item> | null, group: Group<Item>): boolean {
+  return move !== null && (move.group === group || isInChain(move.previous, group));
+}
+
+/**
+ * Finds the chain of moves that gains the most by pairing `candidate`, which holds sightings of one
+ * source: an alternating path of a weighted matching. The shortest wins a tie, then the oldest partner.
+ */
+export function findBestChain<Item extends Sighting>(
+  candidate: Group<Item>,
+  { placed, earliestTime, canMerge }: PairingContext<Item>
+): Move<Item> | null {
+  const side = getSide(candidate);
+  const partnerSide = side === 'messages' ? 'notifications' : 'messages';
+  const gainByGroup = new Map<Group<Item>, number>();
+  let bestMove: Move<Item> = { group: candidate, gain: 0, previous: null };
+  let moves = [bestMove];
+
+  for (let depth = 0; depth <= MAX_DISPLACEMENTS && moves.length > 0; depth++) {
+    const nextMoves = new Map<Group<Item>, Move<Item>>();
+    for (const previous of moves) {
+      const displaced = previous.group[side];
+      for (const placement of displaced) {
+        for (const { partner, weight } of listLinks(placement, placed[partnerSide])) {
+          const { group } = partner;
+          // The earlier pairs are already the best, so the rest of a chain never adds to its gain.
+          if (
+            previous.gain + weight <= bestMove.gain ||
+            partner.latestTime < earliestTime ||
+            group.isPairFixed
+          ) {
+            continue;
+          }
+          group.pairWeight ??= getPairWeight(group);
+          const gain = previous.gain + weight - group.pairWeight;
+          if (
+            gain > (gainByGroup.get(group) ?? -Infinity) &&
+            !isInChain(previous, group) &&
+            canMerge(listSightings(displaced), listSightings(group[partnerSide]))
+          ) {
+            const move = { group, gain, previous };
+            gainByGroup.set(group, gain);
+            nextMoves.set(group, move);
+            bestMove = gain > bestMove.gain ? move : bestMove;
+          }
+        }
+      }
+    }
+    moves = [...nextMoves.values()];
+  }
+  return bestMove.previous && bestMove;
+}
+
+/** Makes the moves that end with `lastMove`. What that one displaces becomes a group of its own. */
+export function applyChain<Item extends Sighting>(
+  candidate: Group<Item>,
+  lastMove: Move<Item>,
+  time: number
+): void {
+  const side = getSide(candidate);
+  const displaced = lastMove.group[side];
+  const isRearranged =
+    displaced.length > 0 || lastMove.previous?.group !== candidate;
+  setSide({ ...createEmptyGroup<Item>(), rearrangedAt: time }, side, displaced);
+  for (let move = lastMove; move.previous; move = move.previous) {
+    setSide(move.group, side, move.previous.group[side]);
+    if (isRearranged) {
+      move.group.rearrangedAt = time;
+    }
+  }
+}
