@@ -53,6 +53,7 @@ export interface TransactionRecord {
   /** True when this key and `when` had already carried another amount or payer. */
   isKeyReused: boolean;
   offlineSince: number | null;
+  /** The operator's time of an SMS. Otherwise the server's time of a sighting whose phone had a wrong clock. */
   sentAt: number | null;
   /** The row's other sightings at the owner's last action; null before any action. */
   memberIds: string[] | null;

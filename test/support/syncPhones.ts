@@ -32,6 +32,9 @@ export async function startSyncServer(pullPageSize = 5) {
     pullPageSize,
     codesPerAddressPerHour: Infinity,
   });
+  app.server.prependListener('request', (_request, response) =>
+    response.setHeader('Date', new Date(time).toUTCString())
+  );
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),
     getTime,

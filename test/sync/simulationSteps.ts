@@ -61,19 +61,24 @@ const receivePayment: Step = async (simulation, phone) => {
     (other) => other === phone || random.nextFraction() < 0.4
   );
   const smsPhones = phones.filter(() => random.nextFraction() < 0.4);
-  // Sightings whose clocks are a day apart can be matched by their reference only.
-  const haveOneClock = [...notifiedPhones, ...smsPhones].every(
+  const sightingPhones = [...new Set([...notifiedPhones, ...smsPhones])];
+  const haveOneClock = sightingPhones.every(
     (other) => other.conditions.clockOffsetMs === phone.conditions.clockOffsetMs
   );
+  // Sightings whose clocks are a day apart need a reference, or a sync before those clocks change.
+  const isSyncedAtOnce = !haveOneClock && random.nextFraction() < 0.5;
   for (const notified of notifiedPhones) {
     await notified.recordPayment({
       amountPaise,
-      upiRef: haveOneClock ? null : upiRef,
+      upiRef: haveOneClock || isSyncedAtOnce ? null : upiRef,
     });
     server.advanceTime(random.nextInteger(20 * SECOND_MS));
   }
   for (const smsPhone of smsPhones) {
     await smsPhone.recordPayment({ amountPaise, upiRef, upiApp: 'bank' });
+  }
+  for (const sightingPhone of isSyncedAtOnce ? sightingPhones : []) {
+    await syncWithConsent(sightingPhone);
   }
 };
 

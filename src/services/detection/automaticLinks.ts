@@ -7,7 +7,7 @@ import { selectTransactions } from '../store/transactionTable';
 
 const EARLIER_PAYMENT_CONDITION = `id IN (SELECT value FROM json_each(?))
   AND (SELECT createdAt FROM parties WHERE parties.id = transactions.partyId) > (
-    SELECT min(min(occurredAt, coalesce(sentAt, occurredAt)))
+    SELECT min(iif(source = 'sms' AND sentAt < occurredAt, sentAt, occurredAt))
     FROM transactions AS member WHERE member.groupId = transactions.groupId)`;
 
 /** Links each sighting to the one party that has its payer's name, if that party is not newer. */

@@ -49,6 +49,8 @@ export interface SessionApi {
   pushChanges(request: PushRequest): Promise<PushReply>;
   wipeCloudCopy(): Promise<void>;
   endSession(): Promise<void>;
+  /** Returns the last reply's `Date` minus this phone's time. */
+  getClockOffset(): number;
 }
 
 export interface ApiClient {
@@ -71,6 +73,7 @@ export function createApiClient({
   encodeGzipBody,
 }: Device): ApiClient {
   const isClockWrong = createObservable(false);
+  let clockOffsetMs = 0;
 
   async function sendRequest<Reply>(
     config: AxiosRequestConfig & { url: string }
@@ -87,9 +90,9 @@ export function createApiClient({
         responseType: 'json',
         transitional: { silentJSONParsing: false },
       });
-      const clockSkewMs =
-        Date.parse(String(response.headers.date)) - clock.getTime();
-      isClockWrong.setState(Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS);
+      clockOffsetMs =
+        Date.parse(String(response.headers.date)) - clock.getTime() || 0;
+      isClockWrong.setState(Math.abs(clockOffsetMs) > MAX_CLOCK_SKEW_MS);
       return response.data;
     } catch (error) {
       throw new ApiError(
@@ -131,6 +134,7 @@ export function createApiClient({
             signal,
           });
         },
+        getClockOffset: () => clockOffsetMs,
         wipeCloudCopy: () =>
           sendRequest({
             method: 'delete',

@@ -3,6 +3,7 @@ import type { Store } from '../store/store';
 import { ApiError, type SessionApi } from './apiClient';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { stampUnsentSightings } from './serverTime';
 import {
   readSyncCursor,
   writeSyncCursor,
@@ -51,6 +52,7 @@ export async function runSync(
 
   async function exchangeChanges(cursor: SyncCursor): Promise<null> {
     const pulledCursor = await pullChanges(core, api, cursor, reportProgress);
+    await stampUnsentSightings(core, api.getClockOffset());
     await store.write(
       async (database) => {
         await alignTombstones(database);
