@@ -22,17 +22,19 @@ export async function openNodeDatabase(
 ): Promise<SqlConnection> {
   const database = new SqliteDatabase(databasePath);
   const getStatement = memoizeByString((sql) =>
-    database.prepare<[SqlValue[]], SqlValue>(sql)
+    database.prepare<SqlValue[], SqlValue>(sql)
   );
   let checkpointWorker: Worker | undefined;
   return {
     queryRows: async (sql, params = []) =>
       database.prepare<[SqlValue[]], SqlValue[]>(sql).raw().all(params),
     queryValue: async (sql, params = []) =>
-      getStatement(sql).pluck().get(params) ?? null,
+      getStatement(sql)
+        .pluck()
+        .get(...params) ?? null,
     async runStatement(sql, params) {
       if (params) {
-        getStatement(sql).run(params);
+        getStatement(sql).run(...params);
       } else {
         database.exec(sql);
       }

@@ -9,7 +9,14 @@ export async function listAllRows(store: Store) {
   const rows = await store.read(({ connection }) =>
     rowCodec.selectRecords(connection, 'true ORDER BY occurredAt, id', [])
   );
-  return rows.map(({ groupId: _groupId, nameKey: _nameKey, ...row }) => row);
+  return rows.map(
+    ({
+      groupId: _groupId,
+      nameKey: _nameKey,
+      referenceSuffix: _referenceSuffix,
+      ...row
+    }) => row
+  );
 }
 
 export function listAllTransactions(store: Store) {

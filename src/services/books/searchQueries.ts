@@ -29,7 +29,7 @@ export function buildNameCondition(terms: SearchTerms): SQL {
  */
 function buildReferenceQuery(reference: string): SQL {
   const bySuffix = sql`SELECT groupId FROM transaction_rows INDEXED BY rows_by_reference_suffix
-    WHERE upiRef IS NOT NULL AND lower(substr(upiRef, -4)) = substr(${reference}, -4)
+    WHERE referenceSuffix = substr(${reference}, -4)
       AND lower(substr(upiRef, ${-reference.length})) = ${reference}`;
   const byPrefix = sql`SELECT groupId FROM transactions INDEXED BY transactions_by_reference
     WHERE length(${reference}) >= 6 AND upiRef COLLATE NOCASE BETWEEN ${reference} AND ${`${reference}~`}`;

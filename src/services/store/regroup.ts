@@ -91,6 +91,9 @@ function runTask(
   task: RegroupTask,
   stored: readonly StoredTransaction[]
 ): StoredGroup[] | RegroupTask {
+  if (stored.length === 0 && task.changed.length === 1) {
+    return [task.changed];
+  }
   const changedIds = new Set(task.changed.map((sighting) => sighting.id));
   const sightings = [
     ...stored.filter((sighting) => !changedIds.has(sighting.id)),

@@ -28,6 +28,7 @@ function createStoredRow(members: StoredGroup): StoredRow {
   return Object.assign(row, {
     groupId: getGroupId(members),
     nameKey: createNameKey(row.partyName),
+    referenceSuffix: row.upiRef?.slice(-4).toLowerCase() ?? null,
   });
 }
 

@@ -89,8 +89,11 @@ export const transactions = sqliteTable(
 );
 
 /**
- * One row per group that is not deleted. Derived from `transactions`. Its triggers, reference
- * index and search summaries, which drizzle cannot express, are only in the migrations.
+ * One row per group that is not deleted. Derived from `transactions`. Its triggers and search
+ * summaries, which drizzle cannot express, are only in the migrations.
+ *
+ * Its indexes and triggers call no SQL function, and the sums have no NOT NULL: either would
+ * make SQLite copy every page that an insert touches to a statement journal, which takes 50% longer.
  */
 export const transactionRows = sqliteTable(
   'transaction_rows',
@@ -100,9 +103,14 @@ export const transactionRows = sqliteTable(
     ...createPaymentColumns(),
     pairing: text().$type<Pairing>().notNull(),
     nameKey: text().notNull(),
+    /** The last four characters of `upiRef`, in lower case. */
+    referenceSuffix: text(),
   },
   (table) => [
     index('rows_by_time').on(table.occurredAt),
+    index('rows_by_reference_suffix')
+      .on(table.referenceSuffix)
+      .where(sql`referenceSuffix is not null`),
     // These three cover the sums and searches that use them, which then never read the table.
     index('rows_by_name').on(
       table.nameKey,
@@ -141,8 +149,8 @@ export const dayTotals = sqliteTable(
     utcDay: integer().notNull(),
     direction: text().$type<Direction>().notNull(),
     upiApp: text().$type<UpiApp>().notNull(),
-    amountPaise: integer().notNull(),
-    rowCount: integer().notNull(),
+    amountPaise: integer(),
+    rowCount: integer(),
   },
   (table) => [
     primaryKey({ columns: [table.utcDay, table.direction, table.upiApp] }),
@@ -152,8 +160,8 @@ export const dayTotals = sqliteTable(
 /** Given minus received per party. Maintained by triggers. */
 export const partyBalances = sqliteTable('party_balances', {
   partyId: text().primaryKey(),
-  balancePaise: integer().notNull(),
-  rowCount: integer().notNull(),
+  balancePaise: integer(),
+  rowCount: integer(),
 });
 
 export const parties = sqliteTable('parties', {

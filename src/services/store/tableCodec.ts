@@ -44,9 +44,10 @@ export function createTableCodec<Entity extends Record<string, FieldValue>>(
   const columns = Object.values<Column>(columnsByName);
   const columnNames = columns.map((column) => column.name);
   const placeholders = `(${columns.map(() => '?').join()})`;
+  // A failure ends the transaction anyway, and OR ROLLBACK spares SQLite a statement journal.
   const inserts = RECORDS_PER_INSERT.map((recordCount) => ({
     recordCount,
-    sql: `INSERT INTO ${tableName} (${columnNames.join()}) VALUES ${Array(recordCount).fill(placeholders).join()}`,
+    sql: `INSERT OR ROLLBACK INTO ${tableName} (${columnNames.join()}) VALUES ${Array(recordCount).fill(placeholders).join()}`,
   }));
   // One JSON text crosses from native code once, and `JSON.parse` builds the records natively.
   const getSelectQuery = memoizeByString(

@@ -1,33 +1,50 @@
--- transactions_by_reference serves the same searches.
-DROP INDEX rows_by_reference_prefix;
+ALTER TABLE payer_totals RENAME TO old_payer_totals;
+--> statement-breakpoint
+-- category is 'upi', 'none' (cash) or 'creditGiven'. partyId is '' for rows that are not linked.
+CREATE TABLE payer_totals (
+  category text NOT NULL,
+  nameKey text NOT NULL,
+  partyId text NOT NULL,
+  amountPaise integer,
+  rowCount integer,
+  PRIMARY KEY (category, nameKey, partyId)
+) WITHOUT ROWID;
+--> statement-breakpoint
+INSERT INTO payer_totals SELECT * FROM old_payer_totals;
+--> statement-breakpoint
+DROP TABLE old_payer_totals;
 --> statement-breakpoint
 -- Like payer_totals, for a search within an app or a year. Here and in amount_counts, category
--- is the app or 'creditGiven'. A financial year starts on 1 April, Indian time.
+-- is the app or 'creditGiven'. A financial year starts on 1 April, Indian time. Its formula counts
+-- quarter days from 1 April 1968, and is exact until 2100.
 CREATE TABLE payer_year_totals (
   category text NOT NULL,
   financialYear integer NOT NULL,
   nameKey text NOT NULL,
   partyId text NOT NULL,
-  amountPaise integer NOT NULL,
-  rowCount integer NOT NULL,
+  amountPaise integer,
+  rowCount integer,
   PRIMARY KEY (category, financialYear, nameKey, partyId)
 ) WITHOUT ROWID;
 --> statement-breakpoint
 INSERT INTO payer_year_totals (category, financialYear, nameKey, partyId, amountPaise, rowCount)
   SELECT iif(direction = 'given', 'creditGiven', upiApp),
-    coalesce(strftime('%Y', occurredAt / 1000 + 19800, 'unixepoch', 'start of month', '-3 months'), 0) + 0,
+    1968 + ((occurredAt + 19800000) / 86400000 * 4 + 2563) / 1461,
     nameKey, coalesce(partyId, ''), sum(amountPaise), count(*)
   FROM transaction_rows GROUP BY 1, 2, 3, 4;
 --> statement-breakpoint
-DELETE FROM amount_counts;
+DROP TABLE amount_counts;
+--> statement-breakpoint
+CREATE TABLE amount_counts (
+  amountPaise integer NOT NULL,
+  category text NOT NULL,
+  rowCount integer,
+  PRIMARY KEY (amountPaise, category)
+) WITHOUT ROWID;
 --> statement-breakpoint
 INSERT INTO amount_counts (amountPaise, category, rowCount)
   SELECT amountPaise, iif(direction = 'given', 'creditGiven', upiApp), count(*)
   FROM transaction_rows GROUP BY 1, 2;
---> statement-breakpoint
-DROP TRIGGER rows_after_insert;
---> statement-breakpoint
-DROP TRIGGER rows_after_delete;
 --> statement-breakpoint
 -- transaction_rows is only inserted into and deleted from, so no UPDATE trigger is needed.
 CREATE TRIGGER rows_after_insert AFTER INSERT ON transaction_rows BEGIN
@@ -39,7 +56,7 @@ CREATE TRIGGER rows_after_insert AFTER INSERT ON transaction_rows BEGIN
     ON CONFLICT DO UPDATE SET amountPaise = amountPaise + excluded.amountPaise, rowCount = rowCount + 1;
   INSERT INTO payer_year_totals (category, financialYear, nameKey, partyId, amountPaise, rowCount)
     VALUES (iif(new.direction = 'given', 'creditGiven', new.upiApp),
-      coalesce(strftime('%Y', new.occurredAt / 1000 + 19800, 'unixepoch', 'start of month', '-3 months'), 0) + 0,
+      1968 + ((new.occurredAt + 19800000) / 86400000 * 4 + 2563) / 1461,
       new.nameKey, coalesce(new.partyId, ''), new.amountPaise, 1)
     ON CONFLICT DO UPDATE SET amountPaise = amountPaise + excluded.amountPaise, rowCount = rowCount + 1;
   INSERT INTO amount_counts (amountPaise, category, rowCount)
@@ -61,11 +78,11 @@ CREATE TRIGGER rows_after_delete AFTER DELETE ON transaction_rows BEGIN
     WHERE category IN ('upi', 'none', 'creditGiven') AND nameKey = old.nameKey AND partyId = coalesce(old.partyId, '') AND rowCount = 0;
   UPDATE payer_year_totals SET amountPaise = amountPaise - old.amountPaise, rowCount = rowCount - 1
     WHERE category = iif(old.direction = 'given', 'creditGiven', old.upiApp)
-      AND financialYear = coalesce(strftime('%Y', old.occurredAt / 1000 + 19800, 'unixepoch', 'start of month', '-3 months'), 0) + 0
+      AND financialYear = 1968 + ((old.occurredAt + 19800000) / 86400000 * 4 + 2563) / 1461
       AND nameKey = old.nameKey AND partyId = coalesce(old.partyId, '');
   DELETE FROM payer_year_totals
     WHERE category = iif(old.direction = 'given', 'creditGiven', old.upiApp)
-      AND financialYear = coalesce(strftime('%Y', old.occurredAt / 1000 + 19800, 'unixepoch', 'start of month', '-3 months'), 0) + 0
+      AND financialYear = 1968 + ((old.occurredAt + 19800000) / 86400000 * 4 + 2563) / 1461
       AND nameKey = old.nameKey AND partyId = coalesce(old.partyId, '') AND rowCount = 0;
   UPDATE amount_counts SET rowCount = rowCount - 1
     WHERE amountPaise = old.amountPaise AND category = iif(old.direction = 'given', 'creditGiven', old.upiApp);
