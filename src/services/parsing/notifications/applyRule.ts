@@ -17,7 +17,7 @@ export interface RuleMatch {
 
 // Case-sensitive: in lower case these words continue the app's sentence and are no part of a name.
 const SENTENCE_CONTINUES =
-  /[?%]| (?:could|but|if|when|once|customers)\b|\((?:[Pp]ending|[Ff]ailed|[Rr]e[fv]|[Tt]est|[Ss]ample|[Cc]ashback)/;
+  /[?%]| (?:customers|account)\b|\((?:[Pp]ending|[Ff]ailed|[Rr]e[fv]|[Tt]est|[Ss]ample|[Cc]ashback)/;
 const CHANNEL_OR_SHOP =
   / (?:(?:via|using|through) [^.]{1,24}|(?:at|to|on)(?: [A-Z\d]\S*)+)$/;
 const EARLIER_SENTENCE = compilePattern(

@@ -4,6 +4,7 @@ import type { NonEmptyArray } from '../../../utils/collections';
 import { findAmount } from '../findAmount';
 import { compilePattern, getCachedPattern } from '../patterns';
 import { createParseResult, IGNORED } from '../paymentFacts';
+import { INDIAN_CREDIT_VERB } from '../words/indianWords';
 import { INDIAN_RECEIVED } from './indianSentences';
 import { getTitlePattern, namesOtherSubject, removePayer } from './titles';
 
@@ -11,7 +12,9 @@ const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN = compilePattern(
   '\\b(?:received|credited|(?:paid|sent) you|to your bank|new payment|you got)\\b',
   INDIAN_RECEIVED,
-  'प्राप्त|जमा|প্রাপ্ত|પ્રાપ્ત|ਪ੍ਰਾਪਤ|ପ୍ରାପ୍ତ|அனுப்பியுள்ளார்|ಜಮೆ'
+  INDIAN_CREDIT_VERB,
+  // Punjabi and Odia, which no rule reads.
+  'ਪ੍ਰਾਪਤ|ପ୍ରାପ୍ତ'
 );
 const MONEY = /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|money|payment)\b|भुगतान/i;
 

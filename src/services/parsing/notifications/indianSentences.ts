@@ -95,7 +95,7 @@ function joinLanguages(role: keyof LanguageWords): string {
 export const INDIAN_RECEIVED = joinLanguages('received');
 const FROM = joinLanguages('from');
 // A count, as in "26 customers", makes the sentence a summary of the day.
-const NAME = `(?![^\\n@₹(]{0,24}(?<!\\S)\\d{1,5} (?:[^ -~]|grahak|customer|payment)\\S* ${FROM} )${PAYER}(?: \\(\\S{1,64}@[a-z]{1,24}\\))?`;
+const NAME = `(?![^\\n@₹(]{0,24}(?<!\\S)\\d{1,5} (?:[^ -~]|grahak|customer|payment)\\S* ${FROM} )${PAYER}(?: \\(\\S{1,64}@[a-z\\d.]{1,24}\\))?`;
 const CHANNEL_OR_TIME = `(?:(?:${APP_NAME}|\\d{1,2}:\\d\\d [ap]m) (?:पर|द्वारा|वर|par) )?`;
 
 export const INDIAN_SENTENCES = [

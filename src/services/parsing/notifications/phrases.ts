@@ -22,7 +22,7 @@ const ADDRESS = '[\\w.-]{1,64}@[a-z]{1,24}';
 const ACCOUNT_NUMBER =
   '(?: (?:no\\.?|ending(?: in| with)?))? ?[(-]? ?(?:\\d{0,2}[x*•.]+ ?)?\\d{2,6}\\)?';
 export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your [^\\n]{0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
-const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${ADDRESS}|(?:[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER})`;
+const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER})`;
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}| \\(${APP_NAME}\\)| (?:via|using) rupay credit card|\\nmode: ${APP_NAME}| at counter \\d{1,3}`;
 const TIME = `,? (?:today )?(?:at |on |(?=\\d\\d[/-]\\d\\d[/-]))(?:${MONTH} )?\\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|${MONTH})(?!\\d)){1,6}(?: ?[ap]m)?`;
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d.]{1,24}\\)';

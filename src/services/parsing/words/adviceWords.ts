@@ -10,7 +10,8 @@ export const ADVICE_START = compilePattern(
     `(?<=(?:^|[-,;)]) ?)(?:for|to)(?= [a-z].{0,80}\\b(?:${ADVICE_VERB})\\b)`,
     'for (?:any|more|help|queries|query|details|assistance|support|disputes?|feedback)|to (?:report|block|dispute|know|raise)',
     'you (?:can|may|are (?:requested|advised))|helpline|toll ?free',
-    ADVICE_VERB
+    // An imperative starts its clause.
+    `(?=(?:${ADVICE_VERB})\\b)(?<!\\b(?!please|pls|plz|kindly|now|and|or|just)[a-z]+ )[a-z]+`
   ),
   '\\bcall\\d|यदि|अगर|कृपया'
 );

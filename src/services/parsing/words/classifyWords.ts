@@ -1,13 +1,26 @@
 import { memoizeByString } from '../../../utils/memoize';
-import { ALERT_WORDS, BRAND_WORDS, NAME_WORDS } from './alertWords';
+import { compilePattern, joinWords } from '../patterns';
+import {
+  ALERT_WORDS,
+  BRAND_WORDS,
+  FUNCTION_WORDS,
+  NAME_WORDS,
+} from './alertWords';
 import { DENIAL, OTHER_RAIL, OTHER_SUBJECT } from './otherWords';
 
-type WordKind = 'alert' | 'brand' | 'otherCredit' | 'unknown';
+type WordKind = 'alert' | 'name' | 'otherCredit' | 'unknown';
 
 // Latin letters that touch a digit belong to a date or an account number, and `XX` is a mask.
 const WORD = /\b(?!x+\b)[a-z]{2,}\b|[\u0600-\u0963\u0970-\u0dff]+/gi;
 const JOINED_BALANCE_LABEL = /^(?:ac|avl|avbl|clr|curr|tot)bal$/;
-const BANK_OR_APP = /\b(?:bank|sfb|upi|qr|pay|app)\b/i;
+const JOINED_BANK_NAME = /.bank$/;
+const BANK_OR_APP = /\b(?:bank(?:ing)?|sfb|upi|qr|pay|app)\b/i;
+const CHANNEL_WORD = compilePattern(
+  joinWords(
+    'upi|unified|imps|neft|rtgs|vpa|mob|mb|onl|transfer|trf|tfr|payment|transaction|txn|credit|cr|deposit|clearing',
+    'scan|account|acct?|savings?|sb|ca|branch|customer|user|sender|payer|your?|us|ref|rrn|utr|no|success(?:ful)?'
+  )
+);
 
 export function hasOtherCreditWord(text: string): boolean {
   return DENIAL.test(text) || OTHER_SUBJECT.test(text) || OTHER_RAIL.test(text);
@@ -16,13 +29,17 @@ export function hasOtherCreditWord(text: string): boolean {
 const getWordKind = memoizeByString((word): WordKind => {
   const lowerCaseWord = word.toLowerCase();
   if (
+    BRAND_WORDS.has(lowerCaseWord) ||
+    NAME_WORDS.has(lowerCaseWord) ||
+    JOINED_BANK_NAME.test(lowerCaseWord)
+  ) {
+    return 'name';
+  }
+  if (
     ALERT_WORDS.has(lowerCaseWord) ||
     JOINED_BALANCE_LABEL.test(lowerCaseWord)
   ) {
     return 'alert';
-  }
-  if (BRAND_WORDS.has(lowerCaseWord) || lowerCaseWord.endsWith('bank')) {
-    return 'brand';
   }
   return hasOtherCreditWord(word) ? 'otherCredit' : 'unknown';
 });
@@ -36,7 +53,7 @@ function isBankingWord(word: string): boolean {
 export function listUnknownWords(text: string): string[] {
   return (text.match(WORD) ?? []).filter((word) => {
     const kind = getWordKind(word);
-    return kind !== 'alert' && kind !== 'brand';
+    return kind !== 'alert' && kind !== 'name';
   });
 }
 
@@ -47,10 +64,25 @@ export function isBankPhrase(text: string): boolean {
   );
 }
 
-/** True for a banking word in lower case or an Indian script. A name would capitalise it. */
+/** True for "Fund Transfer", but not for "HAPPY" or "MERCHANT", which are also people. */
+export function isChannelPhrase(text: string): boolean {
+  return (
+    isBankPhrase(text) &&
+    (CHANNEL_WORD.test(text) || text === text.toLowerCase())
+  );
+}
+
+/** True for a banking word in lower case or an Indian script. */
+export function isUncapitalisedBankWord(word: string): boolean {
+  return word === word.toLowerCase() && word !== 'and' && isBankPhrase(word);
+}
+
+/** True for a word that continues a sentence. In a name it would be capitalised, as a noun need not be. */
 export function isProseWord(word: string): boolean {
   return (
-    word === word.toLowerCase() && !NAME_WORDS.has(word) && isBankPhrase(word)
+    word === word.toLowerCase() &&
+    !word.includes('@') &&
+    (FUNCTION_WORDS.has(word) || DENIAL.test(word))
   );
 }
 

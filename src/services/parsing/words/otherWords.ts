@@ -39,14 +39,14 @@ export const DENIAL = compilePattern(
 export const OTHER_SUBJECT = compilePattern(
   joinWords(
     joinStems(
-      'instal?lment|repay|disburs|redeem|redemption|matur|subsid|subvention|recharg|verif|validat|remind'
+      'instal?lment|repay|borrow|disburs|redeem|redemption|maturit|matured|subsid|subvention|recharg|verif|validat|remind'
     ),
     '[a-z]*card(?:member|holder)?|cc|credit line|line of credit|pay ?later|loan|emi|bill|outstanding|dues?',
     '(?:avl|avbl|available)(?: credit)? (?:limit|lmt)|debit|purchase|initiated',
     'interest|int|dividend|pension|scholarship|wages|arrears|commission|payout|closure|proceeds|sweep|mdr|waiver',
-    '(?:fixed|recurring|term) deposit|fd|rd|ppf|nps|sip|sukanya|demat|trading|folio|policy|premium|insurance|claim|tax|tds|penalty',
+    '(?:fixed|recurring|term) deposit|fd|rd|ppf|nps|sip|samriddhi (?:a/c|account)|demat|trading|folio|policy|premium|insurance|claim|tax|tds|penalty',
     '(?:upi)?lite|top-?up|wallet|prepaid|fastag|cbdc|e-?rup(?:i|ee)|digital rupee|voucher|gift|offer|promo|prize|referral|standing instruction|pre-approved',
-    'mandate|autopay|(?:un)?blocked|ipo|lien|application|complaint|otp|statement|summary|test|sample|demo|penny|duplicate|correction'
+    'mandate|autopay|(?:un)?blocked|ipo|lien|application|complaint|otp|statement|summary|test|sample|demo|penny drop|duplicate|correction'
   ),
   'ब्याज|कार्ड|ऋण|लोन|सब्सिडी|वेतन|पेंशन|वॉलेट'
 );
@@ -56,7 +56,7 @@ export const OTHER_RAIL = compilePattern(
   '\\b(?:i\\.?m\\.?p\\.?s|n\\.?e\\.?f\\.?t|r\\.?t\\.?g\\.?s)',
   '\\b(?:n?ach|ecs|aeps|apbs?|dbt|pfms|swift|(?<!upi )remittance|che?q(?:ue)?|clg|cash|atm|cdm|bna|icd|(?<!upi )pos|inft?|tpt|ift|draft|mmid|visa|internal)(?:cr)?(?![a-z])',
   joinWords(
-    'subject to (?:clear(?:ing|ance)|reali[sz]ation)|(?:net|internet) ?banking'
+    'subject to (?:clear(?:ing|ance)|reali[sz]ation)|(?:net|internet) ?banking|immediate payment'
   ),
   'आईएमपीएस|एनईएफटी|नकद'
 );
@@ -70,11 +70,11 @@ export const HARMLESS_PHRASES = compileGlobalPattern(
     `(?:lien|uncleared)(?= (?:amt|amount|bal)?:? ?${CURRENCY})`,
     'dr(?=\\.? from|/cr)|dr(?<=bal.{1,24}\\d ?dr)|by debit(?: to| of)?(?! (?:to |of )?y?o?ur)',
     '(?:bill|invoice|order) (?:no|id|ref)|invoice(?= #?\\d)|by order of',
-    '(?:using|via|through) (?:a )?rupay(?: credit)? card',
+    '(?:using|via|through) (?:a )?rupay(?: credit)? card|rupay credit card(?= on upi\\))|settled(?= instantly)|(?:zero|no) (?:settlement )?(?:charges|fees)',
     'initiated(?= by)(?<=(?:credited|effected).{1,100})|initiated(?= by .{1,4} (?:is|was|has been) (?:completed|successful|credited))',
     // A request of the owner's that the payer has met.
     '(?:your|ur) (?:upi )?(?:collect |payment |money )?request(?: to)?(?=[^\\n]{0,60} (?:is|was|has been) (?:approved|accepted|paid)\\b)',
-    '(?:approved|accepted|paid) your (?:upi )?(?:collect |payment |money )?request(?: and paid)?',
+    '(?:approved|accepted|paid) (?:yo)?ur (?:upi )?(?:collect |payment |money )?request(?: and paid)?',
     '(?:accepted|paid)(?<=request.{0,80})'
   )
 );

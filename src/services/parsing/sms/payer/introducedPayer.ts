@@ -6,9 +6,11 @@ import {
 } from '../../patterns';
 import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
 import {
+  hasOtherCreditWord,
   isBankName,
   isBankPhrase,
-  isProseWord,
+  isChannelPhrase,
+  isUncapitalisedBankWord,
 } from '../../words/classifyWords';
 import {
   isAddress,
@@ -19,7 +21,7 @@ import {
 
 const ADDRESS_LABEL =
   '(?:vpa|upi[ -]?id|upi handle|(?:upi|virtual(?: payment)?) address)';
-const ROLE = '(?:sender|payer|payor|remitter)';
+const ROLE = '(?:sender|payer|payor|remitter|ordering party)';
 const PAYER_LABEL = joinAlternatives(
   'from(?<!(?:alert|update|message|greetings|news|wishes|year) from)|frm|fr|fm|b/o',
   '(by)(?<!bank by)',
@@ -29,7 +31,8 @@ const PAYER_LABEL = joinAlternatives(
   'name(?<=(?:[,.;\\n] ?|holder )name)(?= ?[:=-])',
   'request to(?! [a-z]+ )|bhejne wal[ae]|grahak(?<!priy[ae] grahak)(?=:)'
 );
-const HINDI_PAYER_LABEL = 'ग्राहक(?<!प्रिय ग्राहक)(?=:)|प्रेषक|भेजने वाल[ेा]|भुगतानकर्ता';
+const HINDI_PAYER_LABEL =
+  'ग्राहक(?<!प्रिय ग्राहक)(?=:)|प्रेषक|भेजने वाल[ेा](?: का नाम)?|भुगतानकर्ता';
 /** What may stand between the label and the payer. */
 const FILLER = joinAlternatives(
   `(?:the )?(?:${ADDRESS_LABEL}|(?:upi|phonepe|paytm|gpay|google pay|bhim) user|order of|${ROLE}|(?:your )?customer)[\\s:-]{1,3}`,
@@ -49,7 +52,7 @@ const ACCOUNT_OR_PHONE = compilePattern(
 );
 // "By" also introduces the amount and the channel.
 const AMOUNT_START = compilePattern(
-  `^(?:(?:an )?(?:amount|amt)(?: of)? )?${CURRENCY}[\\s.:]{0,3}(?:\\d|rs\\b)`
+  `^(?:(?:an )?(?:amount|amt)(?: of)? )?${CURRENCY}[\\s.:-]{0,3}(?:\\d|rs\\b)`
 );
 const NAME_WITH_AMOUNT =
   /^RS ?\d+ (?!(?:ON|FROM|BY|VIA|THRU|THROUGH|TOWARDS|FOR|IN|AT|DT|UPI|REF|RRN)\b)[A-Z\d]/;
@@ -63,9 +66,11 @@ const OWN_ACCOUNT_LENGTH = 48;
 /** True for "cash at a kiosk", "BHIM DLB UPI" and the "UCO" of "UCO-UPI". */
 function isChannelAfterBy(name: string, followingText: string): boolean {
   return (
-    /^[-/];?UPI/.test(followingText) ||
-    /^upi\b|\bupi$/i.test(name) ||
-    name.split(' ').some(isProseWord)
+    !followingText.startsWith(' thru UPI') &&
+    (/^[-/];?UPI/.test(followingText) ||
+      /^upi\b|\bupi$/i.test(name) ||
+      (isBankPhrase(name) && hasOtherCreditWord(name)) ||
+      name.split(' ').some(isUncapitalisedBankWord))
   );
 }
 
@@ -92,7 +97,7 @@ function readPayerAfter(leadIn: RegExpExecArray): PayerSpan | null {
   const isChannel =
     !hasAddress &&
     (CHANNEL_START.test(name) ||
-      isBankPhrase(name) ||
+      isChannelPhrase(name) ||
       isBankName(name) ||
       (byWord && isChannelAfterBy(name, candidate.slice(name.length))));
   return name === '' || isChannel

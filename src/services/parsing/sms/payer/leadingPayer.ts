@@ -5,15 +5,18 @@ import {
   joinAlternatives,
 } from '../../patterns';
 import { ACCOUNT, CURRENCY, NAME_ABBREVIATION } from '../../vocabulary';
-import { isBankPhrase, isProseWord } from '../../words/classifyWords';
+import {
+  isBankPhrase,
+  isUncapitalisedBankWord,
+} from '../../words/classifyWords';
 import { readPayer, type PayerSpan } from './payerName';
 
 const PAYMENT = `(?:you )?(?:(?:an? )?(?:upi )?(?:payment|transfer|amount|sum) of )?${CURRENCY}`;
 /** What follows a payer who is named first. */
 const LEAD_OUT = compileGlobalPattern(
   ` ${joinAlternatives(
-    `(?:has |have |just |successfully ){0,3}(?:sent|paid|transferred|remitted|made|deposited|(?<=(?:has|\\)) )credited) (?:${PAYMENT}|(?:it )?(?:to )?your |you\\b)`,
-    '(?:has )?(?:approved|accepted|paid|scanned) your ',
+    `(?:has |have |just |successfully ){0,3}(?:sent|paid|transferred|remitted|made|deposited|(?<=has )credited|credited(?=.{1,24} to your )) (?:${PAYMENT}|(?:it )?(?:to )?your |you\\b)`,
+    '(?:has )?(?:approved|accepted|paid|scanned) (?:yo)?ur ',
     `(?:a/c [x*\\d]+ )?(?:is )?debited(?=[.;,]| \\(| upi| rrn|.{0,32} and (?:credited to )?your )`,
     '(?:की (?:ओर|तरफ) से|के द्वारा|से|ने|द्वारा|कडून|यांच्याकडून|se|ne|dwara)[ .]'
   )}`
@@ -21,7 +24,7 @@ const LEAD_OUT = compileGlobalPattern(
 /** Matches everything before the name. */
 const BEFORE_NAME = compilePattern(
   `^(?:[^]*${joinAlternatives(
-    '[,:;!|\\n] ?| - |inform (?:you )?that ',
+    '[,:;!|\\n] ?| - |inform (?:you )?that |a/c of ',
     `\\.(?<!\\b${NAME_ABBREVIATION}\\.) `,
     '(?:\\d[-/:.,\\w]*\\d|[x*]\\d+|\\d(?= and | & ))\\.? (?:and |& |of )?'
   )})?(?:(?:your )?customer |sender |payer |vpa |aa?pko )?`
@@ -36,7 +39,7 @@ function readPayerBefore(text: string, endIndex: number): PayerSpan | null {
     .replace(BEFORE_NAME, '')
     .split(' ');
   const payerText = words
-    .slice(words.map(isProseWord).lastIndexOf(true) + 1)
+    .slice(words.map(isUncapitalisedBankWord).lastIndexOf(true) + 1)
     .join(' ');
   const { name } = readPayer(payerText);
   return name === '' || NOT_A_PAYER.test(payerText) || isBankPhrase(payerText)

@@ -28,7 +28,7 @@ const PUNCTUATION = [
   `\\.(?<!\\b${NAME_ABBREVIATION}\\.)(?: |$)`,
 ];
 const DATE = [
-  ` (?:(?:on|at|dt|dtd|dated?|time|val|value)[ .:]{1,2}){1,2}(?:(?:${MONTH}|[a-z]{3,6}day),? )?\\d`,
+  ` (?:on|at|dt|dtd|dated?|time|val|value)[ .:]{1,2}(?:(?:date|dt)[ .:]{1,2})?(?:(?:${MONTH}|[a-z]{3,6}day),? )?\\d`,
   ` \\d{1,4}(?:[-/:.]\\d\\d|[- ]?${MONTH}(?![a-z]))`,
 ];
 const CHANNEL = [
@@ -44,6 +44,7 @@ const LABELLED_VALUE = [
   `[ .-](?:(?:imps|neft|rtgs|bank|cust|npci|retrieval)[ -])?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
   `[ .](?:${BALANCE_LABEL}|amt|amount)[ .:-]{0,3}(?:is|\\(|in (?:your )?a/c|${CURRENCY}|\\d)`,
   '[ .](?:info|desc|narration|details|mode|type|status|date|dt|time|to|on|acc?t?|ref|rrn|upi|utr) ?[:-]',
+  ' (?:payee|payer|remitter|sender)(?: [a-z]{2,7})? ?:',
 ];
 const FOOTER = [
   '[ .](?:not (?:you|u)\\b|if not\\b|never share|do not\\b|call \\d|thank you)',
@@ -64,9 +65,12 @@ const SENTENCE_CONTINUES = new RegExp(
   ` ${joinAlternatives(
     'for (?:UPI|order|refund|reversal|failed)|(?:(?:of|for|with) )?(?:(?:Rs|INR)[. :]{0,2}|₹ ?)(?:\\d+|$)',
     'towards|against|debited|credited|received|deposited|today|successfully|just',
-    '(?:as|is|has|was|will|could)(?= )|and (?:is )?(?:credited|debited)|(?:and|of)$',
+    '(?:as|is|has|was|will|could)(?= )|(?:and|&) (?:is )?(?:credited|debited)|(?:and|of|&)$',
     '(?<=[A-Z]{4} )(?!and\\b)[a-z]{2,}'
   )}(?:\\b|$)`
+);
+const PROSE_AFTER_LOWER_CASE_NAME = compilePattern(
+  ` (?:(?:in|into|by|with|at) |${DENIAL.source})`
 );
 // A dot before this index ends a title or the first initials.
 const MIN_NAME_LENGTH = 6;
@@ -87,7 +91,7 @@ function removeNextSentence(name: string): string {
 /** After a capitalised name, lower-case words are the bank's if any is a banking word. */
 function removeProse(name: string): string {
   if (/^[a-z]/.test(name)) {
-    return cutAtPattern(name, DENIAL) || name;
+    return cutAtPattern(name, PROSE_AFTER_LOWER_CASE_NAME);
   }
   const capitalisedName = cutAtPattern(name, / [a-z]{2,}(?: |$)/);
   const hasProse =
@@ -99,5 +103,7 @@ function removeProse(name: string): string {
 /** Returns the length of the name that `text` starts with. */
 export function measureName(text: string): number {
   const name = cutAtPattern(cutAtPattern(text, NAME_END), SENTENCE_CONTINUES);
-  return removeProse(removeNextSentence(name)).length;
+  const { length } = removeProse(removeNextSentence(name));
+  // Banks print a missing surname as a dot, which ends no sentence.
+  return length > 0 && text.startsWith(' .', length - 1) ? length + 1 : length;
 }

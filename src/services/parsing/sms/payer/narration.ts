@@ -2,7 +2,7 @@ import { compilePattern, joinAlternatives } from '../../patterns';
 import { CURRENCY } from '../../vocabulary';
 import { hasCreditWord } from '../template/direction';
 import { isFreeText, isStatusCode, readFields } from './narrationFields';
-import { selectPayer } from './narrationPayer';
+import { selectPayer, type NarrationLayout } from './narrationPayer';
 
 /** A statement line quoted in an SMS, such as `UPI/CR/700811223344/ASHA RAO/SBIN/tea`. */
 export interface Narration {
@@ -16,7 +16,7 @@ export interface Narration {
 
 // Matches up to the reference. Case-sensitive and never after "VPA": an address can imitate the form.
 const NARRATION_START = new RegExp(
-  `UPI(?<![A-Z]UPI|VPA UPI)${joinAlternatives(
+  `UPI(?<![A-Z@]UPI|VPA UPI)${joinAlternatives(
     // Up to five fields with one separator.
     '(?:[A-Z]{2}|[ -]?(?:IN|INW|INWARD|CR|Cr|CREDIT|Credit|TRF|P2[APM]))? ?([-/:~*_|])((?:(?:(?!\\1)[^\\n]){0,60}\\1){0,5}?)(?: |[CR]|RRN[ :-]?)?',
     // `UPI 700811223344 ASHA RAO`
@@ -60,6 +60,19 @@ function listStatusCodes(leadingFields: string[], fields: string[]): string[] {
   return bankFields.filter(isStatusCode);
 }
 
+function getLayout(
+  start: string,
+  fields: string[],
+  isTextNextToReference: boolean
+): NarrationLayout {
+  if (fields.includes('P2V')) {
+    return 'addressThenName';
+  }
+  return CODE_BEFORE_PAYER.test(start) || !isTextNextToReference
+    ? 'payerFirst'
+    : 'unknown';
+}
+
 /** True when `text` has the verb and the amount, so that nothing after it is needed. */
 function statesCredit(text: string): boolean {
   return AMOUNT.test(text) && hasCreditWord(text);
@@ -79,13 +92,12 @@ export function findNarration(text: string): Narration | null {
 
   const fields = [...leadingFields, ...trailing.fields];
   const freeFields = fields.filter(isFreeText);
-  const startsWithPayer =
-    CODE_BEFORE_PAYER.test(start) || freeFields[0] !== trailing.fields[0];
+  const layout = getLayout(start, fields, freeFields[0] === trailing.fields[0]);
   const payerName = text.startsWith(BLANK_PAYER, referenceEnd)
     ? ''
-    : selectPayer(freeFields, startsWithPayer);
+    : selectPayer(freeFields, layout);
   const endsWithPayer =
-    startsWithPayer &&
+    layout !== 'unknown' &&
     payerName !== '' &&
     fields[fields.length - 1] === payerName;
   const mayHaveRemark = freeFields.length > 0 && !endsWithPayer;

@@ -7,18 +7,18 @@ const STATUS_CODE =
   /^(?:(?:[Cc]r|[Dd]r|CR|DR?|REF|REV|RVR?SL|RET|RTN|RRC|DRC|(?:CR)?ADJ|CREDIT|DEBIT|REVERSAL|RETURN|REFUND|Credit|Debit|Reversal|Refund)(?:[ _-]|$)){1,2}$/;
 // The payer's bank, as its IFSC or the first four letters of it.
 const IFSC =
-  /^(?:SBIN|ICIC|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|AUBL|BDBL|CIUB|CSBK|DBSS|DCBL|DLXB|ESFB|ESMF|FINO|HSBC|JAKA|JIOP|KARB|KLGB|KVBL|NSPB|PPIW|PSIB|RATN|SCBL|SRCB|TMBL|UJVN|[A-Z]{4}0[A-Z\d]{6})$/;
+  /^(?:SBIN|ICICI?|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|AUBL|BDBL|CIUB|CSBK|DBSS|DCBL|DLXB|ESFB|ESMF|FINO|HSBC|JAKA|JIOP|KARB|KLGB|KVBL|NSPB|PPIW|PSIB|RATN|SCBL|SRCB|TMBL|UJVN|[A-Z]{4}0[A-Z\d]{6})$/;
 const TIME_OR_NUMBER =
   /^[\dXx*][\dXx*:. -]*$|^[A-Za-z]{0,6}\d{6}\w*$|^\w{0,6} ?XX+\d+$/;
 const PAYER_LABEL =
-  /^ ?(?:(?:from|frm|fr|by|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
+  /^ ?(?:(?:from|frm|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
 // An app's default remark reads like the bank's prose, and is not.
 const APP_REMARK =
   /^(?:payment from ph(?:onepe)?|(?:paid via|sent using) [a-z ]{1,20})$/i;
 // These separate no fields: the slash of `M/S` and `S/O`, a hyphen or underscore in an address,
 // and the hyphen of a double surname.
 const INSIDE_FIELD =
-  '(?<!\\b[MSDWCB]/(?=[SsOo]\\b)|(?<![A-Z][a-z]*|\\d{12})[a-z\\d][-_](?=[a-z\\d._-]*@)| [A-Z][a-z]+-(?=[A-Z][a-z]+-))';
+  '(?<!\\b[MSDWCB]/(?=[SsOo]\\b)|(?<![A-Z][a-z]*|\\d{12}|XX\\d*)[a-z\\d][-_](?=[a-z\\d._-]*@)| [A-Z][a-z]+-(?=[A-Z][a-z]+[-.]))';
 
 const getSeparatorPattern = memoizeByString(
   (separators) => new RegExp(`[${separators}]${INSIDE_FIELD}`)

@@ -1,22 +1,27 @@
 import { compilePattern } from '../../patterns';
-import { isBankPhrase, listUnknownWords } from '../../words/classifyWords';
+import {
+  isBankPhrase,
+  isChannelPhrase,
+  listUnknownWords,
+} from '../../words/classifyWords';
 import { isAddress } from './payerName';
+
+export type NarrationLayout = 'payerFirst' | 'addressThenName' | 'unknown';
 
 const NOT_A_NAME = compilePattern(
   // What payment apps write when the payer leaves no remark.
-  '^(?:payment|paid|sent|pay to|no remarks?|na|null|ph|phonepe)(?: |$)',
+  '^(?:payment|paid|sent|pay to|no remarks?|na|null|ph|phonepe|verified (?:paytm )?merchant|collect request)(?: |$)',
   // The payer's bank, which may be cut short.
   'bank(?: of [a-z]+| ltd)?$|^(?:state ban|kotak mah)'
 );
 const TYPED_AMOUNT = /^(?:Rs|₹)[. ]*\d/;
-const CAPITALISED_NAME = /^[^a-z]+$|^\S+(?: [^a-z]\S*)+$/;
 
 function mayBeName(field: string): boolean {
   return !(
     isAddress(field) ||
     NOT_A_NAME.test(field) ||
     TYPED_AMOUNT.test(field) ||
-    (isBankPhrase(field) && listUnknownWords(field).length === 0)
+    (isChannelPhrase(field) && listUnknownWords(field).length === 0)
   );
 }
 
@@ -30,21 +35,17 @@ function isLowerCaseRemark(field: string): boolean {
 
 /**
  * Returns the payer's name, or else address, from a narration's first two free-text fields.
- * Unless `startsWithPayer`, a remark can stand first, and only its spelling tells it from a name.
+ * Where the layout is unknown, a remark can stand first, and only its spelling tells it from a name.
  */
 export function selectPayer(
   [first = '', second = '']: string[],
-  startsWithPayer: boolean
+  layout: NarrationLayout
 ): string {
-  if (mayBeName(first) && (startsWithPayer || !isLowerCaseRemark(first))) {
-    return first;
-  }
-  if (
-    mayBeName(second) &&
-    CAPITALISED_NAME.test(second) &&
-    listUnknownWords(second).length > 0
-  ) {
-    return second;
-  }
-  return [first, second].find(isAddress) ?? '';
+  const field =
+    layout === 'addressThenName' && isAddress(first) ? second : first;
+  const isName =
+    field !== '' &&
+    mayBeName(field) &&
+    !(layout === 'unknown' && isLowerCaseRemark(field));
+  return isName ? field : ([first, second].find(isAddress) ?? '');
 }

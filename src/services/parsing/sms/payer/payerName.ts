@@ -1,11 +1,11 @@
 import { cleanPayerName } from '../../paymentFacts';
-import { listUnknownWords } from '../../words/classifyWords';
+import { isProseWord, listUnknownWords } from '../../words/classifyWords';
 import { measureName } from './nameEnd';
 
 const LEADING_ADDRESS = /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?/i;
 // `ASHA RAO-asha@ybl` and `ASHA RAO asha-1@ybl`.
 const NAME_BEFORE_ADDRESS =
-  /^(?:([^@]* [^@ -]+(?:-[A-Z][A-Za-z]+)?|[A-Z][A-Za-z.]+|[^ -~]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
+  /^(?:([^@]* [^@ -]+(?:-[A-Z][A-Za-z]+)?|[A-Z][A-Za-z.']+|[^ -~]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
 // Some SMS gateways print the `@` of an address as `_`, `!` or `¡`.
 const DAMAGED_ADDRESS = /([a-z\d])[_!¡]([a-z]{2,12})$/;
 const ADDRESS_NAME_SEPARATOR = /^(?: ?\(|(?:[-/ ]| \/ )(?![a-z]))/;
@@ -39,7 +39,9 @@ function readNameAfterAddress(text: string): Payer | null {
   }
   const rest = ` ${text.slice(separator.length)}`;
   const name = rest.slice(1, measureName(rest));
-  return /\d\d|@|bank/i.test(name) || listUnknownWords(name).length === 0
+  return /\d\d|@|bank/i.test(name) ||
+    name.split(' ').some(isProseWord) ||
+    listUnknownWords(name).length === 0
     ? null
     : { name: cleanPayerName(name), length: separator.length + name.length };
 }

@@ -1,11 +1,11 @@
 import { compilePattern, joinWords } from '../../patterns';
 import { PAYER_NAME_MARK } from '../marks';
-import { hasOtherCreditWord } from '../../words/classifyWords';
+import { hasOtherCreditWord, isBankPhrase } from '../../words/classifyWords';
 import { STRONG_DENIAL } from '../../words/otherWords';
 import { isAddress } from './payerName';
 
 const PURPOSE = compilePattern(
-  `${joinWords('subsidy|pension|dividend|interest|payouts?|disburs[a-z]*|proceeds|pending|offer')}$`,
+  `${joinWords('subsidy|pension|dividend|interest|payouts?|disburs[a-z]*|proceeds|pending|offer|not')}$`,
   `(?:${STRONG_DENIAL.source})[ \\d]*$`,
   joinWords(
     'salary|^(?:[0-9]+ )?(?:customers|payers|payments|transactions|txns)'
@@ -35,12 +35,19 @@ export function readsAsPurpose(
   if (isAddress(payerName)) {
     return PURPOSE_ADDRESS.test(payerName);
   }
-  if (PURPOSE.test(payerName) || SENTENCE_WORD.test(payerName)) {
+  if (
+    PURPOSE.test(payerName) ||
+    SENTENCE_WORD.test(payerName) ||
+    (isBankPhrase(payerName) && hasOtherCreditWord(payerName))
+  ) {
     return true;
   }
-  if (!isUpi) {
+  if (!isUpi && !/\brrn\b/i.test(bankText)) {
     return hasOtherCreditWord(payerName);
   }
   const firstAndLastWord = payerName.replace(/ .* /, ' ');
-  return !NAMED_AS_PAYER.test(bankText) && hasOtherCreditWord(firstAndLastWord);
+  return (
+    !(isUpi && NAMED_AS_PAYER.test(bankText)) &&
+    hasOtherCreditWord(firstAndLastWord)
+  );
 }

@@ -3,10 +3,10 @@ import { REFERENCE_FILLER, REFERENCE_LABEL } from '../../vocabulary';
 
 const REMARK_LABEL = compilePattern(
   // Some banks put the narration under the same label.
-  "\\b(?:with )?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )(?! ?upi(?: [a-z]{2,6})?[/-])",
+  "\\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )(?! ?upi(?: [a-z]{2,6})?[/-])",
   '\\bpayer remark|\\bfor "(?!upi)',
   ', info:(?! ?upi)(?<=\\bupi\\b.{1,120})',
-  '[,;](?<=\\d{12}.) (?:note|remarks?) '
+  '[,;] (?:note|remarks?) (?<=\\d{12}.{1,80})'
 );
 const LONG_NUMBER = /\d{12}(?![\d@])/;
 const LABELLED_REFERENCE = compileGlobalPattern(

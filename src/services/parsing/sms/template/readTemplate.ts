@@ -1,4 +1,5 @@
 import { listAmounts, type AmountSpan } from '../../findAmount';
+import { findReferenceIndex } from '../../findReference';
 import { compilePattern } from '../../patterns';
 import { ADDRESS_MARK, PAYER, PAYER_ADDRESS_MARK } from '../marks';
 import {
@@ -8,10 +9,10 @@ import {
   OTHER_SUBJECT,
   STRONG_DENIAL,
 } from '../../words/otherWords';
-import { isCredit, mayCreditPayee } from './direction';
+import { isCredit } from './direction';
 import { isPlainAlert } from './plainAlert';
-import { findReferenceIndex } from '../../findReference';
-import { splitTemplate, type TemplateParts } from './sentences';
+import { mayCreditPayee } from './receiver';
+import { splitTemplate, type TemplateParts } from './splitTemplate';
 
 /** `doubtful` reads as money in, but has words that a payment's alert would not have. */
 type TemplateKind = 'payment' | 'doubtful' | 'other';
@@ -31,6 +32,7 @@ const UPI_SIGN = compilePattern(
   ADDRESS_MARK,
   PAYER_ADDRESS_MARK
 );
+const MERCHANT_ALERT = /\b(?:rrn|received at)\b/i;
 const UPI_REFERENCE = /upi[^\d\n]{0,24}\d{12}/i;
 // Billers print the whole account number, and games credit a wallet.
 const BANK_ACCOUNT =
@@ -46,7 +48,9 @@ function classifyParts(parts: TemplateParts): TemplateKind {
     return 'other';
   }
   const hasPayer = PAYER_MARK.test(statement);
-  const isUpiFromPayer = hasPayer && UPI_SIGN.test(textWithoutAdvice);
+  const isUpiFromPayer =
+    hasPayer &&
+    (UPI_SIGN.test(textWithoutAdvice) || MERCHANT_ALERT.test(statement));
   if (
     OTHER_SUBJECT.test(statement) ||
     mayCreditPayee(textWithoutAdvice, hasPayer)
