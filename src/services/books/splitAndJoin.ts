@@ -6,13 +6,56 @@ import {
   hasSameIdentifier,
 } from '../grouping/clusters';
 import { deriveRow, getShownSighting } from '../grouping/deriveRow';
-import type { Sighting } from '../grouping/sighting';
+import {
+  IDENTITY_WINDOW_MS,
+  MatchScore,
+  scoreSmsPairing,
+} from '../grouping/matchRules';
+import { isSms, type Sighting } from '../grouping/sighting';
+import type { StoredGroup } from '../store/regroup';
 import { saveTransactions } from '../store/saveTransactions';
+import type { Database } from '../store/store';
+import { selectTransactions } from '../store/transactionTable';
 import { applyAction, loadGroup, requireGroup } from './ownerAction';
+
+// The limit keeps `separatedIds` within what the server accepts.
+const NEARBY_NOTIFICATION_CONDITION = `amountPaise = ? AND occurredAt BETWEEN ? AND ?
+  AND source = 'notification' AND groupId <> ? ORDER BY abs(occurredAt - ?) LIMIT 300`;
 
 /** False for the shown sighting and for those that share its reference or transaction id. */
 export function canSplitSighting(shown: Sighting, sighting: Sighting): boolean {
   return sighting.id !== shown.id && !hasSameIdentifier(shown, sighting);
+}
+
+/** Returns the action, if one is needed, that keeps split-off `messages` from pairing with another stored notification. */
+async function separateFromOtherRows(
+  database: Database,
+  messages: StoredGroup,
+  now: number
+): Promise<Transaction[]> {
+  const [{ amountPaise, occurredAt, groupId, separatedIds }] = messages;
+  const notifications = await selectTransactions(
+    database,
+    NEARBY_NOTIFICATION_CONDITION,
+    [
+      amountPaise,
+      occurredAt - IDENTITY_WINDOW_MS,
+      occurredAt + IDENTITY_WINDOW_MS,
+      groupId,
+      occurredAt,
+    ]
+  );
+  const candidateIds = notifications
+    .filter((notification) =>
+      messages.some(
+        (sms) => scoreSmsPairing(notification, sms) !== MatchScore.none
+      )
+    )
+    .map((notification) => notification.id);
+  const changes = {
+    separatedIds: [...new Set([...(separatedIds ?? []), ...candidateIds])],
+  };
+  return candidateIds.length > 0 ? [applyAction(messages, changes, now)] : [];
 }
 
 /** Makes `sightingId`, with the sightings that share its identifier, a row of its own. */
@@ -50,8 +93,17 @@ export async function splitSighting(
       // The split must be newer than any action stored on a separated sighting.
       updatedAt: findMaximum(members, (member) => member.updatedAt),
     };
+    const now = device.clock.getTime();
+    const separations = separated.every(isSms)
+      ? await separateFromOtherRows(
+          database,
+          requireGroup(separated, sightingId),
+          now
+        )
+      : [];
     await saveTransactions(database, [
-      applyAction(remaining, changes, device.clock.getTime()),
+      applyAction(remaining, changes, now),
+      ...separations,
     ]);
   });
 }

@@ -132,3 +132,12 @@ test('a split leaves a link on one of the two rows', async () => {
     (await listRows()).filter((row) => row.partyId === 'milkman')
   ).toMatchObject([{ id: smsId }]);
 });
+
+test('a split SMS does not swap partners with a nearby payment of its amount', async () => {
+  await postNotification();
+  await phone.postNotification(createPhonePeNotification({ payer: 'Meena' }));
+  await phone.receiveSms(createBankSms({ payer: '', upiRef: '700811223345' }));
+  await splitSighting(phone.services, smsId);
+
+  expect(await listRows()).toHaveLength(3);
+});
