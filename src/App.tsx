@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HealthProvider } from './components/health';
 import { LockGate } from './components/lock';
-import { RootNavigator } from './components/navigation';
+import { PrefetchProvider, RootNavigator } from './components/navigation';
 import { OnboardingGate } from './components/onboarding';
 import { ErrorBoundary, ServicesProvider } from './components/startup';
 import { ToastProvider } from './components/ui';
@@ -29,7 +29,9 @@ export function App({ runtime, views }: AppProps) {
                 <LockGate>
                   <ToastProvider>
                     <OnboardingGate>
-                      <RootNavigator />
+                      <PrefetchProvider>
+                        <RootNavigator />
+                      </PrefetchProvider>
                     </OnboardingGate>
                   </ToastProvider>
                 </LockGate>

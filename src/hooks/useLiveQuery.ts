@@ -1,5 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import type { PrefetchedResult } from '../utils/prefetchCache';
 import { useServices } from './useServices';
 
 export interface LiveQuery<Data> {
@@ -13,81 +14,88 @@ export interface LiveQuery<Data> {
   reload(): void;
 }
 
+interface QueryResult<Data> {
+  data?: Data;
+  hasFailed?: boolean;
+  /** The `runQuery` that this is the result of. */
+  source: unknown;
+}
+
 /**
- * Runs `runQuery`, which must be memoized, and runs it again after every commit.
- * A screen without focus catches up when it regains focus.
+ * Runs `runQuery`, which must be memoized, and runs it again after every commit. A screen without
+ * focus catches up when it regains focus. `prefetched`, read on mount, replaces the first run.
  */
 export function useLiveQuery<Data>(
-  runQuery: () => Promise<Data>
+  runQuery: () => Promise<Data>,
+  prefetched?: PrefetchedResult<Data>
 ): LiveQuery<Data> {
   const { store, device } = useServices();
-  const [result, setResult] = useState<{
-    data?: Data;
-    hasFailed: boolean;
-    source?: unknown;
-  }>({ hasFailed: false });
+  const navigation = useNavigation();
+  const [initialResult] = useState(
+    () => prefetched && { ...prefetched, source: runQuery }
+  );
+  const [result, setResult] = useState<QueryResult<Data> | undefined>(
+    initialResult
+  );
   const reloadRef = useRef<() => void>(null);
-  /** The `runQuery` whose result is in state, if no commit has followed it. */
-  const freshQueryRef = useRef<unknown>(null);
 
-  useEffect(
-    () =>
-      store.subscribe(() => {
-        freshQueryRef.current = null;
-      }),
-    [store]
-  );
+  useEffect(() => {
+    let isActive = true;
+    let isRunning = false;
+    let isOutdated = false;
 
-  useFocusEffect(
-    useCallback(() => {
-      let isActive = true;
-      let isRunning = false;
-      let isRequested = false;
-
-      // Commits that arrive during a run are coalesced into one more run.
-      async function requestRun(): Promise<void> {
-        freshQueryRef.current = null;
-        isRequested = true;
-        if (isRunning) {
-          return;
+    async function loadResult(): Promise<void> {
+      isRunning = true;
+      isOutdated = false;
+      const outcome = await runQuery().then(
+        (data) => ({ data }),
+        (error) => {
+          device.logError('useLiveQuery', error);
+          return { hasFailed: true };
         }
-        isRunning = true;
-        while (isActive && isRequested) {
-          isRequested = false;
-          const outcome = await runQuery().then(
-            (data) => ({ data, hasFailed: false }),
-            (error) => {
-              device.logError('useLiveQuery', error);
-              return { hasFailed: true };
-            }
-          );
-          if (isActive) {
-            freshQueryRef.current =
-              outcome.hasFailed || isRequested ? null : runQuery;
-            setResult({ ...outcome, source: runQuery });
-          }
-        }
-        isRunning = false;
+      );
+      isRunning = false;
+      if (isActive) {
+        setResult({ ...outcome, source: runQuery });
+        reloadIfOutdated();
       }
+    }
 
-      reloadRef.current = requestRun;
-      const unsubscribe = store.subscribe(requestRun);
-      if (freshQueryRef.current !== runQuery) {
-        void requestRun();
+    // Commits that arrive during a run, or without focus, are coalesced into one more run.
+    function reloadIfOutdated(): void {
+      if (isOutdated && !isRunning && navigation.isFocused()) {
+        void loadResult();
       }
-      return () => {
-        isActive = false;
-        unsubscribe();
-      };
-    }, [runQuery, store, device])
-  );
+    }
+
+    function invalidateResult(): void {
+      isOutdated = true;
+      reloadIfOutdated();
+    }
+
+    reloadRef.current = invalidateResult;
+    const unsubscribeFromStore = store.subscribe(invalidateResult);
+    const unsubscribeFromFocus = navigation.addListener(
+      'focus',
+      reloadIfOutdated
+    );
+    if (initialResult?.source !== runQuery || !initialResult.isFresh()) {
+      void loadResult();
+    }
+    return () => {
+      isActive = false;
+      reloadRef.current = null;
+      unsubscribeFromStore();
+      unsubscribeFromFocus();
+    };
+  }, [runQuery, initialResult, navigation, store, device]);
 
   const reload = useCallback(() => reloadRef.current?.(), []);
   return {
-    data: result.data,
-    isStale: result.source !== runQuery,
-    isPending: result.source === undefined,
-    hasFailed: result.hasFailed,
+    data: result?.data,
+    isStale: result?.source !== runQuery,
+    isPending: result === undefined,
+    hasFailed: result?.hasFailed ?? false,
     reload,
   };
 }

@@ -1,28 +1,24 @@
 import { useCallback, useState } from 'react';
-import type { RowFilter } from '../services/books/rowFilter';
+import type { PrefetchedResult } from '../utils/prefetchCache';
+import type { RowCursor } from '../services/books/rowList';
 import {
-  listRowPage,
-  type ListedRow,
-  type RowCursor,
-} from '../services/books/rowList';
+  ROW_PAGE_SIZE,
+  type RowWindow,
+  type WindowBounds,
+} from '../services/books/rowWindow';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
-import { useServices } from './useServices';
 
-const PAGE_SIZE = 50;
-const MAX_WINDOW_SIZE = 3 * PAGE_SIZE;
-const NO_ROWS: ListedRow[] = [];
-
-export interface LoadedRows {
-  /** A sliding window of at most `MAX_WINDOW_SIZE` rows. */
-  rows: ListedRow[];
-  /** True when the window has dropped rows from its start. */
-  hasPrevious: boolean;
-}
+const MAX_WINDOW_SIZE = 3 * ROW_PAGE_SIZE;
+const EMPTY_WINDOW: RowWindow = {
+  rows: [],
+  hasPrevious: false,
+  hasNext: false,
+};
 
 export interface RowPages<Content> {
   /** The result of `loadContent`. Undefined until the first one, and after a failure. */
   content: Content | undefined;
-  /** For the list's `key`: changes when `rows` restart from the first page. */
+  /** For the list's `key`: changes when the rows restart from the first page. */
   resetCount: number;
   /** For `QueryStatus`. */
   query: LiveQuery<unknown>;
@@ -33,8 +29,8 @@ export interface RowPages<Content> {
   loadFirstPage(): void;
 }
 
-interface RowWindow {
-  filter: RowFilter;
+interface WindowPosition {
+  loadContent: unknown;
   resetCount: number;
   /** The last row of each page dropped from the start of the window. */
   cursors: RowCursor[];
@@ -42,47 +38,40 @@ interface RowWindow {
 }
 
 /**
- * Pages through the rows that match `filter`. `loadContent` adds what the list shows with them.
- * Both must be memoized. A commit re-reads only the window.
+ * Slides a window of at most `MAX_WINDOW_SIZE` rows over a list. `loadContent` must be memoized:
+ * a new one restarts from the first page. A commit re-reads only the window.
  */
-export function useRowPages<Content>(
-  filter: RowFilter,
-  loadContent: (loadedRows: LoadedRows) => Promise<Content>
+export function useRowPages<Content extends RowWindow | null>(
+  loadContent: (bounds: WindowBounds) => Promise<Content>,
+  prefetchedPage?: PrefetchedResult<Content>
 ): RowPages<Content> {
-  const { store } = useServices();
-  const firstPage = { filter, cursors: [], limit: PAGE_SIZE };
-  const [rowWindow, setRowWindow] = useState<RowWindow>({
+  const firstPage = { loadContent, cursors: [], limit: ROW_PAGE_SIZE };
+  const [position, setPosition] = useState<WindowPosition>({
     ...firstPage,
     resetCount: 0,
   });
-  const { cursors, limit, resetCount } = rowWindow;
+  const { cursors, limit, resetCount } = position;
   const loadFirstPage = () =>
-    setRowWindow({ ...firstPage, resetCount: resetCount + 1 });
-  if (rowWindow.filter !== filter) {
+    setPosition({ ...firstPage, resetCount: resetCount + 1 });
+  if (position.loadContent !== loadContent) {
     loadFirstPage();
   }
   const cursor = cursors[cursors.length - 1];
 
   const query = useLiveQuery(
-    useCallback(async () => {
-      const page = await listRowPage(store, filter, {
-        cursor,
-        limit,
-        order: 'newestFirst',
-      });
-      const loadedRows = {
-        rows: page.rows,
-        hasPrevious: cursor !== undefined,
-      };
-      return {
-        ...loadedRows,
-        content: await loadContent(loadedRows),
+    useCallback(
+      async () => ({
+        content: await loadContent({ cursor, limit }),
         resetCount,
-        hasNext: page.nextCursor !== null,
-      };
-    }, [store, filter, loadContent, cursor, limit, resetCount])
+      }),
+      [loadContent, cursor, limit, resetCount]
+    ),
+    prefetchedPage && {
+      ...prefetchedPage,
+      data: { content: prefetchedPage.data, resetCount },
+    }
   );
-  const { rows = NO_ROWS, hasPrevious = false, hasNext } = query.data ?? {};
+  const { rows, hasPrevious, hasNext } = query.data?.content ?? EMPTY_WINDOW;
   if (!query.isStale && hasPrevious && rows.length === 0) {
     loadFirstPage();
   }
@@ -90,17 +79,17 @@ export function useRowPages<Content>(
   // A full window drops two pages for the one that it gains, because FlashList
   // keeps its scroll position only when the number of items changes.
   const isFull = limit === MAX_WINDOW_SIZE;
-  const nextLimit = isFull ? limit - PAGE_SIZE : limit + PAGE_SIZE;
+  const nextLimit = isFull ? limit - ROW_PAGE_SIZE : limit + ROW_PAGE_SIZE;
 
   function loadMore(): void {
     if (query.isStale || !hasNext) {
       return;
     }
     const pageEnds = rows.filter(
-      (_row, index) => (index + 1) % PAGE_SIZE === 0
+      (_row, index) => (index + 1) % ROW_PAGE_SIZE === 0
     );
-    setRowWindow({
-      ...rowWindow,
+    setPosition({
+      ...position,
       cursors: isFull ? [...cursors, ...pageEnds.slice(0, 2)] : cursors,
       limit: nextLimit,
     });
@@ -108,8 +97,8 @@ export function useRowPages<Content>(
 
   function loadPrevious(): void {
     if (!query.isStale && hasPrevious) {
-      setRowWindow({
-        ...rowWindow,
+      setPosition({
+        ...position,
         cursors: cursors.slice(0, -1),
         limit: nextLimit,
       });

@@ -28,13 +28,15 @@ test('every payment sample is detected', async ({ page }) => {
   }
 
   await expect(
-    getPhone(page).getByText(`${labels.length} payments`)
+    getPhone(page).getByText(`${labels.length} payments`, { exact: true })
   ).toBeVisible();
 });
 
 test('the second phone has its own store', async ({ page }) => {
   await page.getByRole('button', { name: 'Bank SMS' }).click();
-  await expect(getPhone(page).getByText('1 payment')).toBeVisible();
+  await expect(
+    getPhone(page).getByText('1 payment', { exact: true })
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Open a second phone' }).click();
 
   await expect(

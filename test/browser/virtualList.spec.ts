@@ -7,7 +7,8 @@ import {
 } from '../support/browserPhone';
 import { createPhonePeNotification } from '../support/events';
 
-const MAX_MOUNTED_CARDS = 60;
+// Well below the 50 parties of the first page.
+const MAX_MOUNTED_CARDS = 30;
 
 const countPartyCards = (page) =>
   page.getByText(/^(Owes you|You owe|Settled)$/).count();
@@ -47,4 +48,14 @@ test('a background tab under another screen does not mount all its items', async
   await postNotification(page, createPhonePeNotification());
 
   expect(await countPartyCards(page)).toBeLessThan(MAX_MOUNTED_CARDS);
+});
+
+test('the ledger loads more parties as it scrolls', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Name' }).click();
+
+  // Of the 400 sample names, those that start with Z come after the 300th.
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    expect(await page.getByText(/^Zoya /).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [50] });
 });

@@ -10,11 +10,24 @@ interface PhoneSetup {
   settings?: Partial<Settings>;
 }
 
+/** The phone detaches the tabs without focus. The browser keeps them, behind the focused one. */
+const BACKGROUND_TAB_SELECTOR = '[style*="z-index: -1"]';
+
+/** Tabs preload on a timer, so a locator that could match inside one would pass or fail by chance. */
+function excludeBackgroundTabs(page: Page): void {
+  const foreground = page.locator(`:not(${BACKGROUND_TAB_SELECTOR} *)`);
+  const root = page.locator('body');
+  page.getByText = (...args) => root.getByText(...args).and(foreground);
+  page.getByLabel = (...args) => root.getByLabel(...args).and(foreground);
+  page.getByTestId = (...args) => root.getByTestId(...args).and(foreground);
+}
+
 /** Opens the app, past onboarding unless `settings.isOnboarded` is false. A reload keeps later changes. */
 export async function openPhone(
   page: Page,
   { state = {}, settings = {} }: PhoneSetup = {}
 ) {
+  excludeBackgroundTabs(page);
   await page.addInitScript(
     (initialValues) => {
       for (const [key, value] of Object.entries(initialValues)) {

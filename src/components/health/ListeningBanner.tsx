@@ -1,25 +1,24 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useHealth } from '../../hooks/useHealth';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PROBLEM_SEVERITIES } from '../../services/health/evaluateHealth';
 import { Banner } from '../ui';
+import { useHealthLink } from './hooks/useHealthLink';
 import { PROBLEM_ICONS } from './problemIcons';
 
 /** Shows the worst reason why a payment would not be heard, or nothing. */
 export function ListeningBanner() {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const healthLink = useHealthLink();
   const { health, hasFailed } = useHealth();
   const problem = health?.problems[0];
-  const openHealth = () => navigation.navigate('Health');
   if (hasFailed) {
     return (
       <Banner
         tone="warning"
         icon={TriangleAlert}
         title={t('health.checkFailedTitle')}
-        onPress={openHealth}
+        {...healthLink}
       />
     );
   }
@@ -32,7 +31,7 @@ export function ListeningBanner() {
       icon={PROBLEM_ICONS[problem]}
       title={t(`health.problems.${problem}.title`)}
       message={t(`health.problems.${problem}.effect`)}
-      onPress={openHealth}
+      {...healthLink}
     />
   );
 }

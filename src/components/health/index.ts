@@ -5,3 +5,4 @@ export { ProblemCard } from './components/ProblemCard';
 export { RestrictedSettingsHelp } from './components/RestrictedSettingsHelp';
 export { SystemSettingsButton } from './components/SystemSettingsButton';
 export { TestAnnouncementButton } from './components/TestAnnouncementButton';
+export { useHealthLink } from './hooks/useHealthLink';

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useMemo, useState } from 'react';
@@ -11,12 +10,13 @@ import { useTotals } from '../../hooks/useTotals';
 import type { MarkedRow } from '../../services/books/possibleRepeats';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { SyncNotices } from '../account';
-import { EntrySheet } from '../entries';
 import { ListeningBanner } from '../health';
 import { ReviewBanner } from '../review';
 import { RowList, TransactionCard } from '../transactions';
 import { Button, ButtonRow, EmptyState, Screen } from '../ui';
+import { AddEntryButton } from './components/AddEntryButton';
 import { TodayCard } from './components/TodayCard';
+import { useTabPreload } from './hooks/useTabPreload';
 
 const renderRow = (row: MarkedRow) => <TransactionCard row={row} />;
 
@@ -28,8 +28,8 @@ export function HomeScreen() {
   const filter = useMemo(() => ({ range: today }), [today]);
   const totalsQuery = useTotals(filter);
   const totals = totalsQuery.data;
-  const [isAddingEntry, setIsAddingEntry] = useState(false);
   const [buttonHeight, setButtonHeight] = useState<number>(sizes.touchTarget);
+  useTabPreload(!totalsQuery.isPending);
 
   return (
     <Screen title={shopName || t('common.appName')} isScrollable={false}>
@@ -71,14 +71,8 @@ export function HomeScreen() {
           setButtonHeight(nativeEvent.layout.height || buttonHeight)
         }
       >
-        <Button
-          isCompact
-          icon={Plus}
-          label={t('home.addEntry')}
-          onPress={() => setIsAddingEntry(true)}
-        />
+        <AddEntryButton />
       </View>
-      {isAddingEntry && <EntrySheet onClose={() => setIsAddingEntry(false)} />}
     </Screen>
   );
 }

@@ -3,13 +3,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useServices } from '../../hooks/useServices';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useToday } from '../../hooks/useToday';
-import { getLedgerTotals } from '../../services/ledger/balances';
-import { listParties, type PartySort } from '../../services/ledger/partyList';
+import type { PartySummary } from '../../services/ledger/partyList';
 import { spacing } from '../../theme';
 import {
   Button,
@@ -22,24 +19,20 @@ import {
 import { LedgerHeader } from './components/LedgerHeader';
 import { PartyCard } from './components/PartyCard';
 import { PartySheet } from './components/PartySheet';
+import { usePartyList } from './hooks/usePartyList';
 
 export function LedgerScreen() {
   const { t } = useTranslation();
-  const { store } = useServices();
   const navigation = useRootNavigation();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
-  const [search, setSearch] = useState('');
-  const [sort, setSort] = useState<PartySort>('amount');
+  const { query, search, setSearch, sort, setSort, loadMore } = usePartyList();
   const [isAdding, setIsAdding] = useState(false);
-  const query = useLiveQuery(
-    useCallback(
-      async () => ({
-        totals: await getLedgerTotals(store),
-        parties: await listParties(store, { search, sort }),
-      }),
-      [store, search, sort]
-    )
+  const renderItem = useCallback(
+    ({ item }: { item: PartySummary }) => (
+      <PartyCard party={item} today={today} />
+    ),
+    [today]
   );
 
   function showAddedParty(partyId: string): void {
@@ -70,7 +63,8 @@ export function LedgerScreen() {
         <VirtualList
           data={query.data.parties}
           keyExtractor={(party) => party.id}
-          renderItem={({ item }) => <PartyCard party={item} today={today} />}
+          renderItem={renderItem}
+          onEndReached={loadMore}
           contentContainerStyle={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}

@@ -18,9 +18,12 @@ export function PartyDetailScreen({
   navigation,
 }: RootScreenProps<'PartyDetail'>) {
   const { t } = useTranslation();
-  const { ledger, query, loadMore, loadPrevious } = usePartyLedger(
-    route.params.partyId
-  );
+  const {
+    content: ledger,
+    query,
+    loadMore,
+    loadPrevious,
+  } = usePartyLedger(route.params.partyId);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
 

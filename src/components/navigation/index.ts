@@ -1,1 +1,2 @@
+export { PrefetchProvider } from './PrefetchProvider';
 export { RootNavigator } from './RootNavigator';

@@ -3,14 +3,14 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePeriodicReload } from '../../hooks/usePeriodicReload';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { countReviewItems } from '../../services/review/listReviewItems';
 import { Banner } from '../ui';
+import { useReviewLink } from './hooks/useReviewLink';
 
 export function ReviewBanner() {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const reviewLink = useReviewLink();
   const services = useServices();
   const { data: count = 0, reload } = useLiveQuery(
     useCallback(() => countReviewItems(services), [services])
@@ -22,7 +22,7 @@ export function ReviewBanner() {
       icon={SearchCheck}
       title={t('review.banner', { count })}
       message={t('review.bannerHint')}
-      onPress={() => navigation.navigate('Review')}
+      {...reviewLink}
     />
   );
 }

@@ -1,2 +1,3 @@
 export { ReviewBanner } from './ReviewBanner';
 export { ReviewScreen } from './ReviewScreen';
+export { useReviewLink } from './hooks/useReviewLink';

@@ -3,7 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { usePrefetchCache } from '../../hooks/usePrefetch';
 import { useServices } from '../../hooks/useServices';
 import { getRowDetail } from '../../services/books/rowDetail';
 import { getRowName } from '../../services/books/rowName';
@@ -34,9 +36,11 @@ export function TransactionDetailScreen({
   const { store } = useServices();
   const { rowId } = route.params;
   const query = useLiveQuery(
-    useCallback(() => getRowDetail(store, rowId), [store, rowId])
+    useCallback(() => getRowDetail(store, rowId), [store, rowId]),
+    usePrefetchCache().getResult(getRowDetail, [store, rowId])
   );
   const deleteRow = useDeleteRow(navigation.goBack);
+  const isDrawn = useIsDrawn();
   const [isEditing, setIsEditing] = useState(false);
   const closeEditor = () => setIsEditing(false);
 
@@ -87,7 +91,8 @@ export function TransactionDetailScreen({
         />
       </Card>
       <PartyLinkCard row={row} />
-      {!isManual && (
+      {/* The cards above fill the first screen. */}
+      {isDrawn && !isManual && (
         <Section title={t('transactionDetail.sightingsTitle')}>
           {row.pairing === 'probable' && (
             <AppText variant="small" color="secondary">
@@ -103,13 +108,15 @@ export function TransactionDetailScreen({
           ))}
         </Section>
       )}
-      <Button
-        isCompact
-        variant="dangerLink"
-        icon={Trash}
-        label={t('common.delete')}
-        onPress={() => deleteRow(row)}
-      />
+      {isDrawn && (
+        <Button
+          isCompact
+          variant="dangerLink"
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={() => deleteRow(row)}
+        />
+      )}
       {isEditing &&
         (isManual ? (
           <EntrySheet entry={row} onClose={closeEditor} />

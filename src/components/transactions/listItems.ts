@@ -1,4 +1,16 @@
-import type { MarkedRow } from '../../services/books/possibleRepeats';
+import {
+  markPossibleRepeats,
+  type MarkedRow,
+} from '../../services/books/possibleRepeats';
+import type { RowFilter } from '../../services/books/rowFilter';
+import {
+  getWindowDayTotals,
+  selectRowWindow,
+  type RowWindow,
+  type WindowBounds,
+} from '../../services/books/rowWindow';
+import type { Totals } from '../../services/books/totals';
+import type { Store } from '../../services/store/store';
 import type { TimeRange } from '../../types/records';
 import { getPeriodRange } from '../../utils/periods';
 
@@ -17,11 +29,16 @@ interface ListLayout {
   dayIndices: number[];
 }
 
+interface ListContent extends RowWindow, ListLayout {
+  /** Keyed by the day's `from`. */
+  totalsByDay: Map<number, Totals>;
+}
+
 /**
  * FlashList holds its first visible item still. At the top that is the header, so a new payment
  * shows below it. After dropped rows it must be a row, so the first day gets no heading item.
  */
-export function buildListLayout(
+function buildListLayout(
   rows: readonly MarkedRow[],
   {
     hasPrevious,
@@ -46,4 +63,25 @@ export function buildListLayout(
     items.push({ type: 'row', key: `row:${row.groupId}`, day, row });
   }
   return { items, days, dayIndices };
+}
+
+export async function loadListContent(
+  store: Store,
+  filter: RowFilter,
+  { isGroupedByDay, ...bounds }: WindowBounds & { isGroupedByDay: boolean }
+): Promise<ListContent> {
+  const rowWindow = await store.read((database) =>
+    selectRowWindow(database, filter, bounds)
+  );
+  const layout = buildListLayout(
+    await markPossibleRepeats(store, rowWindow.rows),
+    { hasPrevious: rowWindow.hasPrevious, isGroupedByDay }
+  );
+  const totalsByDay = await getWindowDayTotals(
+    store,
+    filter,
+    rowWindow,
+    layout.days
+  );
+  return { ...rowWindow, ...layout, totalsByDay };
 }

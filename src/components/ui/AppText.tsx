@@ -29,7 +29,8 @@ export function AppText({
       {...textProps}
       style={[
         styles[variant],
-        { fontFamily, color: colors[color] },
+        fontStyles[fontFamily],
+        colorStyles[color],
         isCentered && styles.centered,
         style,
       ]}
@@ -41,3 +42,16 @@ const styles = StyleSheet.create({
   ...textVariants,
   centered: { textAlign: 'center' },
 });
+const fontStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.values(fontFamilies).map((fontFamily) => [
+      fontFamily,
+      { fontFamily },
+    ])
+  )
+);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }])
+  )
+);

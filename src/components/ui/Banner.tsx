@@ -17,12 +17,19 @@ interface BannerProps {
   title: string;
   message?: string;
   onPress(): void;
+  onPressIn?(): void;
 }
 
-export function Banner({ tone, icon, title, message, onPress }: BannerProps) {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  ...pressProps
+}: BannerProps) {
   return (
     <Touchable
-      onPress={onPress}
+      {...pressProps}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: TONE_COLORS[tone] }]}
     >

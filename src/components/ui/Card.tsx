@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
-  onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps) {
-  return onPress ? (
-    <Touchable onPress={onPress} style={[styles.card, style]}>
-      {children}
-    </Touchable>
-  ) : (
-    <View style={[styles.card, style]}>{children}</View>
-  );
+export function Card({ children, style }: CardProps) {
+  return <View style={[styles.card, style]}>{children}</View>;
+}
+
+export function PressableCard({ style, ...touchableProps }: TouchableProps) {
+  return <Touchable {...touchableProps} style={[styles.card, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { colors, sizes, type ColorName } from '../../theme';
 
@@ -11,8 +11,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the control around it carries the accessible name. */
-export function Icon({
+function IconView({
   glyph: Glyph,
   color = 'text',
   size = sizes.icon,
@@ -23,3 +22,6 @@ export function Icon({
     </View>
   );
 }
+
+/** Decorative: the control around it carries the accessible name. */
+export const Icon = memo(IconView);

@@ -15,6 +15,7 @@ interface RowContentProps {
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;
+  onPressIn?(): void;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
 }
@@ -46,9 +47,14 @@ function RowContent({
 }
 
 /** A row inside a `Card` or `Sheet`. */
-export function ListRow({ onPress, trailing, ...content }: ListRowProps) {
+export function ListRow({
+  onPress,
+  onPressIn,
+  trailing,
+  ...content
+}: ListRowProps) {
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} onPressIn={onPressIn} style={styles.row}>
       <RowContent {...content} />
       {trailing ?? <Icon glyph={ChevronRight} color="muted" />}
     </Touchable>

@@ -7,7 +7,10 @@ import {
 } from 'react-native';
 import { opacities, sizes } from '../../theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }

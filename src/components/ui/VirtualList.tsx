@@ -11,6 +11,8 @@ import { ContentHiddenContext } from './ModalLayer';
 
 /** How far beyond the viewport items are mounted after the first frame, in points. */
 const DRAW_DISTANCE = 250;
+/** How far from either end the next page is requested, in screen heights. */
+const PAGING_DISTANCE = 1.5;
 
 /**
  * A FlashList that is frozen while its screen has no size, as under the app lock.
@@ -25,16 +27,19 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   // Any navigation counts: a background tab loses its size only when a screen covers the tabs.
-  useEffect(
-    () =>
-      navigationRoot?.addListener('state', () =>
-        setIsCollapsed(
-          !navigation.isFocused() &&
-            containerRef.current?.getBoundingClientRect().height === 0
-        )
-      ),
-    [navigation, navigationRoot]
-  );
+  useEffect(() => {
+    const measureList = () =>
+      setIsCollapsed(
+        !navigation.isFocused() &&
+          containerRef.current?.getBoundingClientRect().height === 0
+      );
+    // Freezing waits for the frame that draws the covering screen.
+    return navigationRoot?.addListener('state', () =>
+      navigation.isFocused()
+        ? measureList()
+        : requestAnimationFrame(measureList)
+    );
+  }, [navigation, navigationRoot]);
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
@@ -42,6 +47,8 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
         <FlashList
           keyboardShouldPersistTaps="handled"
           drawDistance={isDrawn ? DRAW_DISTANCE : 0}
+          onEndReachedThreshold={PAGING_DISTANCE}
+          onStartReachedThreshold={PAGING_DISTANCE}
           {...props}
         />
       </Freeze>

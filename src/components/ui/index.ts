@@ -4,7 +4,7 @@ export { AppBadge } from './AppBadge';
 export { AppText, FontFamilyContext } from './AppText';
 export { Banner } from './Banner';
 export { Button, ButtonRow } from './Button';
-export { Card } from './Card';
+export { Card, PressableCard } from './Card';
 export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog } from './Dialog';

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../types/records';
 import { collapseWhitespace } from '../../utils/text';
 import type { Store } from '../store/store';
@@ -23,15 +24,18 @@ export interface RowDetail {
 /** `rowId` is the id of any sighting of the row. */
 export function getRowDetail(store: Store, rowId: string): Promise<RowDetail> {
   return store.read(async (database) => {
-    const members = await findGroupMembers(database, rowId);
-    const rows = await loadListedRows(
-      database,
-      members.map((member) => member.groupId)
-    );
-    const repeats = await findPossibleRepeats(database, rows);
-    const [possibleOriginal = null] = await loadListedRows(database, [
-      ...repeats.values(),
+    const [members, rows] = await Promise.all([
+      findGroupMembers(database, rowId),
+      loadListedRows(
+        database,
+        sql`SELECT groupId FROM transactions WHERE id = ${rowId}`
+      ),
     ]);
+    const [originalId] = (await findPossibleRepeats(database, rows)).values();
+    const [possibleOriginal = null] =
+      originalId === undefined
+        ? []
+        : await loadListedRows(database, originalId);
     const [row = null] = rows;
     const shown = members.find((member) => member.id === row?.id);
     const sightings = members.map((member) => ({

@@ -1,8 +1,12 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { SQLiteAsyncDialect, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { SqlValue } from '../../types/device';
 import type { TransactionRow } from '../../types/records';
 import { DAY_MS } from '../../utils/durations';
+import { transactionRows } from '../store/schema';
 import type { Database, Store } from '../store/store';
-import { rowCodec } from '../store/transactionTable';
+import { createTableCodec } from '../store/tableCodec';
+import type { StoredRow } from '../store/transactionTable';
 import {
   buildFilterCondition,
   getRangeDuration,
@@ -46,6 +50,20 @@ const ORDER_CLAUSES: Record<RowOrder, string> = {
   oldestFirst: 'ORDER BY occurredAt, groupId',
 };
 
+/** Declares the column that `listedRowCodec` joins to each row. */
+const linkedParties = sqliteTable('linked_parties', {
+  linkedPartyName: text(),
+});
+const listedRowCodec = createTableCodec<
+  StoredRow & typeof linkedParties.$inferSelect
+>(
+  `transaction_rows LEFT JOIN (
+     SELECT id AS partyId, name AS linkedPartyName FROM parties WHERE deletedAt IS NULL
+   ) AS linked_parties USING (partyId)`,
+  { ...getTableColumns(transactionRows), ...getTableColumns(linkedParties) }
+);
+const dialect = new SQLiteAsyncDialect();
+
 /** Folds the cursor into the range: given two bounds on one side, SQLite may seek to the farther. */
 function buildPageCondition(
   filter: RowFilter,
@@ -67,28 +85,22 @@ function buildPageCondition(
   );
 }
 
-export async function loadListedRows(
+/** `groupIds` is a value or a query of values. */
+export function loadListedRows(
   { connection }: Database,
-  groupIds: readonly number[],
+  groupIds: SQL | number,
   order: RowOrder = 'newestFirst'
 ): Promise<ListedRow[]> {
-  const rows = await rowCodec.selectRecords(
+  const condition = dialect.sqlToQuery(sql`groupId IN (${groupIds})`);
+  return listedRowCodec.selectRecords(
     connection,
-    `groupId IN (SELECT value FROM json_each(?)) ${ORDER_CLAUSES[order]}`,
-    [JSON.stringify(groupIds)]
-  );
-  const parties = await connection.queryRows(
-    'SELECT id, name FROM parties WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL',
-    [JSON.stringify(rows.flatMap((row) => row.partyId ?? []))]
-  );
-  const namesById = new Map(parties.map(([id, name]) => [id, String(name)]));
-  return rows.map((row) =>
-    Object.assign(row, { linkedPartyName: namesById.get(row.partyId) ?? null })
+    `${condition.sql} ${ORDER_CLAUSES[order]}`,
+    condition.params as SqlValue[]
   );
 }
 
-export function listRowPage(
-  store: Store,
+export async function selectRowPage(
+  database: Database,
   filter: RowFilter,
   request: PageRequest
 ): Promise<RowPage> {
@@ -101,24 +113,27 @@ export function listRowPage(
     buildPageCondition(filter, request),
     terms && buildSearchCondition(terms)
   );
-  return store.read(async (database) => {
-    const rareMatches =
-      terms && isScanLong ? await findRareMatches(database, terms) : null;
-    const groupIds = await database.orm.values<[number]>(
-      sql`SELECT groupId FROM ${rareMatches ?? chooseTimeOrderedSource(filter)}
-          WHERE ${condition} ${sql.raw(ORDER_CLAUSES[order])} LIMIT ${limit + 1}`
-    );
-    const rows = await loadListedRows(
-      database,
-      groupIds.slice(0, limit).flat(),
-      order
-    );
-    const last = groupIds.length > limit ? rows[limit - 1] : undefined;
-    return {
-      rows,
-      nextCursor: last
-        ? { occurredAt: last.occurredAt, groupId: last.groupId }
-        : null,
-    };
-  });
+  const rareMatches =
+    terms && isScanLong ? await findRareMatches(database, terms) : null;
+  const rows = await loadListedRows(
+    database,
+    sql`SELECT groupId FROM ${rareMatches ?? chooseTimeOrderedSource(filter)}
+        WHERE ${condition} ${sql.raw(ORDER_CLAUSES[order])} LIMIT ${limit + 1}`,
+    order
+  );
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    rows: rows.slice(0, limit),
+    nextCursor: last
+      ? { occurredAt: last.occurredAt, groupId: last.groupId }
+      : null,
+  };
+}
+
+export function listRowPage(
+  store: Store,
+  filter: RowFilter,
+  request: PageRequest
+): Promise<RowPage> {
+  return store.read((database) => selectRowPage(database, filter, request));
 }

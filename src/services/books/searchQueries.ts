@@ -5,6 +5,8 @@ import type { SearchTerms } from './searchTerms';
 
 /** Beyond this many matches, a scan in time order fills a page sooner than sorting them all. */
 const MAX_RARE_MATCH_COUNT = 2000;
+/** Beyond this many payers, scanning costs less than seeking to the rows of each. */
+const MAX_PAYER_COUNT = 4000;
 
 // `instr` has no wildcards, so `%` and `_` stay text.
 function buildNameKeyCondition({ nameKey, isShortNumber }: SearchTerms): SQL {
@@ -48,9 +50,22 @@ export function buildSearchCondition(terms: SearchTerms): SQL {
   return sql`(${sql.join(alternatives, sql` OR `)})`;
 }
 
+/** Returns `item` for each row of `query` as a JSON array, or null when there are more than `maxCount`. */
+async function selectFewItems(
+  { orm }: Database,
+  item: SQL,
+  query: SQL,
+  maxCount: number
+): Promise<string | null> {
+  const [row] = await orm.values<[string]>(
+    sql`SELECT json_group_array(${item}) FROM (${query} LIMIT ${maxCount + 1}) HAVING count(*) <= ${maxCount}`
+  );
+  return row?.[0] ?? null;
+}
+
 /** Returns a FROM clause of all the rows that match `terms`, or null when there are many. */
 export async function findRareMatches(
-  { orm }: Database,
+  database: Database,
   terms: SearchTerms
 ): Promise<SQL | null> {
   const { amountPaise, reference } = terms;
@@ -60,18 +75,34 @@ export async function findRareMatches(
       ? []
       : [
           // A `groupId` is the `localId` of a sighting with the row's amount.
-          sql`SELECT localId FROM transactions WHERE amountPaise = ${amountPaise}`,
+          sql`SELECT localId AS groupId FROM transactions WHERE amountPaise = ${amountPaise}`,
         ]),
     ...(reference === null ? [] : [buildReferenceQuery(reference)]),
-    sql`SELECT groupId FROM ${ROWS_BY_PARTY} WHERE partyId IN (${buildPartyIdQuery(terms)})`,
+    sql`SELECT groupId FROM (${buildPartyIdQuery(terms)}) CROSS JOIN ${ROWS_BY_PARTY} USING (partyId)`,
     sql`SELECT groupId FROM (SELECT DISTINCT nameKey FROM payer_totals WHERE ${buildNameKeyCondition(terms)})
         CROSS JOIN transaction_rows INDEXED BY rows_by_name USING (nameKey)`,
   ];
-  const matches = await orm.values<[number]>(
-    sql`${sql.join(queries, sql` UNION ALL `)} LIMIT ${MAX_RARE_MATCH_COUNT + 1}`
+  const groupIds = await selectFewItems(
+    database,
+    sql`groupId`,
+    sql.join(queries, sql` UNION ALL `),
+    MAX_RARE_MATCH_COUNT
   );
-  return matches.length > MAX_RARE_MATCH_COUNT
+  return groupIds === null
     ? null
     : sql`(SELECT * FROM transaction_rows NOT INDEXED
-           WHERE groupId IN (SELECT value FROM json_each(${JSON.stringify(matches.flat())})))`;
+           WHERE groupId IN (SELECT value FROM json_each(${groupIds})))`;
+}
+
+/** Returns the JSON of each matching payer's `[category, nameKey, partyId]`, or null when there are many. */
+export function findFewPayers(
+  database: Database,
+  terms: SearchTerms
+): Promise<string | null> {
+  return selectFewItems(
+    database,
+    sql`json_array(category, nameKey, nullif(partyId, ''))`,
+    sql`SELECT * FROM payer_totals WHERE ${buildNameCondition(terms)}`,
+    MAX_PAYER_COUNT
+  );
 }

@@ -1,53 +1,21 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { UPI_APPS } from '../../../protocol/records';
-import type { UpiApp } from '../../types/records';
 import { DAY_MS } from '../../utils/durations';
 import type { Database } from '../store/store';
+import { buildNameSums } from './nameSums';
 import {
   buildFilterCondition,
-  getRangeDuration,
   joinConditions,
   type RowFilter,
 } from './rowFilter';
-import { ROWS_BY_APP, ROWS_BY_PARTY, ROWS_BY_TIME } from './rowSources';
+import { ROWS_BY_PARTY, ROWS_BY_TIME } from './rowSources';
 import {
-  buildNameCondition,
-  buildSearchCondition,
-  findRareMatches,
-} from './searchQueries';
+  buildRowSum,
+  buildScanSums,
+  isScanLong,
+  ROW_CATEGORY,
+} from './rowSums';
+import { buildSearchCondition, findRareMatches } from './searchQueries';
 import { parseSearchTerms, type SearchTerms } from './searchTerms';
-
-/** Money received through one app (`none` is cash) or through any UPI app, or credit given. */
-export type SumCategory = UpiApp | 'upi' | 'creditGiven';
-export type Sum = [category: SumCategory, amountPaise: number, count: number];
-
-export const ROW_CATEGORY = sql`iif(direction = 'given', 'creditGiven', upiApp)`;
-
-/** Up to this duration, scanning the range costs less than looking matches up first. */
-const MAX_SCANNED_RANGE_MS = 400 * DAY_MS;
-// Listing the apps lets SQLite seek to the range within each.
-const CATEGORY_CONDITIONS: [SumCategory, SQL][] = [
-  [
-    'upi',
-    sql`upiApp IN ${UPI_APPS.filter((upiApp) => upiApp !== 'none')} AND direction = 'received'`,
-  ],
-  ['none', sql`upiApp = 'none' AND direction = 'received'`],
-  ['creditGiven', sql`upiApp IN ${UPI_APPS} AND direction = 'given'`],
-];
-
-function buildRowSum(source: SQL, condition: SQL): SQL {
-  return sql`SELECT ${ROW_CATEGORY}, sum(amountPaise), count(*) FROM ${source} WHERE ${condition} GROUP BY 1`;
-}
-
-/** One ungrouped sum per category: GROUP BY makes a long scan a third slower. */
-function buildScanSums({ upiApp }: RowFilter, condition: SQL): SQL[] {
-  const categories = upiApp ? [[upiApp, sql`true`]] : CATEGORY_CONDITIONS;
-  return categories.map(
-    ([category, categoryCondition]) =>
-      sql`SELECT ${category}, coalesce(sum(amountPaise), 0), count(*) FROM ${ROWS_BY_APP}
-          WHERE ${categoryCondition} AND ${condition}`
-  );
-}
 
 /** Takes whole UTC days from `day_totals`, and the partial day at each end from the rows. */
 function buildRangeSums({ range, upiApp }: RowFilter): SQL[] {
@@ -83,8 +51,7 @@ async function buildMatchSums(
     buildSearchCondition(terms),
     extraCondition
   );
-  const shouldLookUp =
-    terms.reference !== null || getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+  const shouldLookUp = terms.reference !== null || isScanLong(filter);
   const rareMatches = shouldLookUp
     ? await findRareMatches(database, terms)
     : null;
@@ -93,29 +60,25 @@ async function buildMatchSums(
     : buildScanSums(filter, condition);
 }
 
-/** Sums a search of all dates and apps, from the summary tables where it can. */
-async function buildUnfilteredSearchSums(
+/** Sums a search of all dates that can be an amount: that amount from `amount_counts`, then the other matches. */
+async function buildAmountSums(
   database: Database,
+  filter: RowFilter,
   terms: SearchTerms
 ): Promise<SQL[]> {
-  const { amountPaise, reference } = terms;
-  if (amountPaise !== null) {
-    return [
-      sql`SELECT category, amountPaise * rowCount, rowCount FROM amount_counts WHERE amountPaise = ${amountPaise}`,
-      ...(await buildMatchSums(
-        database,
-        {},
-        { ...terms, amountPaise: null },
-        sql`amountPaise <> ${amountPaise}`
-      )),
-    ];
-  }
-  if (reference !== null) {
-    return buildMatchSums(database, {}, terms);
-  }
+  const { amountPaise } = terms;
+  const condition = joinConditions(
+    sql`amountPaise = ${amountPaise}`,
+    filter.upiApp && sql`category = ${filter.upiApp}`
+  );
   return [
-    sql`SELECT category, sum(amountPaise), sum(rowCount) FROM payer_totals
-        WHERE ${buildNameCondition(terms)} GROUP BY category`,
+    sql`SELECT category, amountPaise * rowCount, rowCount FROM amount_counts WHERE ${condition}`,
+    ...(await buildMatchSums(
+      database,
+      filter,
+      { ...terms, amountPaise: null },
+      sql`amountPaise <> ${amountPaise}`
+    )),
   ];
 }
 
@@ -135,7 +98,10 @@ export async function buildSumQueries(
   if (!terms) {
     return buildRangeSums(filter);
   }
-  return filter.range || filter.upiApp
+  if (terms.amountPaise === null && terms.reference === null) {
+    return buildNameSums(database, filter, terms);
+  }
+  return terms.amountPaise === null || filter.range
     ? buildMatchSums(database, filter, terms)
-    : buildUnfilteredSearchSums(database, terms);
+    : buildAmountSums(database, filter, terms);
 }

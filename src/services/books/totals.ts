@@ -1,22 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { UPI_APPS } from '../../../protocol/records';
-import type { TimeRange, UpiApp } from '../../types/records';
+import type { TimeRange, TransactionRow, UpiApp } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
-import type { Store } from '../store/store';
+import type { Database, Store } from '../store/store';
 import {
   buildFilterCondition,
   joinConditions,
   type RowFilter,
 } from './rowFilter';
 import { chooseTimeOrderedSource } from './rowSources';
+import { ROW_CATEGORY, type Sum, type SumCategory } from './rowSums';
 import { buildSearchCondition } from './searchQueries';
 import { parseSearchTerms } from './searchTerms';
-import {
-  buildSumQueries,
-  ROW_CATEGORY,
-  type Sum,
-  type SumCategory,
-} from './sumQueries';
+import { buildSumQueries } from './sumQueries';
 
 export interface Total {
   amountPaise: number;
@@ -62,14 +58,32 @@ function buildTotals(sums: readonly Sum[], { search }: RowFilter): Totals {
   };
 }
 
+/** Returns the totals of `rows`, which are already loaded and match `filter`. */
+export function sumRows(
+  rows: readonly TransactionRow[],
+  filter: RowFilter
+): Totals {
+  const sums = rows.map(({ direction, upiApp, amountPaise }): Sum => [
+    direction === 'given' ? 'creditGiven' : upiApp,
+    amountPaise,
+    1,
+  ]);
+  return buildTotals(sums, filter);
+}
+
+export async function selectTotals(
+  database: Database,
+  filter: RowFilter
+): Promise<Totals> {
+  const queries = await buildSumQueries(database, filter);
+  return buildTotals(
+    await database.orm.values<Sum>(sql.join(queries, sql` UNION ALL `)),
+    filter
+  );
+}
+
 export function getTotals(store: Store, filter: RowFilter): Promise<Totals> {
-  return store.read(async (database) => {
-    const queries = await buildSumQueries(database, filter);
-    return buildTotals(
-      await database.orm.values<Sum>(sql.join(queries, sql` UNION ALL `)),
-      filter
-    );
-  });
+  return store.read((database) => selectTotals(database, filter));
 }
 
 /** Returns the totals of the rows that match `filter` in each of `days`, keyed by the day's `from`. */

@@ -1,6 +1,6 @@
 import type { TransactionRow } from '../../types/records';
 import type { ListedRow, RowCursor } from '../books/rowList';
-import type { Store } from '../store/store';
+import type { Database, Store } from '../store/store';
 
 // A balance is the opening balance plus given minus received: positive when the party owes the shop.
 
@@ -26,20 +26,21 @@ export function getBalanceChange({
   return direction === 'given' ? amountPaise : -amountPaise;
 }
 
-/** Subtracts the later rows from the stored balance, so recent positions cost the least. */
-async function getBalanceAtCursor(
-  store: Store,
+/**
+ * Returns the balance over the rows before `cursor`, by default over all rows. It subtracts
+ * the other rows from the stored balance, so recent positions cost the least.
+ */
+export async function selectBalance(
+  { connection }: Database,
   partyId: string,
-  { occurredAt, groupId }: RowCursor
+  cursor: RowCursor = { occurredAt: Number.MAX_SAFE_INTEGER, groupId: 0 }
 ): Promise<number> {
-  const [row] = await store.read(({ connection }) =>
-    connection.queryRows(
-      `SELECT ${BALANCE_SQL} - (
-         SELECT coalesce(sum(iif(direction = 'given', amountPaise, -amountPaise)), 0)
-         FROM transaction_rows WHERE partyId = parties.id AND (occurredAt, groupId) > (?, ?))
-       FROM ${PARTIES_WITH_BALANCES_SQL} WHERE parties.id = ?`,
-      [occurredAt, groupId, partyId]
-    )
+  const [row] = await connection.queryRows(
+    `SELECT ${BALANCE_SQL} - (
+       SELECT coalesce(sum(iif(direction = 'given', amountPaise, -amountPaise)), 0)
+       FROM transaction_rows WHERE partyId = parties.id AND (occurredAt, groupId) >= (?, ?))
+     FROM ${PARTIES_WITH_BALANCES_SQL} WHERE parties.id = ?`,
+    [cursor.occurredAt, cursor.groupId, partyId]
   );
   return Number(row?.[0] ?? 0);
 }
@@ -51,24 +52,17 @@ export function getPartyBalance(
   beforeTime = Number.MAX_SAFE_INTEGER
 ): Promise<number> {
   // Group ids start at 1, so this cursor precedes every row at `beforeTime`.
-  return getBalanceAtCursor(store, partyId, {
-    occurredAt: beforeTime,
-    groupId: 0,
-  });
+  const cursor = { occurredAt: beforeTime, groupId: 0 };
+  return store.read((database) => selectBalance(database, partyId, cursor));
 }
 
-/** `rows` must be consecutive rows of the party, newest first. */
-export async function addRunningBalances(
-  store: Store,
-  partyId: string,
-  rows: readonly ListedRow[]
-): Promise<LedgerEntry[]> {
-  const [newest] = rows;
-  if (!newest) {
-    return [];
-  }
+/** `rows` must be consecutive rows of a party, newest first, and `closingPaise` its balance after them. */
+export function addRunningBalances(
+  rows: readonly ListedRow[],
+  closingPaise: number
+): LedgerEntry[] {
   const entries: LedgerEntry[] = [];
-  let runningBalancePaise = await getBalanceAtCursor(store, partyId, newest);
+  let runningBalancePaise = closingPaise;
   for (const row of rows) {
     entries.push({ ...row, runningBalancePaise });
     runningBalancePaise -= getBalanceChange(row);

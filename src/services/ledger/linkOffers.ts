@@ -3,22 +3,31 @@ import { findMaximum } from '../../utils/collections';
 import { createNameKey } from '../../utils/names';
 import { writeRowEdit } from '../books/rowActions';
 import type { CoreServices } from '../coreServices';
-import { readMetadata, writeMetadata } from '../store/metadataTable';
-import type { Database, Store } from '../store/store';
+import { writeMetadata } from '../store/metadataTable';
+import type { Database } from '../store/store';
 import { rowCodec } from '../store/transactionTable';
 import { requireParty } from './partyQueries';
 
 const MAX_OFFERED_ROWS = 30;
+const ANSWERED_UNTIL_PREFIX = 'linkOfferAnsweredUntil:';
 
 // An unlink is stored like any other action of the owner's, so every row with an action is left out.
-const OFFER_CONDITION = `partyId IS NULL AND nameKey = ? AND occurredAt > ? AND direction = 'received'
-  AND NOT EXISTS (
-    SELECT 1 FROM transactions WHERE groupId = transaction_rows.groupId AND memberIds IS NOT NULL)
+const OFFER_CONDITION = `groupId IN (
+    SELECT offered.groupId FROM party_names AS party CROSS JOIN transaction_rows AS offered
+    WHERE party.partyId = ? AND offered.groupId IN (
+      SELECT groupId FROM transaction_rows AS payment INDEXED BY rows_by_name
+      WHERE nameKey = party.nameKey AND partyId IS NULL AND direction = 'received'
+        AND occurredAt > coalesce((
+          SELECT CAST(value AS integer) FROM metadata
+          WHERE key = '${ANSWERED_UNTIL_PREFIX}' || party.partyId || ':' || party.nameKey), 0)
+        AND NOT EXISTS (
+          SELECT 1 FROM transactions WHERE groupId = payment.groupId AND memberIds IS NOT NULL)
+      ORDER BY occurredAt DESC LIMIT ${MAX_OFFERED_ROWS}))
   ORDER BY occurredAt DESC LIMIT ${MAX_OFFERED_ROWS}`;
 
 /** The metadata key that holds the time of the newest payment that the owner was asked about. */
 function getAnsweredUntilKey(partyId: string, nameKey: string): string {
-  return `linkOfferAnsweredUntil:${partyId}:${nameKey}`;
+  return `${ANSWERED_UNTIL_PREFIX}${partyId}:${nameKey}`;
 }
 
 async function listNameKeys(
@@ -30,28 +39,11 @@ async function listNameKeys(
 }
 
 /** Returns the newest unlinked payments under the party's names that the owner has not been asked about. */
-export function listOfferedRows(
-  store: Store,
+export function selectOfferedRows(
+  { connection }: Database,
   partyId: string
 ): Promise<TransactionRow[]> {
-  return store.read(async (database) => {
-    const rows: TransactionRow[] = [];
-    for (const nameKey of await listNameKeys(database, partyId)) {
-      const answeredUntil = await readMetadata(
-        database,
-        getAnsweredUntilKey(partyId, nameKey)
-      );
-      rows.push(
-        ...(await rowCodec.selectRecords(database.connection, OFFER_CONDITION, [
-          nameKey,
-          Number(answeredUntil ?? 0),
-        ]))
-      );
-    }
-    return rows
-      .sort((left, right) => right.occurredAt - left.occurredAt)
-      .slice(0, MAX_OFFERED_ROWS);
-  });
+  return rowCodec.selectRecords(connection, OFFER_CONDITION, [partyId]);
 }
 
 /** Links `acceptedRowIds`. The rest of `offeredRows`, and older payments, are not offered again. */

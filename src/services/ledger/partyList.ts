@@ -5,6 +5,7 @@ import { compareNames, getComparableWords } from '../grouping/nameAgreement';
 import type { Store } from '../store/store';
 import { BALANCE_SQL, PARTIES_WITH_BALANCES_SQL } from './balances';
 
+export const PARTY_PAGE_SIZE = 50;
 export const PARTY_SORTS = ['amount', 'age', 'name'] as const;
 export type PartySort = (typeof PARTY_SORTS)[number];
 
@@ -15,6 +16,12 @@ export interface PartySummary {
   balancePaise: number;
   /** The time of the newest entry, or of the party's creation when it has none. */
   lastActivityAt: number;
+}
+
+interface PartyListRequest {
+  search: string;
+  sort: PartySort;
+  limit?: number;
 }
 
 interface Condition {
@@ -29,7 +36,6 @@ const ORDER_SQL: Record<PartySort | 'recent', string> = {
   name: 'name COLLATE NOCASE',
   recent: 'lastActivityAt DESC',
 };
-const NO_LIMIT = -1;
 const MIN_NAME_WORD_LENGTH = 3;
 const MAX_SIMILAR_CANDIDATES = 200;
 const MOBILE_NUMBER_LENGTH = 10;
@@ -88,9 +94,9 @@ function buildSearchCondition(search: string): Condition {
 
 export function listParties(
   store: Store,
-  { search, sort }: { search: string; sort: PartySort }
+  { search, sort, limit = PARTY_PAGE_SIZE }: PartyListRequest
 ): Promise<PartySummary[]> {
-  return selectSummaries(store, buildSearchCondition(search), sort, NO_LIMIT);
+  return selectSummaries(store, buildSearchCondition(search), sort, limit);
 }
 
 /** Finds "Ravi" and "Kumar Ravi" for the bank's "RAVI KUMAR S". */

@@ -4,14 +4,16 @@ import { findPartiesByIds, partyCodec } from '../store/partyTable';
 import type { Database, Store } from '../store/store';
 
 /** Returns null for an unknown or deleted party. */
-export async function getParty(
-  store: Store,
+export async function findParty(
+  database: Database,
   partyId: string
 ): Promise<Party | null> {
-  const [party] = await store.read((database) =>
-    findPartiesByIds(database, [partyId])
-  );
+  const [party] = await findPartiesByIds(database, [partyId]);
   return party?.deletedAt === null ? party : null;
+}
+
+export function getParty(store: Store, partyId: string): Promise<Party | null> {
+  return store.read((database) => findParty(database, partyId));
 }
 
 /** Includes a deleted party. */

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { TimeRange } from '../../types/records';
 import { getPeriodRange, type PeriodUnit } from '../../utils/periods';
-import { getTotals, type Total, type Totals } from '../books/totals';
+import { selectTotals, type Total, type Totals } from '../books/totals';
 import type { Store } from '../store/store';
 
 export interface ReportRequest {
@@ -37,32 +37,32 @@ export interface Change {
 }
 
 /** The chart moves back `barCount` periods at a time, so selecting a bar never shifts the bars. */
-export async function getReport(
+export function getReport(
   store: Store,
   { unit, currentTime, offset, barCount }: ReportRequest
 ): Promise<Report> {
-  const periods: ReportPeriod[] = [];
-  async function getPeriod(periodOffset: number): Promise<ReportPeriod> {
-    const range = getPeriodRange(unit, currentTime, periodOffset);
-    return (
-      periods.find((period) => period.offset === periodOffset) ?? {
-        offset: periodOffset,
-        range,
-        totals: await getTotals(store, { range }),
-      }
-    );
-  }
-
   const firstOffset = (Math.ceil(offset / barCount) - 1) * barCount + 1;
-  for (let index = 0; index < barCount; index++) {
-    periods.push(await getPeriod(firstOffset + index));
-  }
-  return {
-    unit,
-    selected: await getPeriod(offset),
-    previous: await getPeriod(offset - 1),
-    periods,
-  };
+  return store.read(async (database) => {
+    async function loadPeriod(periodOffset: number): Promise<ReportPeriod> {
+      const range = getPeriodRange(unit, currentTime, periodOffset);
+      const totals = await selectTotals(database, { range });
+      return { offset: periodOffset, range, totals };
+    }
+
+    const periods = await Promise.all(
+      Array.from({ length: barCount }, (_value, index) =>
+        loadPeriod(firstOffset + index)
+      )
+    );
+    const getPeriod = (periodOffset: number) =>
+      periods[periodOffset - firstOffset] ?? loadPeriod(periodOffset);
+    return {
+      unit,
+      selected: await getPeriod(offset),
+      previous: await getPeriod(offset - 1),
+      periods,
+    };
+  });
 }
 
 export function getAveragePaise({ amountPaise, count }: Total): number {

@@ -112,3 +112,27 @@ describe.each(['meena', '7'])(
     });
   }
 );
+
+test('a name that thousands of payers share is totalled over several years', async () => {
+  const times = Array.from(
+    { length: 4100 },
+    (_value, index) => RECORD_TIME - (index * DAY_MS) / 3
+  );
+  await saveRecords(
+    store,
+    times.map((occurredAt, index) => ({
+      partyName: `Zubin ${index}`,
+      amountPaise: 100,
+      source: 'manual',
+      occurredAt,
+    }))
+  );
+  const range = {
+    from: RECORD_TIME - 1200 * DAY_MS,
+    to: RECORD_TIME - 100 * DAY_MS,
+  };
+
+  expect((await getTotals(store, { search: 'zubin', range })).received).toEqual(
+    { amountPaise: 330_000, count: 3300 }
+  );
+});

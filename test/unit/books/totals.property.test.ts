@@ -3,6 +3,10 @@ import { startNodePhone } from '../../../dev/node/nodePhone';
 import { UPI_APPS } from '../../../protocol/records';
 import { deleteRow, editRow } from '../../../src/services/books/rowActions';
 import type { RowFilter } from '../../../src/services/books/rowFilter';
+import {
+  getWindowDayTotals,
+  selectRowWindow,
+} from '../../../src/services/books/rowWindow';
 import { getTotals, getTotalsByDay } from '../../../src/services/books/totals';
 import type { Store } from '../../../src/services/store/store';
 import type { TransactionRow } from '../../../src/types/records';
@@ -263,6 +267,26 @@ describe.each([
       { ...RUN_OPTIONS, numRuns: 300 }
     ));
 
+  test('the totals of a search within financial years equal a plain sum', () =>
+    fc.assert(
+      fc.asyncProperty(
+        filterArbitrary,
+        timeArbitrary,
+        fc.nat(1),
+        async ({ search, upiApp }, time, laterYearCount) => {
+          const range = {
+            from: getFinancialYearRange(time).from,
+            to: getFinancialYearRange(time, laterYearCount).to,
+          };
+          const filter = { search, upiApp, range };
+          expect(await getTotals(store, filter)).toMatchObject(
+            computePlainTotals(filterEntries(entries, filter))
+          );
+        }
+      ),
+      { ...RUN_OPTIONS, numRuns: 150 }
+    ));
+
   test('the total of each app equals a plain sum', () =>
     fc.assert(
       fc.asyncProperty(filterArbitrary, async ({ range }) => {
@@ -296,6 +320,44 @@ describe.each([
         }
       ),
       RUN_OPTIONS
+    ));
+
+  test('the day totals of any window of a list equal a plain sum', () =>
+    fc.assert(
+      fc.asyncProperty(
+        filterArbitrary,
+        fc.nat(30),
+        async (filter, skippedCount) => {
+          const cursor = (await listAllPages(store, filter, { limit: 400 }))[
+            skippedCount - 1
+          ];
+          const rowWindow = await store.read((database) =>
+            selectRowWindow(database, filter, { cursor, limit: 40 })
+          );
+          const dayStarts = new Set(
+            rowWindow.rows.map(
+              (row) => getPeriodRange('day', row.occurredAt).from
+            )
+          );
+          const days = [...dayStarts].map((time) =>
+            getPeriodRange('day', time)
+          );
+          const totalsByDay = await getWindowDayTotals(
+            store,
+            filter,
+            rowWindow,
+            days
+          );
+          expect([...totalsByDay.values()]).toMatchObject(
+            days.map((range) =>
+              computePlainTotals(
+                filterEntries(filterEntries(entries, filter), { range })
+              )
+            )
+          );
+        }
+      ),
+      { ...RUN_OPTIONS, numRuns: 100 }
     ));
 
   test('the pages of any filter hold exactly the rows of its total', () =>

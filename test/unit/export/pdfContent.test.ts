@@ -6,7 +6,6 @@ import {
   type StatementRequest,
 } from '../../../src/services/export';
 import { addParty } from '../../../src/services/ledger/partyActions';
-import { rowCodec } from '../../../src/services/store/transactionTable';
 import { DAY_MS } from '../../../src/utils/durations';
 import { getPeriodRange } from '../../../src/utils/periods';
 import { createPhonePeNotification } from '../../support/events';
@@ -83,10 +82,13 @@ test('a report without rows says so', async () => {
 
 test('a payment recorded while the rows are read is in both the rows and the totals', async () => {
   const phone = await startReportPhone([{}]);
-  const { selectRecords } = rowCodec;
-  jest.spyOn(rowCodec, 'selectRecords').mockImplementationOnce((...args) => {
+  const { connection } = await phone.services.store.read(
+    async (database) => database
+  );
+  const { queryValue } = connection;
+  jest.spyOn(connection, 'queryValue').mockImplementationOnce((...args) => {
     void saveRows(phone, [{ partyName: 'Ravi', amountPaise: 500 }]);
-    return selectRecords(...args);
+    return queryValue(...args);
   });
   const [lines] = await exportPages(phone, { range: TODAY });
   expect(lines).toEqual(

@@ -7,17 +7,16 @@ import {
   restoreRow,
 } from '../../../src/services/books/rowActions';
 import {
-  listRowPage,
   type RowCursor,
 } from '../../../src/services/books/rowList';
 import {
-  addRunningBalances,
   getLedgerTotals,
   getPartyBalance,
 } from '../../../src/services/ledger/balances';
 import { saveEntry } from '../../../src/services/ledger/entryActions';
 import { addParty } from '../../../src/services/ledger/partyActions';
 import { selectParty } from '../../../src/services/ledger/partyChoice';
+import { loadPartyLedger } from '../../../src/services/ledger/partyLedger';
 import { listParties } from '../../../src/services/ledger/partyList';
 import type { Store } from '../../../src/services/store/store';
 import type { Party } from '../../../src/types/records';
@@ -180,17 +179,13 @@ async function readRunningBalances(
   partyId: string
 ): Promise<[string, number][]> {
   const balances: [string, number][] = [];
-  let cursor: RowCursor | null = null;
+  let cursor: RowCursor | undefined;
   do {
-    const page = await listRowPage(
-      store,
-      { partyId },
-      { cursor, limit: 3, order: 'newestFirst' }
-    );
-    for (const entry of await addRunningBalances(store, partyId, page.rows)) {
+    const ledger = await loadPartyLedger(store, partyId, { cursor, limit: 3 });
+    for (const entry of ledger?.rows ?? []) {
       balances.unshift([entry.id, entry.runningBalancePaise]);
     }
-    cursor = page.nextCursor;
+    cursor = ledger?.hasNext ? ledger.rows.at(-1) : undefined;
   } while (cursor);
   return balances;
 }

@@ -3,12 +3,10 @@ import { MAX_REMEMBERED_NAMES } from '../../../protocol/records';
 import { editRow } from '../../../src/services/books/rowActions';
 import type { Services } from '../../../src/services/createServices';
 import { getPartyBalance } from '../../../src/services/ledger/balances';
-import {
-  answerLinkOffer,
-  listOfferedRows,
-} from '../../../src/services/ledger/linkOffers';
+import { answerLinkOffer } from '../../../src/services/ledger/linkOffers';
 import { addParty, editParty } from '../../../src/services/ledger/partyActions';
 import { selectParty } from '../../../src/services/ledger/partyChoice';
+import { loadPartyLedger } from '../../../src/services/ledger/partyLedger';
 import {
   getNameToRemember,
   linkRowToParty,
@@ -169,8 +167,8 @@ describe('linking by hand', () => {
 });
 
 describe('offers', () => {
-  const listOffers = (party: Party) =>
-    listOfferedRows(services.store, party.id);
+  const listOffers = async (party: Party) =>
+    (await loadPartyLedger(services.store, party.id))?.offeredRows ?? [];
 
   test('a payment made before the party existed is offered and not linked', async () => {
     const row = await detectPayment(phone, 'MEENA');

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { usePrefetchCache } from '../../../hooks/usePrefetch';
 import { useServices } from '../../../hooks/useServices';
 import {
   findLastHeardPayment,
@@ -14,7 +15,8 @@ export function LastHeardPayment() {
   const { t } = useTranslation();
   const services = useServices();
   const query = useLiveQuery(
-    useCallback(() => findLastHeardPayment(services), [services])
+    useCallback(() => findLastHeardPayment(services), [services]),
+    usePrefetchCache().getResult(findLastHeardPayment, [services])
   );
   const payment = query.data;
   return (

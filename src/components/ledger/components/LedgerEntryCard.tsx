@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePrefetchOnPress } from '../../../hooks/usePrefetch';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
+import { getRowDetail } from '../../../services/books/rowDetail';
 import type { LedgerEntry } from '../../../services/ledger/balances';
 import { formatShortBalance } from '../../../services/ledger/balanceText';
 import { spacing } from '../../../theme';
@@ -15,19 +18,18 @@ interface LedgerEntryCardProps {
 
 export function LedgerEntryCard({ entry }: LedgerEntryCardProps) {
   const { t } = useTranslation();
+  const { store } = useServices();
   const navigation = useRootNavigation();
+  const pressProps = usePrefetchOnPress(getRowDetail, [store, entry.id], () =>
+    navigation.push('TransactionDetail', { rowId: entry.id })
+  );
   const isReceived = entry.direction === 'received';
   const kind = isReceived
     ? [t('common.received'), t(`apps.${entry.upiApp}`)].join(' · ')
     : t('common.creditGiven');
   return (
     <Card style={styles.card}>
-      <Touchable
-        onPress={() =>
-          navigation.push('TransactionDetail', { rowId: entry.id })
-        }
-        style={styles.content}
-      >
+      <Touchable {...pressProps} style={styles.content}>
         <SplitRow>
           <AppText>{kind}</AppText>
           <AppText variant="strong" color={isReceived ? 'moneyIn' : 'moneyOut'}>

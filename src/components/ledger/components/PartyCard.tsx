@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePrefetchOnPress } from '../../../hooks/usePrefetch';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
 import { getBalanceKind } from '../../../services/ledger/balanceText';
+import { loadPartyLedger } from '../../../services/ledger/partyLedger';
 import type { PartySummary } from '../../../services/ledger/partyList';
 import { spacing } from '../../../theme';
 import type { TimeRange } from '../../../types/records';
@@ -10,7 +13,7 @@ import { formatDate } from '../../../utils/dateFormat';
 import { DAY_MS } from '../../../utils/durations';
 import { formatAmount } from '../../../utils/money';
 import { getPeriodRange } from '../../../utils/periods';
-import { AppText, Card } from '../../ui';
+import { AppText, PressableCard } from '../../ui';
 import { BALANCE_COLORS } from '../balanceColors';
 
 const MAX_RELATIVE_DAYS = 90;
@@ -35,16 +38,19 @@ function formatAge(t: TFunction, time: number, today: TimeRange): string {
 
 export function PartyCard({ party, today }: PartyCardProps) {
   const { t } = useTranslation();
+  const { store } = useServices();
   const navigation = useRootNavigation();
+  const pressProps = usePrefetchOnPress(
+    loadPartyLedger,
+    [store, party.id],
+    () => navigation.navigate('PartyDetail', { partyId: party.id })
+  );
   const kind = getBalanceKind(party.balancePaise);
   const details = [formatAge(t, party.lastActivityAt, today), party.phone]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card
-      onPress={() => navigation.navigate('PartyDetail', { partyId: party.id })}
-      style={styles.card}
-    >
+    <PressableCard {...pressProps} style={styles.card}>
       <View style={styles.details}>
         <AppText variant="strong" numberOfLines={2}>
           {party.name}
@@ -63,7 +69,7 @@ export function PartyCard({ party, today }: PartyCardProps) {
           </AppText>
         )}
       </View>
-    </Card>
+    </PressableCard>
   );
 }
 

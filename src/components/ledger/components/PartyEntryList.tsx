@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import type { LedgerEntry } from '../../../services/ledger/balances';
+import type { PartyLedger } from '../../../services/ledger/partyLedger';
 import { spacing } from '../../../theme';
 import { EmptyState, VirtualList } from '../../ui';
-import type { PartyLedger } from '../hooks/usePartyLedger';
 import { LedgerEntryCard } from './LedgerEntryCard';
 import { OpeningBalanceCard } from './OpeningBalanceCard';
 import { PartyHeader } from './PartyHeader';
-
-/** In screen heights. */
-const PRELOAD_DISTANCE = 1.5;
 
 type ListItem = 'header' | LedgerEntry;
 
@@ -31,7 +28,13 @@ export function PartyEntryList({
 }: PartyEntryListProps) {
   const { t } = useTranslation();
   const refreshControl = useSyncRefreshControl();
-  const { party, balancePaise, entries, hasPrevious, offeredRows } = ledger;
+  const {
+    party,
+    balancePaise,
+    rows: entries,
+    hasPrevious,
+    offeredRows,
+  } = ledger;
   // FlashList holds the first visible item in place. As `ListHeaderComponent`,
   // the balance would scroll away with each new entry.
   const items = useMemo(
@@ -66,9 +69,7 @@ export function PartyEntryList({
       }
       contentContainerStyle={styles.list}
       onEndReached={onEndReached}
-      onEndReachedThreshold={PRELOAD_DISTANCE}
       onStartReached={onStartReached}
-      onStartReachedThreshold={PRELOAD_DISTANCE}
       refreshControl={refreshControl}
       ListFooterComponent={renderFooter()}
     />

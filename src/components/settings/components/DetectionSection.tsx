@@ -2,13 +2,15 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { useHealth } from '../../../hooks/useHealth';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useHealthLink } from '../../health';
+import { useReviewLink } from '../../review';
 import { SmsImportCard } from '../../smsImport';
 import { Card, ListRow, Section } from '../../ui';
 
 export function DetectionSection() {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const healthLink = useHealthLink();
+  const reviewLink = useReviewLink();
   const status = useHealth().health?.status;
   return (
     <Section title={t('settings.detectionSection')}>
@@ -17,13 +19,13 @@ export function DetectionSection() {
           icon={HeartPulse}
           title={t('health.title')}
           description={status && t(`health.status.${status}`)}
-          onPress={() => navigation.navigate('Health')}
+          {...healthLink}
         />
         <ListRow
           icon={ListChecks}
           title={t('review.title')}
           description={t('settings.reviewHint')}
-          onPress={() => navigation.navigate('Review')}
+          {...reviewLink}
         />
       </Card>
       <SmsImportCard />

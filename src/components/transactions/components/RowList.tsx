@@ -9,23 +9,18 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveQuery } from '../../../hooks/useLiveQuery';
-import { useRowPages, type LoadedRows } from '../../../hooks/useRowPages';
+import { useRowPages } from '../../../hooks/useRowPages';
 import { useServices } from '../../../hooks/useServices';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
-import {
-  markPossibleRepeats,
-  type MarkedRow,
-} from '../../../services/books/possibleRepeats';
+import type { MarkedRow } from '../../../services/books/possibleRepeats';
 import type { RowFilter } from '../../../services/books/rowFilter';
-import { getTotalsByDay } from '../../../services/books/totals';
+import type { WindowBounds } from '../../../services/books/rowWindow';
 import { spacing } from '../../../theme';
 import { QueryStatus, VirtualList } from '../../ui';
-import { buildListLayout, HEADER_ITEM, type ListItem } from '../listItems';
+import { HEADER_ITEM, loadListContent, type ListItem } from '../listItems';
 import { DayHeading } from './DayHeading';
 
-/** In screen heights. */
-const PRELOAD_DISTANCE = 1.5;
 const HEADER_ONLY = [HEADER_ITEM];
 
 interface RowListProps {
@@ -67,19 +62,12 @@ export function RowList({
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const loadContent = useCallback(
-    async ({ rows, hasPrevious }: LoadedRows) => {
-      const { items, days, dayIndices } = buildListLayout(
-        await markPossibleRepeats(store, rows),
-        { hasPrevious, isGroupedByDay }
-      );
-      const totalsByDay =
-        days.length > 0 ? await getTotalsByDay(store, filter, days) : null;
-      return { items, dayIndices, totalsByDay, hasRows: rows.length > 0 };
-    },
+    (bounds: WindowBounds) =>
+      loadListContent(store, filter, { ...bounds, isGroupedByDay }),
     [store, filter, isGroupedByDay]
   );
   const { content, resetCount, query, loadMore, loadPrevious, loadFirstPage } =
-    useRowPages(filter, loadContent);
+    useRowPages(loadContent);
 
   // Pressing the open tab returns to the newest row, which the window may have dropped.
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
@@ -108,7 +96,7 @@ export function RowList({
         <DayHeading
           day={item.day}
           today={today}
-          totals={content?.totalsByDay?.get(item.day.from)}
+          totals={content?.totalsByDay.get(item.day.from)}
         />
       );
     }
@@ -131,9 +119,7 @@ export function RowList({
       getItemType={getItemType}
       stickyHeaderIndices={content?.dayIndices}
       onEndReached={loadMore}
-      onEndReachedThreshold={PRELOAD_DISTANCE}
       onStartReached={loadPrevious}
-      onStartReachedThreshold={PRELOAD_DISTANCE}
       refreshControl={refreshControl}
       ListFooterComponent={
         <View
@@ -142,7 +128,7 @@ export function RowList({
             { paddingBottom: bottomInset + spacing.medium },
           ]}
         >
-          {!content?.hasRows &&
+          {!content?.rows.length &&
             !status.hasFailed &&
             (query.isStale ? <QueryStatus query={status} /> : emptyState)}
         </View>

@@ -2,13 +2,16 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePrefetchOnPress } from '../../../hooks/usePrefetch';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useServices } from '../../../hooks/useServices';
+import { getRowDetail } from '../../../services/books/rowDetail';
 import type { ListedRow } from '../../../services/books/rowList';
 import { getRowName } from '../../../services/books/rowName';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { formatTime } from '../../../utils/dateFormat';
 import { formatAmount } from '../../../utils/money';
-import { AppBadge, AppText, Card, Icon, Touchable } from '../../ui';
+import { AppBadge, AppText, Icon, PressableCard } from '../../ui';
 
 interface TransactionCardProps {
   row: ListedRow & { isPossibleRepeat?: boolean };
@@ -26,6 +29,7 @@ export function TransactionCard({
   onDelete,
 }: TransactionCardProps) {
   const { t } = useTranslation();
+  const { store } = useServices();
   const navigation = useRootNavigation();
   const isReceived = row.direction === 'received';
   const kind = isReceived ? t(`apps.${row.upiApp}`) : t('common.creditGiven');
@@ -39,64 +43,60 @@ export function TransactionCard({
     row.note,
   ].filter(Boolean);
 
-  function openDetail(): void {
+  const pressProps = usePrefetchOnPress(getRowDetail, [store, row.id], () => {
     if (!isSwiping) {
       navigation.navigate('TransactionDetail', { rowId: row.id });
     }
-  }
+  });
 
   return (
-    <Touchable
+    <PressableCard
       testID="transaction-card"
-      onPress={openDetail}
+      {...pressProps}
       accessibilityActions={
         onDelete && [{ name: 'delete', label: t('common.delete') }]
       }
       onAccessibilityAction={onDelete}
+      style={styles.card}
     >
-      <Card style={styles.card}>
-        {isReceived ? (
-          <AppBadge upiApp={row.upiApp} />
-        ) : (
-          <View style={styles.creditBadge}>
-            <Icon glyph={ArrowUpRight} color="onBright" />
+      {isReceived ? (
+        <AppBadge upiApp={row.upiApp} />
+      ) : (
+        <View style={styles.creditBadge}>
+          <Icon glyph={ArrowUpRight} color="onBright" />
+        </View>
+      )}
+      <View style={styles.fill}>
+        <View style={styles.headline}>
+          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+            {getRowName(t, row)}
+          </AppText>
+          <AppText variant="strong" color={isReceived ? 'moneyIn' : 'moneyOut'}>
+            {formatAmount(row.amountPaise)}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="muted">
+          {[formatTime(t, row.occurredAt), kind].join(' · ')}
+        </AppText>
+        {remarks.length > 0 && (
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {remarks.join(' · ')}
+          </AppText>
+        )}
+        {row.isPossibleRepeat && (
+          <View style={styles.mark}>
+            <Icon
+              glyph={TriangleAlert}
+              color="moneyOut"
+              size={sizes.smallIcon}
+            />
+            <AppText variant="label" color="moneyOut" style={styles.fill}>
+              {t('transactions.possibleRepeat')}
+            </AppText>
           </View>
         )}
-        <View style={styles.fill}>
-          <View style={styles.headline}>
-            <AppText variant="strong" numberOfLines={2} style={styles.name}>
-              {getRowName(t, row)}
-            </AppText>
-            <AppText
-              variant="strong"
-              color={isReceived ? 'moneyIn' : 'moneyOut'}
-            >
-              {formatAmount(row.amountPaise)}
-            </AppText>
-          </View>
-          <AppText variant="caption" color="muted">
-            {[formatTime(t, row.occurredAt), kind].join(' · ')}
-          </AppText>
-          {remarks.length > 0 && (
-            <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {remarks.join(' · ')}
-            </AppText>
-          )}
-          {row.isPossibleRepeat && (
-            <View style={styles.mark}>
-              <Icon
-                glyph={TriangleAlert}
-                color="moneyOut"
-                size={sizes.smallIcon}
-              />
-              <AppText variant="label" color="moneyOut" style={styles.fill}>
-                {t('transactions.possibleRepeat')}
-              </AppText>
-            </View>
-          )}
-        </View>
-      </Card>
-    </Touchable>
+      </View>
+    </PressableCard>
   );
 }
 
