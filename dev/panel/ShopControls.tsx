@@ -4,7 +4,7 @@ import type { SimulatedPhone } from '../standIns/simulatedPhone';
 import { createSampleSms, pickSamplePayment } from './sampleMessages';
 
 // More than two pages of an import, so that one can be interrupted.
-const INBOX_SIZE = 1000;
+const INBOX_SIZE = 2100;
 
 interface ShopControlsProps {
   phone: SimulatedPhone;

@@ -58,15 +58,15 @@ test('an interrupted import resumes', async ({ page }) => {
   await openPhone(page, {
     state: {
       smsPermission: 'denied',
-      inbox: createHourlyCredits(450, Date.now()),
+      inbox: createHourlyCredits(1050, Date.now()),
       inboxPagesBeforeFailure: 1,
     },
   });
   await runImport(page);
   await expect(
-    page.getByText('The import stopped before the end. 400 payments added.')
+    page.getByText('The import stopped before the end. 1000 payments added.')
   ).toBeVisible();
   await page.getByRole('button', { name: 'Resume import' }).click();
 
-  await expect(page.getByText(/^450 payments added/)).toBeVisible();
+  await expect(page.getByText(/^1050 payments added/)).toBeVisible();
 });

@@ -69,7 +69,7 @@ export async function exportCsv(
   filter: RowFilter,
   options: ExportOptions = {}
 ): Promise<string> {
-  const job = createExportJob(options);
+  const job = createExportJob(store, options);
   const labels = createRowLabels(i18n.t);
   const rowCount = countRows(await getTotals(store, filter));
   const party = filter.partyId ? await getParty(store, filter.partyId) : null;

@@ -1,7 +1,5 @@
-import { yieldToEventLoop } from '../../utils/async';
-
-/** A live payment waits at most this long, plus one step, for the JavaScript thread. */
-const TIME_SLICE_MS = 12;
+import type { Store } from '../store/store';
+import { createTimeSlicer } from '../store/timeSlicer';
 
 export interface ExportOptions {
   /** Receives a fraction from 0 to 1. */
@@ -26,18 +24,17 @@ export interface ExportJob {
   createStage(start: number, end: number): ExportJob;
 }
 
-export function createExportJob({
-  onProgress,
-  signal,
-}: ExportOptions): ExportJob {
-  let sliceStart = Date.now();
+export function createExportJob(
+  store: Store,
+  { onProgress, signal }: ExportOptions
+): ExportJob {
+  const slicer = createTimeSlicer(store);
   let progress = 0;
 
   async function yieldIfDue(): Promise<void> {
-    if (Math.abs(Date.now() - sliceStart) >= TIME_SLICE_MS) {
+    if (slicer.isSliceOver()) {
       onProgress?.(progress);
-      await yieldToEventLoop();
-      sliceStart = Date.now();
+      await slicer.startNextSlice();
     }
     if (signal?.aborted) {
       throw new ExportCancelledError();

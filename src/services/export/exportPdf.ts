@@ -17,7 +17,7 @@ export async function exportPdf(
   options: ExportOptions = {}
 ): Promise<string> {
   const { fileSystem } = core.device;
-  const job = createExportJob(options);
+  const job = createExportJob(core.store, options);
   const statement = await buildStatement(
     core,
     request,

@@ -1,25 +1,14 @@
 import { Mutex } from 'async-mutex';
-import type {
-  DoubtfulPayment,
-  EventParser,
-  SmsEvent,
-} from '../../types/detection';
+import type { EventParser } from '../../types/detection';
 import type { SmsCursor } from '../../types/device';
 import type { Observable } from '../../types/observable';
-import type { TimeRange, Transaction } from '../../types/records';
+import type { TimeRange } from '../../types/records';
 import { yieldToEventLoop } from '../../utils/async';
-import { splitIntoChunks } from '../../utils/collections';
 import { createObservable } from '../../utils/observable';
 import type { CoreServices } from '../coreServices';
-import { createSighting } from '../detection/createSighting';
 import type { Detector } from '../detection/detector';
-import { validateEvent } from '../detection/incomingEvent';
-import {
-  recordSightings,
-  type RecordResult,
-} from '../detection/recordSightings';
-import { saveReviewItem } from '../review/saveReviewItem';
-import type { Database } from '../store/store';
+import type { RecordResult } from '../detection/recordSightings';
+import { importMessages } from './importMessages';
 import { getAutomaticRange, getRequestedRange } from './importRanges';
 
 export interface ImportProgress extends RecordResult {
@@ -39,9 +28,7 @@ export interface SmsImporter {
   runBetweenImports<Result>(operation: () => Promise<Result>): Promise<Result>;
 }
 
-const PAGE_SIZE = 400;
-// Bounds how long a live payment waits for the store.
-const MESSAGES_PER_STEP = 200;
+const PAGE_SIZE = 1000;
 const INITIAL_PROGRESS: ImportProgress = {
   status: 'idle',
   scannedCount: 0,
@@ -51,64 +38,17 @@ const INITIAL_PROGRESS: ImportProgress = {
 };
 
 export function createSmsImporter(
-  { device, store, settings, deviceId }: CoreServices,
+  core: CoreServices,
   parseEvent: EventParser,
   detector: Detector
 ): SmsImporter {
+  const { device, settings } = core;
   const progress = createObservable(INITIAL_PROGRESS);
   const mutex = new Mutex();
   const updateProgress = (changes: Partial<ImportProgress>) =>
     progress.setState({ ...progress.getState(), ...changes });
 
   const resetProgress = () => progress.setState(INITIAL_PROGRESS);
-
-  async function storeMessages(
-    database: Database,
-    messages: readonly SmsEvent[]
-  ): Promise<RecordResult> {
-    const sightings: Transaction[] = [];
-    const doubtfulPayments: DoubtfulPayment[] = [];
-    for (const event of messages.flatMap(
-      (message) => validateEvent(message) ?? []
-    )) {
-      const result = parseEvent(event);
-      if (result.kind === 'payment') {
-        sightings.push(
-          createSighting(
-            event,
-            result.payment,
-            deviceId,
-            device.clock.getTime()
-          )
-        );
-      } else if (result.kind === 'review') {
-        doubtfulPayments.push(result.doubtfulPayment);
-      }
-    }
-    for (const doubtfulPayment of doubtfulPayments) {
-      await saveReviewItem(database, doubtfulPayment);
-    }
-    return recordSightings(database, sightings);
-  }
-
-  async function storePage(
-    messages: readonly SmsEvent[]
-  ): Promise<RecordResult> {
-    const pageResult = { addedCount: 0, mergedCount: 0 };
-    await store.writeSteps(
-      splitIntoChunks(messages, MESSAGES_PER_STEP).map(
-        (chunk) => async (database) => {
-          const { addedCount, mergedCount } = await storeMessages(
-            database,
-            chunk
-          );
-          pageResult.addedCount += addedCount;
-          pageResult.mergedCount += mergedCount;
-        }
-      )
-    );
-    return pageResult;
-  }
 
   async function importRange(range: TimeRange): Promise<void> {
     // The added and merged counts carry over a resume, and over an automatic run beside the owner's.
@@ -122,7 +62,7 @@ export function createSmsImporter(
       let cursor: SmsCursor | null = null;
       do {
         const page = await device.smsInbox.readPage(range, cursor, PAGE_SIZE);
-        const result = await storePage(page.messages);
+        const result = await importMessages(core, parseEvent, page.messages);
         cursor = page.nextCursor;
         await settings.updateSettings({
           smsImportedUntil: cursor?.receivedAt ?? range.to,

@@ -68,15 +68,12 @@ export async function findPartiesByNameKeys(
   { connection }: Database,
   nameKeys: readonly string[]
 ): Promise<Map<string, NameMatch[]>> {
-  const rows = await connection.queryRows(
-    `SELECT nameKey, partyId, createdAt FROM party_names JOIN parties ON parties.id = partyId
+  const json = await connection.queryValue(
+    `SELECT json_group_array(json_object('nameKey', nameKey, 'partyId', partyId, 'createdAt', createdAt))
+     FROM party_names JOIN parties ON parties.id = partyId
      WHERE nameKey IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(nameKeys)]
   );
-  const matches = rows.map(([nameKey, partyId, createdAt]) => ({
-    nameKey: String(nameKey),
-    partyId: String(partyId),
-    createdAt: Number(createdAt),
-  }));
+  const matches: NameMatch[] = JSON.parse(String(json));
   return groupByKey(matches, (match) => match.nameKey);
 }

@@ -35,19 +35,23 @@ function createStoredRow(members: StoredGroup): StoredRow {
 /**
  * The only write path for transactions: inserts or replaces `records` by id, regroups
  * around them and rewrites the affected rows. Call it inside `Store.write`, with distinct ids.
- * A detected sighting's amount, time and source must not change.
+ * A detected sighting's amount, time and source must not change. A caller that has just read
+ * the stored versions of `records` passes them as `storedVersions`.
  */
 export async function saveTransactions(
   database: Database,
-  records: readonly Transaction[]
+  records: readonly Transaction[],
+  storedVersions?: readonly StoredTransaction[]
 ): Promise<SaveResult> {
   if (records.length === 0) {
     return { rowCountChange: 0, groups: [] };
   }
-  const previousVersions = await findTransactionsByIds(
-    database,
-    records.map((record) => record.id)
-  );
+  const previousVersions =
+    storedVersions ??
+    (await findTransactionsByIds(
+      database,
+      records.map((record) => record.id)
+    ));
   const previousById = new Map(
     previousVersions.map((previous) => [previous.id, previous])
   );

@@ -42,6 +42,7 @@ export interface Store {
     steps: readonly Operation<unknown>[],
     options?: WriteOptions
   ): Promise<void>;
+  waitForUrgentWrites(): Promise<void>;
   subscribe(listener: (origin: ChangeOrigin) => void): Unsubscribe;
   /** Rewrites the database and its log, in both of which deleted records otherwise remain. */
   compact(): Promise<void>;
@@ -100,21 +101,21 @@ export async function openStore(
   const mutex = new Mutex();
   const checkpointer = createCheckpointer(connection, mutex);
   const changes = createEmitter<ChangeOrigin>();
-  let urgentWriteCount = 0;
+  // Locked while an urgent write is waiting or running.
+  const urgentMutex = new Mutex();
 
   async function write<Result>(
     operation: Operation<Result>,
     { origin = 'local', isUrgent = false }: WriteOptions = {}
   ): Promise<Result> {
-    const priority = isUrgent ? 1 : 0;
-    urgentWriteCount += priority;
-    const result = await mutex.runExclusive(
-      () => {
-        urgentWriteCount -= priority;
-        return runInTransaction(connection, () => operation(database));
-      },
-      { priority }
-    );
+    const runWrite = (priority: number) =>
+      mutex.runExclusive(
+        () => runInTransaction(connection, () => operation(database)),
+        { priority }
+      );
+    const result = await (isUrgent
+      ? urgentMutex.runExclusive(() => runWrite(1))
+      : runWrite(0));
     changes.emit(origin);
     checkpointer.startIfDue();
     return result;
@@ -133,7 +134,7 @@ export async function openStore(
         do {
           await remainingSteps.shift()?.(database);
           await yieldToEventLoop();
-        } while (remainingSteps.length > 0 && urgentWriteCount === 0);
+        } while (remainingSteps.length > 0 && !urgentMutex.isLocked());
       }, options);
     }
   }
@@ -142,6 +143,7 @@ export async function openStore(
     read: (operation) => mutex.runExclusive(() => operation(database)),
     write,
     writeSteps,
+    waitForUrgentWrites: () => urgentMutex.waitForUnlock(),
     subscribe: changes.subscribe,
     compact: () =>
       checkpointer.runBetweenCheckpoints(async () => {

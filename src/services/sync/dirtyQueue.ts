@@ -3,6 +3,7 @@ import { toWireParty, toWireTransaction } from '../../../protocol/wire';
 import type { KeyValueStorage } from '../../types/device';
 import type { Party, Transaction } from '../../types/records';
 import type { CoreServices } from '../coreServices';
+import { RECORDS_PER_STATEMENT } from '../store/bulkSteps';
 import { partyCodec } from '../store/partyTable';
 import { selectTransactions } from '../store/transactionTable';
 
@@ -60,26 +61,35 @@ export function openDirtyQueue({
   }
 
   // Oldest first, so that a restoring phone appends to its books instead of regrouping them.
-  const readNextBatch = (size: number) =>
-    store.read(async (database) => {
-      const parties = await partyCodec.selectRecords(
-        database.connection,
-        `${IS_UNSYNCED} AND id > ? ORDER BY id LIMIT ?`,
-        [lastPartyId, size]
-      );
-      const transactions = await selectTransactions(
+  async function readNextTransactions(count: number): Promise<Transaction[]> {
+    const limit = Math.min(count, RECORDS_PER_STATEMENT);
+    const transactions = await store.read((database) =>
+      selectTransactions(
         database,
         `${IS_UNSYNCED} AND (occurredAt, localId) > (?, ?) ORDER BY occurredAt, localId LIMIT ?`,
-        [
-          lastTransaction.occurredAt,
-          lastTransaction.localId,
-          size - parties.length,
-        ]
-      );
-      lastPartyId = parties.at(-1)?.id ?? lastPartyId;
-      lastTransaction = transactions.at(-1) ?? lastTransaction;
-      return createBatch(transactions, parties);
-    });
+        [lastTransaction.occurredAt, lastTransaction.localId, limit]
+      )
+    );
+    lastTransaction = transactions.at(-1) ?? lastTransaction;
+    return transactions.length === limit && count > limit
+      ? [...transactions, ...(await readNextTransactions(count - limit))]
+      : transactions;
+  }
+
+  async function readNextBatch(size: number): Promise<PushBatch> {
+    const parties = await store.read(({ connection }) =>
+      partyCodec.selectRecords(
+        connection,
+        `${IS_UNSYNCED} AND id > ? ORDER BY id LIMIT ?`,
+        [lastPartyId, size]
+      )
+    );
+    lastPartyId = parties.at(-1)?.id ?? lastPartyId;
+    return createBatch(
+      await readNextTransactions(size - parties.length),
+      parties
+    );
+  }
 
   return {
     async takeBatch(size) {

@@ -1,7 +1,11 @@
 import { compareVersions } from '../../../protocol/conflicts';
 import type { PullReply, WireRecord } from '../../../protocol/messages';
-import { splitIntoChunks } from '../../utils/collections';
 import type { CoreServices } from '../coreServices';
+import {
+  createSteps,
+  RECORDS_PER_SAVE,
+  sortByAmount,
+} from '../store/bulkSteps';
 import type { Database, Operation } from '../store/store';
 import type { SessionApi } from './apiClient';
 import { createBatchSizer } from './batchSizer';
@@ -16,9 +20,6 @@ import {
   type SyncedTable,
 } from './syncedTables';
 import { markSynced } from './syncStates';
-
-// Bounds how long a live payment waits for the store during a restore.
-const RECORDS_PER_STEP = 200;
 
 async function mergeRecords<Wire extends WireRecord>(
   database: Database,
@@ -42,15 +43,15 @@ async function mergeRecords<Wire extends WireRecord>(
     }
   }
   await markSynced(database, table.name, identical);
-  await table.saveServerVersions(database, winning);
+  await table.saveServerVersions(database, winning, stored);
 }
 
 function createMergeSteps<Wire extends WireRecord>(
   table: SyncedTable<Wire>,
   pulled: readonly Wire[]
-): Operation<void>[] {
-  return splitIntoChunks(pulled, RECORDS_PER_STEP).map(
-    (chunk) => (database) => mergeRecords(database, table, chunk)
+): Operation<unknown>[] {
+  return createSteps(pulled, RECORDS_PER_SAVE, (database, chunk) =>
+    mergeRecords(database, table, chunk)
   );
 }
 
@@ -106,7 +107,10 @@ export async function pullChanges(
     await store.writeSteps(
       [
         ...createMergeSteps(PARTIES_TABLE, page.parties),
-        ...createMergeSteps(TRANSACTIONS_TABLE, page.transactions),
+        ...createMergeSteps(
+          TRANSACTIONS_TABLE,
+          sortByAmount(page.transactions)
+        ),
         (database) => writeSyncCursor(database, nextCursor),
       ],
       { origin: 'sync' }

@@ -5,7 +5,12 @@ import type {
 } from '../../../protocol/messages';
 import { yieldToEventLoop } from '../../utils/async';
 import type { CoreServices } from '../coreServices';
-import type { Database } from '../store/store';
+import {
+  createSteps,
+  RECORDS_PER_SAVE,
+  RECORDS_PER_STATEMENT,
+} from '../store/bulkSteps';
+import type { Database, Operation } from '../store/store';
 import type { SessionApi } from './apiClient';
 import { createBatchSizer } from './batchSizer';
 import { clearDirtyQueue, openDirtyQueue, type PushBatch } from './dirtyQueue';
@@ -17,42 +22,52 @@ import {
 } from './syncedTables';
 import { markSynced } from './syncStates';
 
-async function applyOutcome<Wire extends WireRecord>(
+async function adoptServerVersions<Wire extends WireRecord>(
   database: Database,
+  table: SyncedTable<Wire>,
+  sentById: Map<string, Wire>,
+  superseded: readonly Wire[]
+): Promise<void> {
+  const stored = await table.findRecords(
+    database,
+    superseded.map((record) => record.id)
+  );
+  // A record edited while its push was in flight stays dirty.
+  const uneditedIds = new Set(
+    stored
+      .filter(
+        (record) => record.updatedAt === sentById.get(record.id)?.updatedAt
+      )
+      .map((record) => record.id)
+  );
+  await table.saveServerVersions(
+    database,
+    superseded.filter((record) => uneditedIds.has(record.id)),
+    stored
+  );
+}
+
+function createOutcomeSteps<Wire extends WireRecord>(
   table: SyncedTable<Wire>,
   sent: readonly Wire[],
   { accepted, superseded, purged }: PushOutcome<Wire>,
   now: number
-): Promise<void> {
-  // First, because it depends on which records the server lacked before this push.
-  if (purged.length > 0) {
-    await table.removePurged(database, purged, now);
-  }
+): Operation<unknown>[] {
   const sentById = new Map(sent.map((record) => [record.id, record]));
-  await markSynced(
-    database,
-    table.name,
-    accepted.flatMap((id) => sentById.get(id) ?? [])
-  );
-
-  if (superseded.length > 0) {
-    // A record edited while its push was in flight stays dirty.
-    const stored = await table.findRecords(
-      database,
-      superseded.map((record) => record.id)
-    );
-    const uneditedIds = new Set(
-      stored
-        .filter(
-          (record) => record.updatedAt === sentById.get(record.id)?.updatedAt
-        )
-        .map((record) => record.id)
-    );
-    await table.saveServerVersions(
-      database,
-      superseded.filter((record) => uneditedIds.has(record.id))
-    );
-  }
+  return [
+    // First and in one step, because it depends on which records the server lacked before this push.
+    ...createSteps(purged, Infinity, (database, ids) =>
+      table.removePurged(database, ids, now)
+    ),
+    ...createSteps(
+      accepted.flatMap((id) => sentById.get(id) ?? []),
+      RECORDS_PER_STATEMENT,
+      (database, versions) => markSynced(database, table.name, versions)
+    ),
+    ...createSteps(superseded, RECORDS_PER_SAVE, (database, versions) =>
+      adoptServerVersions(database, table, sentById, versions)
+    ),
+  ];
 }
 
 /** Offers every unsynced record to the server once. */
@@ -81,25 +96,18 @@ export async function pushChanges(
     reply: PushReply,
     cursor: SyncCursor
   ): Promise<void> {
-    await store.write(
-      async (database) => {
-        const now = device.clock.getTime();
-        await applyOutcome(
-          database,
-          PARTIES_TABLE,
-          parties,
-          reply.parties,
-          now
-        );
-        await applyOutcome(
-          database,
+    const now = device.clock.getTime();
+    await store.writeSteps(
+      [
+        ...createOutcomeSteps(PARTIES_TABLE, parties, reply.parties, now),
+        ...createOutcomeSteps(
           TRANSACTIONS_TABLE,
           transactions,
           reply.transactions,
           now
-        );
-        await writeSyncCursor(database, cursor);
-      },
+        ),
+        (database) => writeSyncCursor(database, cursor),
+      ],
       { origin: 'sync' }
     );
     for (const { id, reason } of [
@@ -124,7 +132,6 @@ export async function pushChanges(
     cursor = { ...cursor, since: reply.nextSince ?? cursor.since };
     inFlight = nextBatch && (await sendBatch(nextBatch, cursor));
     await storeReply(batch, reply, cursor);
-    await yieldToEventLoop();
   }
   await clearDirtyQueue(device.keyValueStorage);
 }

@@ -12,19 +12,24 @@ import {
 } from '../store/partyTable';
 import { saveTransactions } from '../store/saveTransactions';
 import type { Database } from '../store/store';
-import { findTransactionsByIds } from '../store/transactionTable';
+import {
+  findTransactionsByIds,
+  type StoredTransaction,
+} from '../store/transactionTable';
 import { removePurgedTransactions } from './tombstones';
 
 /** What sync needs from a table, so that transactions and parties share one implementation. */
-export interface SyncedTable<Wire extends WireRecord> {
+export interface SyncedTable<Wire extends WireRecord, Stored = unknown> {
   name: 'transactions' | 'parties';
   findRecords(
     database: Database,
     ids: readonly string[]
-  ): Promise<(Wire & { syncState: SyncState })[]>;
+  ): Promise<(Wire & Stored & { syncState: SyncState })[]>;
+  /** `stored` is what `findRecords` returned for the ids of `records`, or for more. */
   saveServerVersions(
     database: Database,
-    records: readonly Wire[]
+    records: readonly Wire[],
+    stored: readonly Stored[]
   ): Promise<unknown>;
   removePurged(
     database: Database,
@@ -35,13 +40,17 @@ export interface SyncedTable<Wire extends WireRecord> {
 
 const SYNCED = { syncState: 'synced' } as const;
 
-export const TRANSACTIONS_TABLE: SyncedTable<WireTransaction> = {
+export const TRANSACTIONS_TABLE: SyncedTable<
+  WireTransaction,
+  StoredTransaction
+> = {
   name: 'transactions',
   findRecords: findTransactionsByIds,
-  saveServerVersions: (database, records) =>
+  saveServerVersions: (database, records, stored) =>
     saveTransactions(
       database,
-      records.map((wire) => Object.assign(fromWireTransaction(wire), SYNCED))
+      records.map((wire) => Object.assign(fromWireTransaction(wire), SYNCED)),
+      stored
     ),
   removePurged: removePurgedTransactions,
 };

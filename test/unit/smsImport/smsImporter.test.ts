@@ -8,7 +8,7 @@ import { listAllRows } from '../../support/storeContents';
 
 const NOW = Date.UTC(2027, 0, 8, 9);
 // More than two pages of the inbox.
-const LARGE_INBOX = createHourlyCredits(900, NOW);
+const LARGE_INBOX = createHourlyCredits(2100, NOW);
 
 async function startPhone(
   state: Partial<PhoneState> = {},
@@ -140,8 +140,8 @@ describe('importInbox', () => {
     );
     await phone.importInbox();
 
-    expect([...scannedCounts]).toEqual([0, 400, 800, 900]);
-    expect(phone.progress.getState().totalCount).toBe(900);
+    expect([...scannedCounts]).toEqual([0, 1000, 2000, 2100]);
+    expect(phone.progress.getState().totalCount).toBe(2100);
   });
 
   test('reads the history again after "Delete all data"', async () => {
@@ -164,7 +164,7 @@ describe('an interrupted import', () => {
     await phone.importInbox();
 
     expect(phone.progress.getState().status).toBe('interrupted');
-    expect(await phone.listRows()).toHaveLength(400);
+    expect(await phone.listRows()).toHaveLength(1000);
   });
 
   test('resumes and stores each payment once', async () => {
@@ -175,8 +175,8 @@ describe('an interrupted import', () => {
     await phone.importInbox();
     await phone.importInbox();
 
-    expect(await phone.listRows()).toHaveLength(900);
-    expect(phone.progress.getState().scannedCount).toBeLessThan(900);
+    expect(await phone.listRows()).toHaveLength(2100);
+    expect(phone.progress.getState().scannedCount).toBeLessThan(2100);
   });
 
   test.each<Partial<PhoneState>>([

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { openNodeDatabase } from '../../../dev/node/nodePhone';
 import { applyMigrations } from '../../../src/services/store/applyMigrations';
 import {
@@ -7,6 +8,7 @@ import {
   writeMetadata,
 } from '../../../src/services/store/metadataTable';
 import { openStore } from '../../../src/services/store/store';
+import { createTimeSlicer } from '../../../src/services/store/timeSlicer';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 
 const FIRST_MIGRATION = [
@@ -90,4 +92,17 @@ test('an urgent write runs between the steps of a long one', async () => {
   ]);
 
   expect(order).toEqual(['urgent', 'second step']);
+});
+
+test('a time slice starts only after an urgent write has committed', async () => {
+  const store = await openStore(() => openNodeDatabase(':memory:'));
+  const order = [];
+  void store.write(() => delay(20).then(() => order.push('urgent')), {
+    isUrgent: true,
+  });
+
+  await createTimeSlicer(store).startNextSlice();
+  order.push('slice');
+
+  expect(order).toEqual(['urgent', 'slice']);
 });
