@@ -4,7 +4,7 @@ import { BUNDLED_RULES } from '../../src/services/parsing/parserRules';
 import { fillFormat, PAYER_NAMES, type PaymentFields } from './fillFormat';
 import type { MessageFormat } from './formatFile';
 
-const parseEvent = createEventParser(BUNDLED_RULES);
+export const parseEvent = createEventParser(BUNDLED_RULES);
 
 /** Parses `messageCount` messages of `format`. The same format always gives the same messages. */
 export function parseFormat(
@@ -26,6 +26,11 @@ export function parseFormat(
       const { amountPaise, partyName, upiRef } = result.payment;
       actual = { amountPaise, partyName, upiRef };
     }
-    return { event, expected, actual, isInReview: result.kind === 'review' };
+    return {
+      event,
+      expected,
+      actual,
+      doubtfulPayment: result.kind === 'review' ? result.doubtfulPayment : null,
+    };
   });
 }

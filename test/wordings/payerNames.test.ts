@@ -41,7 +41,14 @@ test.each([
   'Amit recharge shop',
   'Gupta ji ki dukan',
   'GIFT GALLERY',
-])('the payer %s is read although the name has a banking word', (payerName) => {
+  'YOU AND ME',
+  'YR REDDY',
+  'Habib ur Rahman',
+  'PVSSRK PRASAD',
+  'RAMESH kumar',
+  'RAO,ASHA',
+  'SHAH ENT. CO',
+])('the payer %s is read whole', (payerName) => {
   const messages = FORMATS.flatMap((format) =>
     parseFormat(format, 1, [payerName])
   );

@@ -7,13 +7,13 @@ const MESSAGES_PER_FORMAT = 20;
 function getOutcome({
   expected,
   actual,
-  isInReview,
+  doubtfulPayment,
 }: ReturnType<typeof parseFormat>[number]) {
   if (expected === null) {
     return actual ? 'falsePayment' : 'rejected';
   }
   if (actual === null) {
-    return isInReview ? 'inReview' : 'dropped';
+    return doubtfulPayment ? 'inReview' : 'dropped';
   }
   return isDeepStrictEqual(actual, expected) ? 'right' : 'wrong';
 }
@@ -35,7 +35,7 @@ function scoreFile(filePath: string): void {
     );
     if (failure) {
       console.error(
-        `${filePath}:${format.lineNumber}: ${getOutcome(failure)} ${JSON.stringify(failure)}`
+        `${filePath}:${format.lineNumber}: ${getOutcome(failure)} ${JSON.stringify([failure.event, failure.actual])}`
       );
       process.exitCode = 1;
     }

@@ -12,6 +12,8 @@ export const BALANCE_LABEL =
   '(?:(?:av|avb|avl|avbl|avlbl|aval|avail|available|tot|total|clear|clr|curr|current|final|new|net|updated|opening|closing|ledger|combined)\\.? ?){0,2}bal(?:ance)?\\b';
 /** An initial or a short form. The dot after it does not end a name. */
 export const NAME_ABBREVIATION =
-  '(?:[a-z]|mr|mrs|ms|dr|er|md|mo|miss|prof|adv|capt|col|lt|maj|rev|fr|sr|st|ch|sk|sh|kr|km|ku|pd|pt|kum|smt|shri|sri|mohd|pvt|bros|co|engg|mfg|gen|med|elec)';
+  '(?:[a-z]|mr|mrs|ms|dr|er|md|mo|miss|prof|adv|capt|col|lt|maj|rev|fr|sr|st|ch|sk|sh|kr|km|ku|pd|pt|kum|smt|shri|sri|mohd|pvt|bros|co|engg|ent|inds|mfg|gen|med|elec)';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
+export const UPI_ADDRESS =
+  '[\\w.*-]{1,100}@[a-zA-Z\\d]{0,32}(?:\\.ifsc\\.npci)?';

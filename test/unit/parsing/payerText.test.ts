@@ -33,6 +33,7 @@ const PHRASES = [
   'UPI/CR/555011112222/RAJU',
   'Raju paid you ₹9,000',
   'Received ₹9,000 from Raju',
+  'Raju se Rs 9000 mile.',
   'Raju has sent ₹9,000 to your bank account',
   'from your a/c',
   'Sensitive notification content hidden',
@@ -126,6 +127,13 @@ test.each<Template>([
     (note) =>
       createSms(
         `INR 60 credited A/c XX4410 UPI/P2A/${REFERENCE}/ASHA RAO/SBIN/${note} - Axis Bank`
+      ),
+  ],
+  [
+    'an SMS remark before the reference',
+    (note) =>
+      createSms(
+        `Rs.60 credited to A/c XX4410 from ASHA RAO. Note: ${note}. UPI Ref ${REFERENCE}`
       ),
   ],
   [
@@ -235,3 +243,31 @@ test.each(['4☆7', '12.345', '1,2', '5k', '1 250', '2 lakh', '1.2.3', '5O0'])(
     );
   }
 );
+
+test.each([
+  '915550123456-1@ybl',
+  '915550123456.wa.8ju@waaxis',
+  'asha.rs12@ybl',
+  'rs500@ybl',
+])(
+  'the address %s in a narration changes no amount or reference',
+  (address) => {
+    const event = createSms(
+      `INR 60 deposited in A/c XX4410 for UPI-ASHA RAO-${address}-SBIN0001234-${REFERENCE}-pending.Avl bal INR 810`
+    );
+
+    expect(parseEvent(event)).toMatchObject({
+      payment: { amountPaise: 6000, partyName: 'ASHA RAO', upiRef: REFERENCE },
+    });
+  }
+);
+
+test("no note in a split request's title makes a payment", () => {
+  assertForAll(notes, (note) =>
+    expect(
+      parseEvent(
+        createNotification(GOOGLE_PAY, `Asha requested ₹40 for '${note}'`, '')
+      )
+    ).toEqual({ kind: 'ignored' })
+  );
+});

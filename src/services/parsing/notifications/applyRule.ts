@@ -7,8 +7,13 @@ import {
   type PaymentFacts,
 } from '../paymentFacts';
 import { CURRENCY } from '../vocabulary';
-import { isProseWord, listUnknownWords } from '../words/classifyWords';
-import { CONSUMER_APPS, namesOtherSubject } from './titles';
+import {
+  isBankName,
+  isChannelPhrase,
+  isProseWord,
+  listUnknownWords,
+} from '../words/classifyWords';
+import { CONSUMER_APPS, hasOtherTopic } from './titles';
 
 export interface RuleMatch {
   facts: PaymentFacts;
@@ -16,13 +21,13 @@ export interface RuleMatch {
 }
 
 // Case-sensitive: in lower case these words continue the app's sentence and are no part of a name.
-const SENTENCE_CONTINUES =
+const APP_WORDS_AFTER_NAME =
   /[?%]| (?:customers|account)\b|\((?:[Pp]ending|[Ff]ailed|[Rr]e[fv]|[Tt]est|[Ss]ample|[Cc]ashback)/;
 const CHANNEL_OR_SHOP =
   / (?:(?:via|using|through) [^.]{1,24}|(?:at|to|on)(?: [A-Z\d]\S*)+)$/;
 const EARLIER_SENTENCE = compilePattern(
   `${CURRENCY}\\.? ?\\d.*[.!,·•|] `,
-  '["“]| your .* and$'
+  '["“]| [\'‘]'
 );
 const SETTLEMENT_OR_PURCHASE =
   /(?:bank|your) (?:account|a\/c|order)|wallet|balance/i;
@@ -41,17 +46,27 @@ function isNamelessLookAlike(
   return rule.field === 'title'
     ? !TIME_OF_DAY.test(title)
     : listUnknownWords(title).some((word) => /[a-z]/i.test(word)) ||
-        namesOtherSubject(text) ||
+        hasOtherTopic(text) ||
         SETTLEMENT_OR_PURCHASE.test(text) ||
         (CONSUMER_APPS.has(rule.packageName) && OWN_PAYMENT.test(text));
 }
 
 /** True when what the rule took for the payer includes more of the app's sentence. */
-function holdsAppWords(rule: ParserRule, partyName: string): boolean {
-  return rule.partyGroup > rule.amountGroup
-    ? SENTENCE_CONTINUES.test(partyName) ||
-        partyName.split(' ').some(isProseWord)
-    : EARLIER_SENTENCE.test(partyName);
+function hasAppWords(rule: ParserRule, partyName: string): boolean {
+  const proseWords = partyName.split(' ').filter(isProseWord);
+  if (rule.partyGroup < rule.amountGroup) {
+    // A name can imitate the sentence's own verb, and must not hide the payment by that.
+    return (
+      EARLIER_SENTENCE.test(partyName) ||
+      proseWords.some((word) => !/^(?:has|paid|sent)$/.test(word))
+    );
+  }
+  return (
+    APP_WORDS_AFTER_NAME.test(partyName) ||
+    proseWords.length > 0 ||
+    isChannelPhrase(partyName) ||
+    isBankName(partyName)
+  );
 }
 
 export function applyRule(
@@ -75,7 +90,7 @@ export function applyRule(
   const isOtherSentence =
     payer === ''
       ? isNamelessLookAlike(rule, title, text)
-      : holdsAppWords(rule, partyName);
+      : hasAppWords(rule, partyName);
   if (isOtherSentence) {
     return null;
   }

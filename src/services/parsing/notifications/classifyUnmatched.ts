@@ -6,12 +6,17 @@ import { compilePattern, getCachedPattern } from '../patterns';
 import { createParseResult, IGNORED } from '../paymentFacts';
 import { INDIAN_CREDIT_VERB } from '../words/indianWords';
 import { INDIAN_RECEIVED } from './indianSentences';
-import { getTitlePattern, namesOtherSubject, removePayer } from './titles';
+import {
+  getTitlePattern,
+  hasOtherTopic,
+  removeNote,
+  removePayer,
+} from './titles';
 
 const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN = compilePattern(
   '\\b(?:received|credited|(?:paid|sent) you|to your bank|new payment|you got)\\b',
-  INDIAN_RECEIVED,
+  `(?<![a-z])${INDIAN_RECEIVED}(?![a-z])`,
   INDIAN_CREDIT_VERB,
   // Punjabi and Odia, which no rule reads.
   'ਪ੍ਰਾਪਤ|ପ୍ରାପ୍ତ'
@@ -31,13 +36,13 @@ export function classifyUnmatched(
     isAppTitle &&
     !event.isConversation &&
     rules.some((rule) => rule.field === 'text');
-  const text = isAppText || isHidden ? event.text : '';
-  const appWords = removePayer(`${title}\n${text}`);
+  const text = isAppText || isHidden ? removeNote(event.text) : '';
+  const appWords = removePayer(`${removeNote(title)}\n${text}`);
   const amountPaise = findAmount(appWords);
   const looksLikeMoneyIn =
     MONEY_IN.test(appWords) &&
     (isAppTitle ? MONEY.test(appWords) : amountPaise !== undefined) &&
-    !namesOtherSubject(appWords);
+    !hasOtherTopic(appWords);
   if (!isHidden && !looksLikeMoneyIn) {
     return IGNORED;
   }

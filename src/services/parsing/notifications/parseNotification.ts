@@ -8,21 +8,18 @@ import type { NonEmptyArray } from '../../../utils/collections';
 import { findAmount } from '../findAmount';
 import { findReference } from '../findReference';
 import { normalizeMessage } from '../normalizeMessage';
-import { createParseResult } from '../paymentFacts';
+import { cutAtPattern } from '../patterns';
+import { createParseResult, replaceAddresses } from '../paymentFacts';
 import { applyRule, type RuleMatch } from './applyRule';
 import { classifyUnmatched } from './classifyUnmatched';
-import { removePayer } from './titles';
+import { removeNote, removePayer } from './titles';
 
 const EMOJI = '(?:[\\u2600-\\u27bf]|[\\ud83c-\\ud83e][\\udc00-\\udfff]){1,8}';
 // A trailing emoji needs its space: one that touches the amount may be a styled digit.
 const OUTER_EMOJI = new RegExp(`^${EMOJI} ?| ${EMOJI}$`, 'g');
-const DENIAL =
-  /\b(?:refund|revers|cash ?back|reward|bonus|fail|declin|pending|on hold|loan|redemption|neft|your upi lite|top-?up|gift card|voucher|interest|test|sample|demo)|\b(?:settled (?:to|in)|settlement (?:for|of))(?<!be settled ..)/i;
-// What follows a note's label is the payer's, and what follows an offer's verb is an advert.
-const NOTE_OR_ADVERT =
-  /["“][^]*|\b(?:note|message|remarks?|get|earn|win|apply|unlock|upgrade|use|try|claim)\b[^]*/i;
-
-const ADDRESS = /\S{1,64}@/g;
+const NOT_A_CUSTOMER_PAYMENT =
+  /\b(?:refund|revers|cash ?back|reward|bonus|fail|declin|pending|on hold|loan|redemption|imps|neft|rtgs|your upi lite|pay balance|top-?up|gift card|voucher|interest|test|sample|demo)|\b(?:settled (?:to|in)|settlement (?:for|of))(?<!be settled ..)/i;
+const ADVERT_START = /\b(?:get|earn|win|apply|unlock|upgrade|use|try|claim)\b/i;
 
 function normalizeField(text: string): string {
   return normalizeMessage(text).replace(OUTER_EMOJI, '');
@@ -49,18 +46,25 @@ function hasConflictingAmount(
   );
 }
 
+/** Returns the app's own text under a title that states the payment. Google Pay's is the payer's note. */
+function getTextUnderTitle(event: NotificationEvent, rule: ParserRule): string {
+  return rule.field === 'title' && rule.upiApp !== 'gpay'
+    ? removeNote(event.text)
+    : '';
+}
+
 /** Returns the sentence and the app's text under it, without what the payer controls. */
 function getAppWords(
   event: NotificationEvent,
   rule: ParserRule,
   { facts, sentence }: RuleMatch
 ): string {
-  // Google Pay's text under a payment is the payer's note.
-  const hasAppText = rule.field === 'title' && rule.upiApp !== 'gpay';
-  return (hasAppText ? `${sentence}\n${event.text}` : sentence)
-    .replaceAll(facts.partyName, '')
-    .replace(ADDRESS, '')
-    .replace(NOTE_OR_ADVERT, '');
+  const text = `${sentence}\n${getTextUnderTitle(event, rule)}`;
+  const textWithoutPayer = replaceAddresses(
+    text.replaceAll(facts.partyName, ''),
+    ''
+  );
+  return cutAtPattern(textWithoutPayer, ADVERT_START);
 }
 
 function findDoubt(
@@ -73,7 +77,7 @@ function findDoubt(
     return 'chatStyle';
   }
   return hasConflictingAmount(event, rules, rule, match) ||
-    DENIAL.test(getAppWords(event, rule, match))
+    NOT_A_CUSTOMER_PAYMENT.test(getAppWords(event, rule, match))
     ? 'unreadable'
     : null;
 }
@@ -85,7 +89,7 @@ function removeUnreadText(
   sentence: string
 ): NotificationEvent {
   const texts = {
-    title: event.text.match(DENIAL)?.[0] ?? '',
+    title: getTextUnderTitle(event, rule),
     text: sentence,
     titleAndText: sentence.slice(event.title.length + 1),
   };

@@ -1,6 +1,6 @@
 import type { ParserRule } from '../../../types/parserRule';
 import { joinAlternatives } from '../patterns';
-import { CURRENCY, MONTH, NAME_ABBREVIATION } from '../vocabulary';
+import { CURRENCY, MONTH, NAME_ABBREVIATION, UPI_ADDRESS } from '../vocabulary';
 import { SUMMARY_OR_REWARD } from './titles';
 
 /** A pattern with the numbers of its groups. Hermes compiles it as written: no named groups or `\p`. */
@@ -14,15 +14,14 @@ export type Sentence = Pick<
 const NUMBER = '([^\\sa-z.]\\S{0,23}?)(?!\\.\\.)(?:/-)?';
 const RUPEES = ' (?:rupees?|rupaye|रुप(?:ये|ए)|টাকা|રૂપિયા|ரூபாய்|రూపాయలు|ರೂಪಾಯಿ)';
 /** One group: the digits. */
-export const AMOUNT = `(?:${CURRENCY}\\.? ?|(?=[\\d,.]{1,24}${RUPEES}))${NUMBER}(?:${RUPEES})?`;
+export const AMOUNT = `(?:${CURRENCY}(?:\\.(?<!₹\\.))? ?|(?=[\\d,.]{1,24}${RUPEES}))${NUMBER}(?:${RUPEES})?`;
 
 export const APP_NAME =
   '(?:(?:phonepe|google pay|gpay|paytm|bhim|amazon pay|bharatpe|cred|navi|mobikwik|super\\.?money|whatsapp(?: pay)?)(?: for business| business)?(?: upi| qr(?: code)?| app| soundbox)?|upi(?: qr| app)?|qr(?: code| scan)?)';
-const ADDRESS = '[\\w.-]{1,64}@[a-z]{1,24}';
 const ACCOUNT_NUMBER =
   '(?: (?:no\\.?|ending(?: in| with)?))? ?[(-]? ?(?:\\d{0,2}[x*•.]+ ?)?\\d{2,6}\\)?';
-export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your [^\\n]{0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
-const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER})`;
+export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your (?:(?! your )[^\\n]){0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${UPI_ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
+const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${UPI_ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER})`;
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}| \\(${APP_NAME}\\)| (?:via|using) rupay credit card|\\nmode: ${APP_NAME}| at counter \\d{1,3}`;
 const TIME = `,? (?:today )?(?:at |on |(?=\\d\\d[/-]\\d\\d[/-]))(?:${MONTH} )?\\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|${MONTH})(?!\\d)){1,6}(?: ?[ap]m)?`;
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d.]{1,24}\\)';
@@ -39,7 +38,7 @@ export const DETAILS = `${joinAlternatives(
 )}{0,5}`;
 
 /** One group: the payer, named after the amount. */
-export const PAYER = `(?!${SUMMARY_OR_REWARD}|you\\b)([^\\n]{1,120}?)`;
+export const PAYER = `(?!${SUMMARY_OR_REWARD}|you\\b(?! and| &))([^\\n]{1,120}?)`;
 /** A heading or greeting before the sentence. */
 export const OPENING =
   '(?:(?:(?:upi )?(?:money|payment) received|congratulations|congrats|yay|woohoo|ka-?ching|(?:great|good) news|new payment|success)[.!:,] |(?:hi|hello|hey|dear) [^\\n,!]{1,40}[,!] )?';

@@ -14,7 +14,7 @@ import { MONEY_IN_TITLE } from './titles';
 
 const RECEIVED = joinAlternatives(
   "(?:you(?:'ve| have)? |(?:new )?(?:upi )?(?:money|payment|amount) )?(?:just |successfully )?received",
-  "you(?:'ve| have)?(?: just)? got",
+  "you(?:'ve| have)?(?: just)? got(?=.{1,40} from )",
   '(?:new|incoming) (?:upi )?payment(?=.{1,40} from )',
   '(?:money|amount|your [^\\n]{0,32}(?:a/c|account)[ x*\\d()]{0,16}(?: is| has been| was)?) credited(?: with| by)?(?=.{1,80} (?:from|by) )'
 );
@@ -33,12 +33,12 @@ const RECEIVED_AMOUNT = createAmountFirstSentence(
 
 /** `₹20 received from Asha Rao at 3:05 PM`. Without a payer, "credited" is a settlement. */
 const AMOUNT_RECEIVED = createAmountFirstSentence(
-  `^${OPENING}${PAYMENT}(?=${AUXILIARY} (?:received|(?:credited|deposited|(?:paid|sent) to you).{0,80} (?:from|by) )| (?:paid|sent) by )${DETAILS}(?:${FROM}${PAYER})?`
+  `^${OPENING}${PAYMENT}(?=${AUXILIARY} (?:received|(?:credited|deposited|(?:paid|sent) to you).{0,80} (?:from|by) )| (?:paid|sent) by .{1,120}${TO_OWNER})${DETAILS}(?:${FROM}${PAYER})?`
 );
 
 /** `Payment of ₹20 from Asha Rao received` */
 const AMOUNT_FROM_PAYER = createAmountFirstSentence(
-  `^${OPENING}${PAYMENT} from ${PAYER}${AUXILIARY} (?<!not |not been |be )(?:received|credited|deposited|successful)`
+  `^${OPENING}${PAYMENT} from ${PAYER}${AUXILIARY} (?<!not |not been |be )(?:received|credited|deposited)`
 );
 
 /** `ASHA RAO has sent ₹20 to your bank account UCO Bank-4410` */
@@ -69,7 +69,7 @@ export const SENTENCES_ACROSS_FIELDS = [
   ),
   // `Money received` over `₹20 from Asha Rao`
   createAmountFirstSentence(
-    `^${MONEY_IN_TITLE}!?\\n(?:amount:? |\\+ ?)?${PAYMENT}${DETAILS}${FROM}${PAYER}`
+    `^${MONEY_IN_TITLE}!?\\n(?:amount:? |\\+ ?)?${PAYMENT}${DETAILS}${FROM}${PAYER}(?: is successful)?`
   ),
   // `Money received` over `Asha Rao paid ₹20`
   createPayerFirstSentence(

@@ -1,18 +1,19 @@
 import {
   compileGlobalPattern,
+  cutAtPattern,
   getCachedPattern,
   joinAlternatives,
 } from '../patterns';
 
 /** Stands where a payer would in a summary of the day or a reward. */
 export const SUMMARY_OR_REWARD = joinAlternatives(
-  '\\b\\d{1,5} (?:new )?(?:customer|payment|transaction|order)s?\\b(?! received)',
+  '\\b\\d{1,5} (?:(?:new|upi|qr|successful) ){0,2}(?:customer|payment|transaction|txn|order)s?\\b(?! received)',
   '(?:your |all )?customers\\b',
   '(?:phonepe|google pay|paytm|amazon pay|bharatpe) (?:cashback|rewards?|refunds?)\\b'
 );
 
 /** Words with which an app says that a notification is about something other than a customer's payment. */
-const OTHER_SUBJECT = joinAlternatives(
+const OTHER_TOPIC = joinAlternatives(
   '\\b(?:refund|revers|settle|cash ?back|reward|scratch|request|mandate|autopay|remind|summary|report|fail|declin|unsuccessful|pending)',
   '\\b(?:loan|offer|bonus|voucher|coupon|gift|win|won|earn|bill|recharge|interest|total|today|yesterday|week|month|test|demo|sample|review|feedback|comment|message|chat|rental|subscription|fee|dispute)s?\\b',
   '\\b(?:not received|first payment|received (?:your|by)|up ?to)\\b|^pay ',
@@ -24,11 +25,13 @@ const PAYER_CLAUSE = compileGlobalPattern(
   ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`
 );
 
+const NOTE_START = /["“]| ['‘]|\b(?:note|message|remarks?)\b/i;
+
 const TITLE_AMOUNT = '(?:₹|rs\\.?) ?[0-9,.]{1,16}';
 
 /** A title that says money came in and leaves the amount to the text. */
 export const MONEY_IN_TITLE = joinAlternatives(
-  '(?:new )?(?:upi )?(?:money|payment|amount) (?:received|credited)(?: successfully| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
+  '(?:new )?(?:upi |qr )?(?:money|payment|amount) (?:received|credited)(?: successfully| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
   "you(?:'ve| have)? (?:received|got) (?:money|paid|a payment)"
 );
 
@@ -41,7 +44,7 @@ const APP_TITLE = `^${joinAlternatives(
 )}[^a-z0-9:]{0,6}$`;
 
 /** Any title that names no other subject before the payer's name. */
-const NEUTRAL_TITLE = `^(?!(?:(?! from )[^]){0,200}?${OTHER_SUBJECT})`;
+const NEUTRAL_TITLE = `^(?!(?:(?! from )[^]){0,200}?${OTHER_TOPIC})`;
 
 /** Their notifications also carry chats and the owner's own purchases. */
 export const CONSUMER_APPS = new Set([
@@ -56,11 +59,16 @@ export function getTitlePattern(packageName: string): string {
   return CONSUMER_APPS.has(packageName) ? APP_TITLE : NEUTRAL_TITLE;
 }
 
-export function namesOtherSubject(text: string): boolean {
-  return getCachedPattern(OTHER_SUBJECT).test(text);
+export function hasOtherTopic(text: string): boolean {
+  return getCachedPattern(OTHER_TOPIC).test(text);
 }
 
 /** Returns `text` without its "from NAME", which the payer controls. */
 export function removePayer(text: string): string {
   return text.replace(PAYER_CLAUSE, '');
+}
+
+/** Returns `text` up to any label that introduces the payer's note. */
+export function removeNote(text: string): string {
+  return cutAtPattern(text, NOTE_START);
 }

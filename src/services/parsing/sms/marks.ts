@@ -4,4 +4,4 @@ export const PAYER_ADDRESS_MARK = '¤';
 export const ADDRESS_MARK = '@';
 
 /** The source of a pattern that matches either of the payer's marks. */
-export const PAYER = `[${PAYER_NAME_MARK}${PAYER_ADDRESS_MARK}]`;
+export const PAYER_MARK = `[${PAYER_NAME_MARK}${PAYER_ADDRESS_MARK}]`;

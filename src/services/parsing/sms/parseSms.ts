@@ -7,7 +7,7 @@ import { memoizeByString } from '../../../utils/memoize';
 import { readAmount } from '../findAmount';
 import { normalizeMessage } from '../normalizeMessage';
 import { createParseResult, IGNORED } from '../paymentFacts';
-import { readsAsPurpose } from './payer/purpose';
+import { mayBePurpose } from './payer/purpose';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
 import { hasCreditWord } from './template/direction';
@@ -31,16 +31,16 @@ export function parseSms(event: SmsEvent): ParseResult {
     return IGNORED;
   }
   const { payerName, bankText, textWithoutRemark } = splitMessage(message);
-  const { kind, amountSpan, referenceIndex, namesUpi, namesBankAccount } =
+  const { kind, amountSpan, referenceIndex, hasUpiSign, hasBankAccount } =
     getTemplateReading(bankText.replace(/[1-9]/g, '0'));
   if (kind === 'other') {
     return IGNORED;
   }
 
-  const isUpi = namesUpi || UPI_SENDER.test(event.sender);
+  const isUpi = hasUpiSign || UPI_SENDER.test(event.sender);
   let doubt: ReviewReason | null = null;
   if (senderKind === 'unlisted') {
-    if (referenceIndex === null || !namesBankAccount) {
+    if (referenceIndex === null || !hasBankAccount) {
       return IGNORED;
     }
     doubt = 'unknownSender';
@@ -49,10 +49,7 @@ export function parseSms(event: SmsEvent): ParseResult {
       return IGNORED;
     }
     doubt = 'noReference';
-  } else if (
-    kind === 'doubtful' ||
-    readsAsPurpose(payerName, bankText, isUpi)
-  ) {
+  } else if (kind === 'doubtful' || mayBePurpose(payerName, bankText, isUpi)) {
     doubt = 'unreadable';
   }
   return createParseResult(

@@ -1,3 +1,4 @@
+import { replaceAddresses } from '../paymentFacts';
 import { ADDRESS_MARK, PAYER_ADDRESS_MARK, PAYER_NAME_MARK } from './marks';
 import { findPayers } from './payer/findPayers';
 import { findNarration, type Narration } from './payer/narration';
@@ -12,21 +13,13 @@ export interface MessageParts {
 }
 
 const OWNER_GREETING = /^(?:Dear|Hi) (?![A-Z ]*UPI)[A-Z .&/]{2,40},/;
-// SBI writes "credited@SBI UPI".
-const ADDRESS =
-  /(?<![\w.*-])(?!credited@)[\w.*-]+@[a-z0-9]+(?:\.ifsc\.npci)?/gi;
 
 /** The semicolon ends any name that precedes the narration. */
-function replaceNarration(
+function maskNarration(
   text: string,
-  narration: Narration | null,
-  payerText?: string
+  { payerName, bankText, startIndex, endIndex }: Narration
 ): string {
-  if (!narration) {
-    return text;
-  }
-  const { payerName, bankText, startIndex, endIndex } = narration;
-  const payerField = payerName && `/${payerText ?? payerName}`;
+  const payerField = payerName && `/${PAYER_NAME_MARK}`;
   return `${text.slice(0, startIndex)};${bankText}${payerField}${text.slice(endIndex)}`;
 }
 
@@ -42,13 +35,13 @@ function maskPayer(
 export function splitMessage(message: string): MessageParts {
   const text = removeRemark(message);
   const narration = findNarration(text);
-  const prose = replaceNarration(text, narration, PAYER_NAME_MARK);
+  const prose = narration ? maskNarration(text, narration) : text;
   const payers = findPayers(prose);
 
-  let bankText = payers.reduceRight(maskPayer, prose);
-  if (bankText.includes('@')) {
-    bankText = bankText.replace(ADDRESS, ADDRESS_MARK);
-  }
+  const bankText = replaceAddresses(
+    payers.reduceRight(maskPayer, prose),
+    ADDRESS_MARK
+  );
   const names = payers.map(({ name }) => name);
   if (narration?.payerName) {
     names.push(narration.payerName);
@@ -56,6 +49,8 @@ export function splitMessage(message: string): MessageParts {
   return {
     payerName: names.find((name) => !isAddress(name)) ?? names[0] ?? '',
     bankText: bankText.replace(OWNER_GREETING, ''),
-    textWithoutRemark: replaceNarration(text, narration),
+    textWithoutRemark: narration
+      ? text.slice(0, narration.remarkIndex) + text.slice(narration.endIndex)
+      : text,
   };
 }

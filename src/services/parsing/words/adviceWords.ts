@@ -9,7 +9,7 @@ export const ADVICE_START = compilePattern(
     "if|in ?case|unless|never|do not|don'?t|always|beware|not (?:you|u|yours?|done|expect[a-z]*|recogni[a-z]*)",
     `(?<=(?:^|[-,;)]) ?)(?:for|to)(?= [a-z].{0,80}\\b(?:${ADVICE_VERB})\\b)`,
     'for (?:any|more|help|queries|query|details|assistance|support|disputes?|feedback)|to (?:report|block|dispute|know|raise)',
-    'you (?:can|may|are (?:requested|advised))|helpline|toll ?free',
+    'you (?:can|may|are (?:requested|advised))|no (?:action|mdr)|helpline|toll ?free',
     // An imperative starts its clause.
     `(?=(?:${ADVICE_VERB})\\b)(?<!\\b(?!please|pls|plz|kindly|now|and|or|just)[a-z]+ )[a-z]+`
   ),
@@ -31,6 +31,5 @@ export const BOILERPLATE = compilePattern(
   '\\b(?:will|shall) be (?:settled|included)\\b',
   '\\bsettlement(?: (?:will|shall|by|in|tomorrow)|:? t\\+)',
   '\\b(?:system|auto|computer)[ -]?generated|automated (?:message|sms|alert)',
-  '\\?$',
-  '\\bno (?:action|charges?|fees?|mdr)\\b'
+  '\\?$'
 );

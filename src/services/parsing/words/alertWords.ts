@@ -1,7 +1,7 @@
 import { createWordSet } from '../patterns';
 import { INDIAN_ALERT_WORDS } from './indianWords';
 
-/** The words of a plain credit alert. None states a purpose, a condition or another rail. */
+/** The words of a plain credit alert. None, by itself, states a purpose, a condition or another rail. */
 export const ALERT_WORDS = createWordSet(
   `a an the and is are was were has have had been got it its there here we our us you your yours
   ur yr ve re this that which same just now also already only stands no
@@ -61,5 +61,5 @@ export const NAME_WORDS = createWordSet(
 
 export const FUNCTION_WORDS = createWordSet(
   `is are was were has have had been being could as at by for from in into on to with under towards
-  against posted paid sent the this that your ur our but if when once से में को द्वारा`
+  against posted paid sent the this that your our but if when once से में को द्वारा`
 );

@@ -1,5 +1,6 @@
 import { memoizeByString } from '../../../utils/memoize';
 import { compilePattern, joinWords } from '../patterns';
+import { isPaymentAppName } from '../paymentCompanies';
 import {
   ALERT_WORDS,
   BRAND_WORDS,
@@ -18,7 +19,7 @@ const BANK_OR_APP = /\b(?:bank(?:ing)?|sfb|upi|qr|pay|app)\b/i;
 const CHANNEL_WORD = compilePattern(
   joinWords(
     'upi|unified|imps|neft|rtgs|vpa|mob|mb|onl|transfer|trf|tfr|payment|transaction|txn|credit|cr|deposit|clearing',
-    'scan|account|acct?|savings?|sb|ca|branch|customer|user|sender|payer|your?|us|ref|rrn|utr|no|success(?:ful)?'
+    'scan|account|acct?|savings?|sb|ca|branch|customer|user|sender|payer|^(?:you|us)$|ref|rrn|utr|no|success(?:ful)?'
   )
 );
 
@@ -88,5 +89,9 @@ export function isProseWord(word: string): boolean {
 
 /** True for "Axis Bank" and "BHIM SBI Pay", but not for "BHIM" or "DHANLAXMI", which are also people. */
 export function isBankName(text: string): boolean {
-  return BANK_OR_APP.test(text) && listUnknownWords(text).length === 0;
+  return (
+    BANK_OR_APP.test(text) &&
+    !isPaymentAppName(text) &&
+    listUnknownWords(text).length === 0
+  );
 }

@@ -68,13 +68,15 @@ export const HARMLESS_PHRASES = compileGlobalPattern(
     '(?:cd)?cc(?= a/c| acc|-x)|(?:cash credit|salary)(?= a/c| acc)',
     'incl\\.?(?: of)? chq in clg',
     `(?:lien|uncleared)(?= (?:amt|amount|bal)?:? ?${CURRENCY})`,
-    'dr(?=\\.? from|/cr)|dr(?<=bal.{1,24}\\d ?dr)|by debit(?: to| of)?(?! (?:to |of )?y?o?ur)',
+    'dr(?=/cr)|dr(?<=bal.{1,24}\\d ?dr)',
+    // The payer's side of a credit.
+    '(?:and dr|by debit(?: to| of)?)(?! (?:to |of )?y?o?ur)(?<=\\b(?:cr|credited)\\b.{1,100})',
     '(?:bill|invoice|order) (?:no|id|ref)|invoice(?= #?\\d)|by order of',
     '(?:using|via|through) (?:a )?rupay(?: credit)? card|rupay credit card(?= on upi\\))|settled(?= instantly)|(?:zero|no) (?:settlement )?(?:charges|fees)',
     'initiated(?= by)(?<=(?:credited|effected).{1,100})|initiated(?= by .{1,4} (?:is|was|has been) (?:completed|successful|credited))',
     // A request of the owner's that the payer has met.
     '(?:your|ur) (?:upi )?(?:collect |payment |money )?request(?: to)?(?=[^\\n]{0,60} (?:is|was|has been) (?:approved|accepted|paid)\\b)',
     '(?:approved|accepted|paid) (?:yo)?ur (?:upi )?(?:collect |payment |money )?request(?: and paid)?',
-    '(?:accepted|paid)(?<=request.{0,80})'
+    '(?:accepted|paid)(?<=request.{0,80} (?:is|was|has been) [a-z]+)'
   )
 );

@@ -1,4 +1,5 @@
 import { joinAlternatives } from '../../patterns';
+import { UPI_ADDRESS } from '../../vocabulary';
 import { isBankName, listUnknownWords } from '../../words/classifyWords';
 import { isAddress, readPayer, type PayerSpan } from './payerName';
 
@@ -6,7 +7,7 @@ const DELIMITER = '[|•·,] ?| - ';
 const BARE_FIELD = new RegExp(
   `(?:\\d |${DELIMITER})${joinAlternatives(
     // An address, but not SBI's "credited@SBI".
-    '((?!credited@)[\\w.-]{1,64}@[a-zA-Z][\\w.]{1,24}\\w)',
+    `((?!(?:cred|deb)ited@)${UPI_ADDRESS})`,
     // A capitalised field between two delimiters.
     `(?<=[|•·] ?|\\d, | - )([^\\sa-z\\d|,:-][^|•·,:\\n]{1,60}?)(?= ?(?:${DELIMITER}))`
   )}`,

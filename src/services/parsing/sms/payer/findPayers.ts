@@ -1,3 +1,4 @@
+import { replaceAddresses } from '../../paymentFacts';
 import { listUnknownWords } from '../../words/classifyWords';
 import { findBarePayer } from './barePayer';
 import { findIntroducedPayers } from './introducedPayer';
@@ -5,7 +6,6 @@ import { findLeadingPayer } from './leadingPayer';
 import type { PayerSpan } from './payerName';
 
 const REFERENCE = /\d{12}/;
-const ADDRESS = /\S{1,64}@\w+/g;
 
 /** True when words other than an alert's stand between the reference and `payer`. */
 function isInFooter(text: string, payer: PayerSpan): boolean {
@@ -14,7 +14,7 @@ function isInFooter(text: string, payer: PayerSpan): boolean {
     return false;
   }
   const textBetween = text.slice(referenceIndex, payer.startIndex);
-  return listUnknownWords(textBetween.replace(ADDRESS, '')).length > 0;
+  return listUnknownWords(replaceAddresses(textBetween, '')).length > 0;
 }
 
 /** Returns the payer's address, name or both, in the order of the text. */

@@ -46,7 +46,7 @@ const LEAD_IN = compileGlobalPattern(
   '[ :]upi/(?![a-z\\d]{1,6}[/: ]{1,2}(?:no|id|\\d)|\\d{1,12}\\b(?!@|-\\d))'
 );
 const ACCOUNT_OR_PHONE = compilePattern(
-  `^(?:the |an? |another |other )?(?:${YOUR} (?:[a-z\\d&]+ ){0,4}(?:${ACCOUNT}|vpa|upi|wallet|card)|(?:[a-z]+ )?a/c(?! no)|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|[x*.\\d]{2}))`,
+  `^(?:the |an? |another |other )?(?:${YOUR} (?:(?!thru |via |on )[a-z\\d&]+ ){0,4}(?:${ACCOUNT}|vpa|upi|wallet|card)|(?:[a-z]+ )?a/c(?! no)|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|[x*.\\d]{2}))`,
   '^(?:mob(?:ile)?|mb)[ .:]*(?:no|number|[x*+\\d]+)\\b',
   `^(?:(?!in |to |into )[a-z]+ ){0,3}bank ${ACCOUNT}`
 );

@@ -15,6 +15,7 @@ import {
   isBankName,
   isBankPhrase,
   isProseWord,
+  listUnknownWords,
 } from '../../words/classifyWords';
 import { DENIAL } from '../../words/otherWords';
 
@@ -35,7 +36,7 @@ const CHANNEL = [
   ' (?:from|frm|via|thru|thro.?|through|using|vide|having|bearing) ',
   ` (?:by|with|on|over|under) (?:bhim )?(?:${REFERENCE_LABEL}|vpa|imps|neft|rtgs)\\b`,
 ];
-const ACCOUNT_PHRASE = [
+const ACCOUNT_MENTION = [
   ` (?:(?:is|has been|was) )?(?:credited |received )?(?:in|to|into) (?:${YOUR}|(?:[a-z\\d&]+ ){0,4}${ACCOUNT})`,
   ` (?:on|at) ${YOUR}| a/c\\b| (?:vpa|upi id)\\b`,
   `'s (?:(?:[a-z]+ ){0,2}bank |[a-z]+ )?${ACCOUNT}`,
@@ -56,7 +57,7 @@ const NAME_END = compilePattern(
   ...PUNCTUATION,
   ...DATE,
   ...CHANNEL,
-  ...ACCOUNT_PHRASE,
+  ...ACCOUNT_MENTION,
   ...LABELLED_VALUE,
   ...FOOTER
 );
@@ -66,12 +67,13 @@ const SENTENCE_CONTINUES = new RegExp(
     'for (?:UPI|order|refund|reversal|failed)|(?:(?:of|for|with) )?(?:(?:Rs|INR)[. :]{0,2}|₹ ?)(?:\\d+|$)',
     'towards|against|debited|credited|received|deposited|today|successfully|just',
     '(?:as|is|has|was|will|could)(?= )|(?:and|&) (?:is )?(?:credited|debited)|(?:and|of|&)$',
-    '(?<=[A-Z]{4} )(?!and\\b)[a-z]{2,}'
+    '(?<=[A-Z]{4} )(?!and\\b)[a-z]{2,} [a-z]+'
   )}(?:\\b|$)`
 );
 const PROSE_AFTER_LOWER_CASE_NAME = compilePattern(
   ` (?:(?:in|into|by|with|at) |${DENIAL.source})`
 );
+const CONTINUATION = /^([.,] ?)([A-Z]{2,})\b/;
 // A dot before this index ends a title or the first initials.
 const MIN_NAME_LENGTH = 6;
 
@@ -100,10 +102,35 @@ function removeProse(name: string): string {
   return hasProse ? capitalisedName : name;
 }
 
+/** Returns the length of the ", PUNE" or ". CO" that continues a name in capitals, or 0. */
+function measureContinuation(text: string): number {
+  const [, separator = '', word = ''] = CONTINUATION.exec(text) ?? [];
+  const rest = text.slice(separator.length);
+  if (
+    listUnknownWords(word).length === 0 ||
+    isBankPhrase(word) ||
+    ADVICE_START.test(word)
+  ) {
+    return 0;
+  }
+  const part = readNamePart(rest);
+  const isSignature = part.length >= rest.length - 1;
+  return isSignature ? 0 : separator.length + part.length;
+}
+
+function readNamePart(text: string): string {
+  const name = cutAtPattern(cutAtPattern(text, NAME_END), SENTENCE_CONTINUES);
+  return removeProse(removeNextSentence(name));
+}
+
 /** Returns the length of the name that `text` starts with. */
 export function measureName(text: string): number {
-  const name = cutAtPattern(cutAtPattern(text, NAME_END), SENTENCE_CONTINUES);
-  const { length } = removeProse(removeNextSentence(name));
+  const name = readNamePart(text);
+  const rest = text.slice(name.length);
+  const continuationLength = /[A-Z] ?$/.test(name)
+    ? measureContinuation(rest)
+    : 0;
   // Banks print a missing surname as a dot, which ends no sentence.
-  return length > 0 && text.startsWith(' .', length - 1) ? length + 1 : length;
+  const dotLength = name.endsWith(' ') && rest.startsWith('.') ? 1 : 0;
+  return name.length + (continuationLength || dotLength);
 }

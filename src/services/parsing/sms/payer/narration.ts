@@ -10,26 +10,29 @@ export interface Narration {
   /** The narration with only the bank's status codes and the reference. */
   bankText: string;
   startIndex: number;
+  /** The end of the payer or the reference, whichever is later. */
+  remarkIndex: number;
   /** The end of the text if a remark may run on to there. */
   endIndex: number;
 }
 
-// Matches up to the reference. Case-sensitive and never after "VPA": an address can imitate the form.
+// Matches up to the reference. Case-sensitive and not where an address stands, which can imitate the form.
 const NARRATION_START = new RegExp(
-  `UPI(?<![A-Z@]UPI|VPA UPI)${joinAlternatives(
+  `UPI(?<![A-Z@]UPI|(?:VPA|from) UPI(?=[-_]))${joinAlternatives(
     // Up to five fields with one separator.
     '(?:[A-Z]{2}|[ -]?(?:IN|INW|INWARD|CR|Cr|CREDIT|Credit|TRF|P2[APM]))? ?([-/:~*_|])((?:(?:(?!\\1)[^\\n]){0,60}\\1){0,5}?)(?: |[CR]|RRN[ :-]?)?',
     // `UPI 700811223344 ASHA RAO`
     '(?: INWARD| CR)? (?=\\d{12}(?:/| (?!ON |AT |FROM |BY |AVL|BAL)[A-Z\\u0600-\\u0dff]))',
     // `UPI TXN: /700811223344-ASHA RAO` and `UPI REF NO 700811223344 P2P-ASHA RAO`
     '( TXN: ?/| REF NO (?=\\d{12} P2))'
-  )}(\\d{12})(?![\\d@])`
+  )}(\\d{12})(?!\\d|(?:[a-z\\d.]{0,24}|-\\d\\d?)@)`
 );
 const SPACE_BEFORE_FIELD = / \d{12} [^a-z(-]$/;
 const MAX_TRAILING_LENGTH = 200;
 const AMOUNT = compilePattern(`${CURRENCY}[\\s.:]{0,3}\\d`);
 const CODE_BEFORE_PAYER = /CR|P2|^UPI\/[A-Z]{4}\//;
-const BLANK_PAYER = '/ /';
+const BLANK_PAYER = /^\/ ?\//;
+const FURTHER_FIELD = /^[^\d\n]{1,40}\/(?!c\b)/;
 
 /** Reads the fields after the reference. Their `length` includes the separator before them. */
 function readTrailingFields(
@@ -74,13 +77,15 @@ function getLayout(
 }
 
 /** True when `text` has the verb and the amount, so that nothing after it is needed. */
-function statesCredit(text: string): boolean {
+function hasVerbAndAmount(text: string): boolean {
   return AMOUNT.test(text) && hasCreditWord(text);
 }
 
 export function findNarration(text: string): Narration | null {
   const match = NARRATION_START.exec(text);
-  if (!match || AMOUNT.test(match[0])) {
+  const precedingText = text.slice(0, match?.index);
+  // Prose such as "UPI Credit:Rs.40 … RRN:" has separators too.
+  if (!match || (AMOUNT.test(match[0]) && !AMOUNT.test(precedingText))) {
     return null;
   }
   const [start, separator = '', leadingText = '', hyphenForm, reference] =
@@ -93,26 +98,36 @@ export function findNarration(text: string): Narration | null {
   const fields = [...leadingFields, ...trailing.fields];
   const freeFields = fields.filter(isFreeText);
   const layout = getLayout(start, fields, freeFields[0] === trailing.fields[0]);
-  const payerName = text.startsWith(BLANK_PAYER, referenceEnd)
-    ? ''
-    : selectPayer(freeFields, layout);
+  const isPayerBlank =
+    !leadingFields.some(isFreeText) &&
+    BLANK_PAYER.test(text.slice(referenceEnd));
+  const fieldsEnd = referenceEnd + trailing.length;
+  const payerName = isPayerBlank ? '' : selectPayer(freeFields, layout);
   const endsWithPayer =
     layout !== 'unknown' &&
     payerName !== '' &&
-    fields[fields.length - 1] === payerName;
-  const mayHaveRemark = freeFields.length > 0 && !endsWithPayer;
+    fields[fields.length - 1] === payerName &&
+    !FURTHER_FIELD.test(text.slice(fieldsEnd));
+  const mayHaveRemark =
+    isPayerBlank || (freeFields.length > 0 && !endsWithPayer);
   return {
     payerName,
     bankText: [
       'UPI',
-      ...listStatusCodes(leadingFields, fields),
+      ...listStatusCodes(leadingFields, isPayerBlank ? leadingFields : fields),
       'UPI',
       reference,
     ].join('/'),
     startIndex: match.index,
+    remarkIndex: mayHaveRemark
+      ? Math.max(
+          referenceEnd,
+          text.indexOf(payerName, match.index) + payerName.length
+        )
+      : fieldsEnd,
     endIndex:
-      mayHaveRemark && statesCredit(text.slice(0, match.index))
+      mayHaveRemark && hasVerbAndAmount(precedingText)
         ? text.length
-        : referenceEnd + trailing.length,
+        : fieldsEnd,
   };
 }

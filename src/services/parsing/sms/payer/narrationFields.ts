@@ -1,10 +1,11 @@
 import { memoizeByString } from '../../../../utils/memoize';
-import { readPayer, type Payer } from './payerName';
+import { cleanPayerName } from '../../paymentFacts';
+import { isAddress, readPayer, type Payer } from './payerName';
 
 const CHANNEL_CODE =
   /^(?:C|P2[APMV]M?|UPI|MOB|TRTR|TRF|TRANSFER|RRN|REC|IN|INW|INWARD|PAY|COLLECT|QR|From|FROM)?$/;
 const STATUS_CODE =
-  /^(?:(?:[Cc]r|[Dd]r|CR|DR?|REF|REV|RVR?SL|RET|RTN|RRC|DRC|(?:CR)?ADJ|CREDIT|DEBIT|REVERSAL|RETURN|REFUND|Credit|Debit|Reversal|Refund)(?:[ _-]|$)){1,2}$/;
+  /^(?:(?:[Cc]r|[Dd]r|CR|DR?|REF|REV|RVR?SL|RET|RTN|RRC|DRC|(?:CR)?ADJ|CREDIT|DEBIT|REVERSAL|RETURN|REFUND|Credit|Debit)(?:[ _-]|$)){1,2}$/;
 // The payer's bank, as its IFSC or the first four letters of it.
 const IFSC =
   /^(?:SBIN|ICICI?|HDFC|UTIB|YESB|KKBK|BKID|BARB|PUNB|CNRB|UBIN|IDIB|CBIN|MAHB|IOBA|UCBA|PYTM|AIRP|FDRL|IDFB|INDB|IBKL|IPOS|SIBL|AUBL|BDBL|CIUB|CSBK|DBSS|DCBL|DLXB|ESFB|ESMF|FINO|HSBC|JAKA|JIOP|KARB|KLGB|KVBL|NSPB|PPIW|PSIB|RATN|SCBL|SRCB|TMBL|UJVN|[A-Z]{4}0[A-Z\d]{6})$/;
@@ -14,7 +15,7 @@ const PAYER_LABEL =
   /^ ?(?:(?:from|frm|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
 // An app's default remark reads like the bank's prose, and is not.
 const APP_REMARK =
-  /^(?:payment from ph(?:onepe)?|(?:paid via|sent using) [a-z ]{1,20})$/i;
+  /^(?:payment from ph(?:o|on|one|onep|onepe)?|paid via|sent using)\b/i;
 // These separate no fields: the slash of `M/S` and `S/O`, a hyphen or underscore in an address,
 // and the hyphen of a double surname.
 const INSIDE_FIELD =
@@ -38,16 +39,20 @@ export function isStatusCode(field: string): boolean {
   return STATUS_CODE.test(field);
 }
 
-function readField(part: string): Payer {
-  if (!isFreeText(part) || APP_REMARK.test(part)) {
+function readField(part: string, nextPart: string): Payer {
+  if (!isFreeText(part)) {
     return { name: part, length: part.length };
   }
-  const value = part.replace(PAYER_LABEL, '');
-  const { name, length } = readPayer(value);
-  const isWhole = length >= value.replace(/[ .]+$/, '').length;
+  const isAppRemark = APP_REMARK.test(part);
+  const value = part.replace(isAppRemark ? APP_REMARK : PAYER_LABEL, '');
+  const payer =
+    IFSC.test(nextPart) && !isAddress(value)
+      ? { name: cleanPayerName(value), length: value.length }
+      : readPayer(value);
+  const isWhole = payer.length >= value.replace(/[ .]+$/, '').length;
   return {
-    name,
-    length: isWhole ? part.length : part.length - value.length + length,
+    name: isAppRemark ? part : payer.name,
+    length: isWhole ? part.length : part.length - value.length + payer.length,
   };
 }
 
@@ -55,8 +60,9 @@ function readField(part: string): Payer {
 export function readFields(text: string, separators: string) {
   const fields: string[] = [];
   let fieldsLength = 0;
-  for (const part of text.split(getSeparatorPattern(separators))) {
-    const { name, length } = readField(part);
+  const parts = text.split(getSeparatorPattern(separators));
+  for (const [index, part] of parts.entries()) {
+    const { name, length } = readField(part, parts[index + 1] ?? '');
     fields.push(name);
     fieldsLength += length;
     if (length < part.length) {

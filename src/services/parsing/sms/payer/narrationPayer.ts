@@ -4,13 +4,14 @@ import {
   isChannelPhrase,
   listUnknownWords,
 } from '../../words/classifyWords';
+import { STRONG_DENIAL } from '../../words/otherWords';
 import { isAddress } from './payerName';
 
 export type NarrationLayout = 'payerFirst' | 'addressThenName' | 'unknown';
 
-const NOT_A_NAME = compilePattern(
+const STANDARD_TEXT = compilePattern(
   // What payment apps write when the payer leaves no remark.
-  '^(?:payment|paid|sent|pay to|no remarks?|na|null|ph|phonepe|verified (?:paytm )?merchant|collect request)(?: |$)',
+  '^(?:payment|paid|sent|pay to|no remarks?|na|null|verified (?:paytm )?merchant|collect request)(?: |$)',
   // The payer's bank, which may be cut short.
   'bank(?: of [a-z]+| ltd)?$|^(?:state ban|kotak mah)'
 );
@@ -19,7 +20,7 @@ const TYPED_AMOUNT = /^(?:Rs|₹)[. ]*\d/;
 function mayBeName(field: string): boolean {
   return !(
     isAddress(field) ||
-    NOT_A_NAME.test(field) ||
+    STANDARD_TEXT.test(field) ||
     TYPED_AMOUNT.test(field) ||
     (isChannelPhrase(field) && listUnknownWords(field).length === 0)
   );
@@ -36,6 +37,7 @@ function isLowerCaseRemark(field: string): boolean {
 /**
  * Returns the payer's name, or else address, from a narration's first two free-text fields.
  * Where the layout is unknown, a remark can stand first, and only its spelling tells it from a name.
+ * One such as "reversal" may be the bank's, so it is returned for `mayBePurpose` to see.
  */
 export function selectPayer(
   [first = '', second = '']: string[],
@@ -46,6 +48,10 @@ export function selectPayer(
   const isName =
     field !== '' &&
     mayBeName(field) &&
-    !(layout === 'unknown' && isLowerCaseRemark(field));
+    !(
+      layout === 'unknown' &&
+      isLowerCaseRemark(field) &&
+      !STRONG_DENIAL.test(field)
+    );
   return isName ? field : ([first, second].find(isAddress) ?? '');
 }

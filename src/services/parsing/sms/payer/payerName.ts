@@ -1,8 +1,10 @@
+import { compilePattern } from '../../patterns';
 import { cleanPayerName } from '../../paymentFacts';
+import { UPI_ADDRESS } from '../../vocabulary';
 import { isProseWord, listUnknownWords } from '../../words/classifyWords';
 import { measureName } from './nameEnd';
 
-const LEADING_ADDRESS = /^[\w.*-]+@[a-z0-9]*(?:\.ifsc\.npci)?/i;
+const LEADING_ADDRESS = compilePattern(`^${UPI_ADDRESS}`);
 // `ASHA RAO-asha@ybl` and `ASHA RAO asha-1@ybl`.
 const NAME_BEFORE_ADDRESS =
   /^(?:([^@]* [^@ -]+(?:-[A-Z][A-Za-z]+)?|[A-Z][A-Za-z.']+|[^ -~]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;

@@ -9,9 +9,7 @@ const PURPOSE = compilePattern(
   `(?:${STRONG_DENIAL.source})[ \\d]*$`,
   joinWords(
     'salary|^(?:[0-9]+ )?(?:customers|payers|payments|transactions|txns)'
-  ),
-  // An abbreviation such as STLMT: no name has so many consonants in a row.
-  joinWords('[b-df-hj-np-tv-xz]{6,}')
+  )
 );
 // Case-sensitive: a name would capitalise them.
 const SENTENCE_WORD = /\b(?:your|our|this|user|sweep)\b|[Xx*]{2}\d/;
@@ -27,7 +25,7 @@ const NAMED_AS_PAYER = compilePattern(
  * True when `payerName` may be the reason for the credit. The less the message
  * says that it is a UPI payment from someone, the more of the name is suspect.
  */
-export function readsAsPurpose(
+export function mayBePurpose(
   payerName: string,
   bankText: string,
   isUpi: boolean

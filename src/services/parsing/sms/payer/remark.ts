@@ -2,15 +2,16 @@ import { compileGlobalPattern, compilePattern } from '../../patterns';
 import { REFERENCE_FILLER, REFERENCE_LABEL } from '../../vocabulary';
 
 const REMARK_LABEL = compilePattern(
-  // Some banks put the narration under the same label.
-  "\\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )(?! ?upi(?: [a-z]{2,6})?[/-])",
+  "\\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )",
   '\\bpayer remark|\\bfor "(?!upi)',
   ', info:(?! ?upi)(?<=\\bupi\\b.{1,120})',
   '[,;] (?:note|remarks?) (?<=\\d{12}.{1,80})'
 );
+const PAYER_WORD =
+  /\b(?:from|by(?! rs| inr| ₹| upi| transfer)|payer|sender|remitter|paid|sent|has credited)\b/i;
 const LONG_NUMBER = /\d{12}(?![\d@])/;
 const LABELLED_REFERENCE = compileGlobalPattern(
-  `\\b(?:(?:imps|neft|rtgs) )?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}\\d{12}\\b`
+  `(?<![\\w/-])(?:(?:imps|neft|rtgs) )?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}\\d{12}\\b`
 );
 
 /**
@@ -23,8 +24,13 @@ export function removeRemark(message: string): string {
     return message;
   }
   const text = message.slice(0, remarkIndex);
-  const reference = LONG_NUMBER.test(text)
-    ? undefined
-    : message.slice(remarkIndex).match(LABELLED_REFERENCE)?.pop();
+  if (message.search(LONG_NUMBER) < remarkIndex) {
+    return text;
+  }
+  // With no payer to have typed it, the remark may be the bank's narration or its reason for the credit.
+  if (!PAYER_WORD.test(text)) {
+    return message;
+  }
+  const reference = message.slice(remarkIndex).match(LABELLED_REFERENCE)?.pop();
   return reference === undefined ? text : `${text};${reference}`;
 }

@@ -1,7 +1,7 @@
 import { compilePattern, joinAlternatives } from '../../patterns';
 import { CURRENCY, YOUR } from '../../vocabulary';
 import { INDIAN_CREDIT_VERB } from '../../words/indianWords';
-import { PAYER } from '../marks';
+import { PAYER_MARK } from '../marks';
 import { ACCOUNT_PHRASE, TO_OWNER } from './receiver';
 
 const RECEIVING_VERB = joinAlternatives(
@@ -16,10 +16,10 @@ const RECEIVING_VERB = joinAlternatives(
 const SENDING_VERB = '(?:sent|paid|transferred|remitted|made)';
 /** What makes "sent" or "paid" a credit: the payer as its subject, or the owner as its object. */
 const SENT_TO_OWNER = joinAlternatives(
-  `(?<=(?:${PAYER}(?: has| have| just| successfully)*|you(?:'ve been| have been| were)) [a-z]+)`,
+  `(?<=(?:${PAYER_MARK}(?: has| have| just| successfully)*|you(?:'ve been| have been| were)) [a-z]+)`,
   `(?= you\\b| (?:\\S{1,24} ){0,3}${TO_OWNER})`,
-  `(?=(?: \\S{1,24}){0,2} by:? ${PAYER}| from:? ${PAYER}(?!.* to ))`,
-  `(?= (?:in)?to ${ACCOUNT_PHRASE}.{1,40} from:?;? ?(?:${PAYER}|upi/))`
+  `(?=(?: \\S{1,24}){0,2} by:? ${PAYER_MARK}| from:? ${PAYER_MARK}(?!.* to ))`,
+  `(?= (?:in)?to ${ACCOUNT_PHRASE}.{1,40} from:?;? ?(?:${PAYER_MARK}|upi/))`
 );
 const CREDIT_VERB = `${RECEIVING_VERB}|${SENDING_VERB}${SENT_TO_OWNER}`;
 // "Dr" alone is also a title.
@@ -39,12 +39,12 @@ const FIRST_VERB = compilePattern(
 );
 const OWNER = compilePattern(YOUR);
 const OWN_ACCOUNT_CREDITED = compilePattern(
-  `(?:and|&|${PAYER} (?:is|has been)) credited ${TO_OWNER}`,
-  `(?:and|&|[;,.]) ${YOUR} ${ACCOUNT_PHRASE}[\\w .*]{0,32} credited`
+  `(?:and|&|${PAYER_MARK} (?:is|has been)) credited ${TO_OWNER}`,
+  `(?:and|&|[;,.]) ${YOUR} ${ACCOUNT_PHRASE}[\\w .*]{0,32}(?:\\d|is|been) credited`
 );
 const OWNER_PAID = compilePattern(
   `\\b(?:from|frm|by|payer|sender|remitter) ?:? (?:you\\b|${YOUR}(?! customer))`,
-  "\\byou(?: have|'ve)? (?:credited|deposited|added)",
+  "\\byou(?: have|'ve)? (?:credited|deposited|added|sent|paid)",
   `debit(?:ed|ing)? (?:to |of )?${YOUR}`,
   `${YOUR} ${ACCOUNT_PHRASE}(?:(?!credited)[\\w .*]){0,32} debited`
 );

@@ -1,6 +1,9 @@
 import { compileGlobalPattern } from '../../patterns';
 import { ACCOUNT, YOUR } from '../../vocabulary';
-import { listUnknownWords } from '../../words/classifyWords';
+import {
+  hasOtherCreditWord,
+  listUnknownWords,
+} from '../../words/classifyWords';
 
 const NAME_WORDS =
   '(?:(?!(?:to|in|into|from|on|by|for|of|as|your|ur|is|credited) )[a-z&.+-]{1,20} ){1,4}';
@@ -32,7 +35,7 @@ export function isPlainAlert(statement: string, allowsNames: boolean): boolean {
   const names = allowsNames
     ? listUnknownWords(statement.match(CAPITALISED_NAME)?.join(' ') ?? '')
     : [];
-  return listUnknownWords(statement.replace(PROPER_NAMES, ' ')).every((word) =>
-    names.includes(word)
+  return listUnknownWords(statement.replace(PROPER_NAMES, ' ')).every(
+    (word) => names.includes(word) && !hasOtherCreditWord(word)
   );
 }

@@ -1,7 +1,7 @@
 import { listAmounts, type AmountSpan } from '../../findAmount';
 import { findReferenceIndex } from '../../findReference';
 import { compilePattern } from '../../patterns';
-import { ADDRESS_MARK, PAYER, PAYER_ADDRESS_MARK } from '../marks';
+import { ADDRESS_MARK, PAYER_MARK, PAYER_ADDRESS_MARK } from '../marks';
 import {
   DENIAL,
   HARMLESS_PHRASES,
@@ -22,18 +22,18 @@ export interface TemplateReading {
   kind: TemplateKind;
   amountSpan: AmountSpan | null;
   referenceIndex: number | null;
-  namesUpi: boolean;
-  namesBankAccount: boolean;
+  hasUpiSign: boolean;
+  hasBankAccount: boolean;
 }
 
-const PAYER_MARK = compilePattern(PAYER);
+const PAYER_PATTERN = compilePattern(PAYER_MARK);
 const UPI_SIGN = compilePattern(
   '(?:upi|qr)\\b|\\b(?:upi|vpa|unified|soundbox)|यूपीआई',
   ADDRESS_MARK,
   PAYER_ADDRESS_MARK
 );
 const MERCHANT_ALERT = /\b(?:rrn|received at)\b/i;
-const UPI_REFERENCE = /upi[^\d\n]{0,24}\d{12}/i;
+const UPI_REFERENCE = /\bupi[^\d\n]{0,24}\d{12}/i;
 // Billers print the whole account number, and games credit a wallet.
 const BANK_ACCOUNT =
   /(?<!wallet )(?:a\/c|\bacc?t?|\baccount)[ .:a-z]{0,14}(?:\d{0,4}[x*.]{1,16}\d{2}|\d{3,4}\b)/i;
@@ -47,7 +47,7 @@ function classifyParts(parts: TemplateParts): TemplateKind {
   ) {
     return 'other';
   }
-  const hasPayer = PAYER_MARK.test(statement);
+  const hasPayer = PAYER_PATTERN.test(statement);
   const isUpiFromPayer =
     hasPayer &&
     (UPI_SIGN.test(textWithoutAdvice) || MERCHANT_ALERT.test(statement));
@@ -80,14 +80,14 @@ export function readTemplate(template: string): TemplateReading {
     [
       amountSpan?.startIndex ?? -1,
       referenceIndex ?? -1,
-      template.search(PAYER_MARK),
+      template.search(PAYER_PATTERN),
     ]
   );
   return {
     kind: classifyParts(parts),
     amountSpan,
     referenceIndex,
-    namesUpi: UPI_SIGN.test(parts.textWithoutAdvice),
-    namesBankAccount: BANK_ACCOUNT.test(parts.statement),
+    hasUpiSign: UPI_SIGN.test(parts.textWithoutAdvice),
+    hasBankAccount: BANK_ACCOUNT.test(parts.statement),
   };
 }

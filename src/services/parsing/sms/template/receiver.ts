@@ -1,10 +1,10 @@
 import { compilePattern } from '../../patterns';
 import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
-import { ADDRESS_MARK, PAYER } from '../marks';
+import { ADDRESS_MARK, PAYER_MARK } from '../marks';
 
 // "Kotak811 Bank a/c" and "SB-xx4410", but not "YOUR CHOICE STORES from a/c".
 export const ACCOUNT_PHRASE = `(?:(?!(?:from|on|via|thru|is|has|for|by) )[a-z&.][a-z&.\\d]*[ -]){0,6}?(?:${ACCOUNT}|[x*.]+\\d|qr\\b)`;
-export const TO_OWNER = `(?:in|into|to|on):? (?:you\\b|${YOUR} (?:upi (?:id|number)|vpa|${ACCOUNT_PHRASE}))`;
+export const TO_OWNER = `(?:in|into|to|on):? (?:you(?! (?!via |on |using |through |by |from |and (?:your|is|credited) )[a-z])\\b|${YOUR} (?:upi (?:id|number)|vpa|${ACCOUNT_PHRASE}))`;
 const ADDRESS = `(?:(?:vpa|upi id):? )?${ADDRESS_MARK}`;
 
 const OTHER_RECEIVER = compilePattern(
@@ -19,8 +19,8 @@ const OTHER_RECEIVER = compilePattern(
   `${YOUR} (?:upi |funds? |money )?(?:payment|transfer|txn|transaction) (?:of|for|to)\\b`,
   // "Credited to ASHA", "to a/c XX9021 of ASHA" and "ASHA's account".
   `(?:credited|\\d|transfer|payment|\\n) ?to:? (?!you\\b|${YOUR}|\\d+(?![a-z\\d ]{2})|(?!(?:the )?merchant)${ACCOUNT_PHRASE}|${ADDRESS})`,
-  `\\b(?:in|to) (?:the )?(?:[a-z]+ )?${ACCOUNT} (?:[x*\\d]+ )?of (?!${PAYER}|${CURRENCY}|yours|;?upi)`,
-  `'s (?<!${PAYER}'s )${ACCOUNT}`
+  `\\b(?:in|to) (?:the )?(?:[a-z]+ )?${ACCOUNT} (?:[x*\\d]+ )?of (?!${PAYER_MARK}|${CURRENCY}|yours|;?upi)`,
+  `'s (?<!${PAYER_MARK}'s )${ACCOUNT}`
 );
 /** Signs that the receiver whom a message names is the owner. */
 const OWNER_AS_RECEIVER = compilePattern(
