@@ -22,12 +22,12 @@ export const purgeAfterAbsence: Step = async ({
   books,
   uploadedIds,
 }) => {
-  (await listServerTransactions(phones[0])).forEach(({ id }) =>
-    uploadedIds.add(id)
-  );
+  const uploaded = await listServerTransactions(phones[0]);
+  uploaded.forEach(({ id }) => uploadedIds.add(id));
+  const references = new Set(uploaded.flatMap(({ upiRef }) => upiRef ?? []));
   for (const phone of phones) {
     const unsent = (await listAllTransactions(phone.store)).filter(
-      ({ id }) => !uploadedIds.has(id)
+      ({ id, upiRef }) => !uploadedIds.has(id) && !references.has(upiRef)
     );
     unsent.forEach((record) => allowReappearance(books, record.amountPaise));
   }

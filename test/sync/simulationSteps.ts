@@ -82,17 +82,19 @@ const receivePayment: Step = async (simulation, phone) => {
   }
 };
 
-const receiveStallPayment: Step = async ({ random, phones }, phone) => {
-  await phone.recordPayment({
-    amountPaise: STALL_AMOUNT_PAISE,
-    partyName: random.pickItem(['Asha', 'Babu']),
-  });
-  await random.pickItem(phones).recordPayment({
-    amountPaise: STALL_AMOUNT_PAISE,
-    partyName: '',
-    upiApp: 'bank',
-    upiRef: pickUpiReference(random),
-  });
+const receiveStallPayments: Step = async (
+  { random, phones, server },
+  phone
+) => {
+  for (let count = 1 + random.nextInteger(4); count > 0; count--) {
+    server.advanceTime(random.nextInteger(150 * SECOND_MS));
+    const isSms = random.nextFraction() < 0.5;
+    await (isSms ? random.pickItem(phones) : phone).recordPayment({
+      amountPaise: STALL_AMOUNT_PAISE,
+      partyName: random.pickItem(['Asha', isSms ? '' : 'Babu']),
+      ...(isSms && { upiApp: 'bank', upiRef: pickUpiReference(random) }),
+    });
+  }
 };
 
 const addCashEntry: Step = async (simulation, { store, device, deviceId }) => {
@@ -211,7 +213,7 @@ const changeClock: Step = async ({ random }, phone) => {
 
 const STEP_WEIGHTS: [Step, number][] = [
   [receivePayment, 8],
-  [receiveStallPayment, 4],
+  [receiveStallPayments, 4],
   [addCashEntry, 2],
   [editNote, 5],
   [deletePayment, 5],

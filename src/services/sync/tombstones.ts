@@ -16,6 +16,12 @@ import {
 
 const RETENTION_MS = 30 * DAY_MS;
 const REQUEUE_DAY_KEY = 'tombstonesRequeuedOn';
+// For each [amountPaise, time], the earlier sightings whose groups were rearranged then or since.
+const REARRANGED_CONDITION = `localId IN (
+  SELECT localId FROM json_each(?) CROSS JOIN transactions INDEXED BY transactions_by_amount
+    ON amountPaise = value ->> 0
+    AND occurredAt BETWEEN (value ->> 1) - ${IDENTITY_WINDOW_MS} AND value ->> 1
+  WHERE rearrangedAt >= value ->> 1)`;
 
 /**
  * The server purges a deleted sighting with its `memberIds`. This keeps that list equal
@@ -100,7 +106,19 @@ export async function removePurgedTransactions(
     ...groups.keys(),
   ]);
   await transactionCodec.deleteRecords(database.connection, 'id', ids);
-  await saveTransactions(database, survivors);
+  // A purged sighting may have decided who paired with whom around it.
+  const neighbors = await selectTransactions(database, REARRANGED_CONDITION, [
+    JSON.stringify(
+      members.map(({ amountPaise, rearrangedAt }) => [
+        amountPaise,
+        rearrangedAt,
+      ])
+    ),
+  ]);
+  await saveTransactions(database, [
+    ...survivors,
+    ...neighbors.filter((neighbor) => !groups.has(neighbor.groupId)),
+  ]);
   // The server's tombstone may have listed sightings that this phone's version does not.
   // They have the same amount and a nearby time, and offering them finds out.
   await database.connection.runStatement(
