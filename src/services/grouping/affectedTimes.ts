@@ -60,18 +60,24 @@ export function findFirstAffectedTime(
 /** Returns the time after which no sighting can match a member of `changedGroups`. */
 export function findLastAffectedTime(
   changedGroups: readonly SightingGroup<Sighting>[],
-  sightings: readonly Sighting[]
+  sightings: readonly CachedSighting[]
 ): number {
   const lastChangeTime = findMaximum(changedGroups, ({ members }) =>
     findMaximum(members, getLatestTime)
   );
+  const lateSightings = sightings.filter(
+    (sighting) => getEarliestMatchTime(sighting) <= lastChangeTime
+  );
+  // A group that ends as cached may have differed until it was rearranged.
+  const rearranged = [
+    ...changedGroups,
+    ...sightings.filter(
+      (sighting) => sighting.occurredAt <= lastChangeTime + LATE_WINDOW_MS
+    ),
+  ];
   return Math.max(
     lastChangeTime + LATE_WINDOW_MS,
-    findMaximum(
-      sightings.filter(
-        (sighting) => getEarliestMatchTime(sighting) <= lastChangeTime
-      ),
-      getTime
-    )
+    findMaximum(lateSightings, getTime),
+    findMaximum(rearranged, ({ rearrangedAt }) => rearrangedAt ?? -Infinity)
   );
 }
