@@ -1,5 +1,5 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import type { Account, AuthStore, SessionFields } from '../store';
+import type { AuthStore } from '../store';
 import { getOnlyRow, type Database } from './database';
 import {
   accounts,
@@ -8,7 +8,7 @@ import {
   sessions,
   signInCodes,
 } from './schema';
-import { FIND_SESSION } from './statements';
+import { createSessionFinder } from './sessionFinder';
 
 export function createAuthStore(database: Database): AuthStore {
   return {
@@ -80,17 +80,7 @@ export function createAuthStore(database: Database): AuthStore {
       await database.insert(sessions).values(session);
     },
 
-    async findSession(tokenHash) {
-      const { rows } = await database.$client.query<Account & SessionFields>({
-        ...FIND_SESSION,
-        values: [tokenHash],
-      });
-      if (!rows[0]) {
-        return null;
-      }
-      const { lastUsedAt, pagingPurgedThrough, ...account } = rows[0];
-      return { tokenHash, lastUsedAt, pagingPurgedThrough, account };
-    },
+    findSession: createSessionFinder(database.$client),
 
     async updateSession(tokenHash, changes) {
       await database

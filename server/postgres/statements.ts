@@ -5,14 +5,19 @@ const ACCOUNT_COLUMNS = `
   user_id as "userId", epoch, wipe_epoch as "wipeEpoch",
   last_stamp as "lastStamp", purged_through as "purgedThrough"`;
 
-/** $1 token hash. */
-export const FIND_SESSION = {
-  name: 'find_session',
+/** $1 token hashes. `offset 0` forces one index lookup per hash. */
+export const FIND_SESSIONS = {
+  name: 'find_sessions',
   text: `
-    select ${ACCOUNT_COLUMNS},
-      last_used_at as "lastUsedAt", paging_purged_through as "pagingPurgedThrough"
-    from sessions join accounts using (user_id)
-    where token_hash = $1`,
+    select stored.*
+    from unnest($1::text[]) as requested(hash),
+    lateral (
+      select ${ACCOUNT_COLUMNS}, token_hash as "tokenHash",
+        last_used_at as "lastUsedAt", paging_purged_through as "pagingPurgedThrough"
+      from sessions join accounts using (user_id)
+      where token_hash = requested.hash
+      offset 0
+    ) as stored`,
 };
 
 /** $1 user id, $2 record ids. `offset 0` forces one index lookup per id, never a scan of the account. */

@@ -1,3 +1,4 @@
+import { hashSecret } from '../../server/auth/hashSecret';
 import { DAY_MS } from '../../server/durations';
 import { applyMigrations } from '../../server/postgres/database';
 import { openPostgresStore } from '../../server/postgres/postgresStore';
@@ -54,6 +55,22 @@ describe('stored data', () => {
     expect(values).toContain(userId);
     expect(values).not.toContain(token);
     expect(values).not.toContain(code);
+  });
+
+  test('gives each of several concurrent lookups its own session', async () => {
+    const first = await api.signIn('first@shop.example');
+    const second = await api.signIn('second@shop.example');
+    const sessions = await Promise.all(
+      [second.token, 'unknown', first.token, second.token].map((token) =>
+        api.store.findSession(hashSecret(token))
+      )
+    );
+    expect(sessions.map((session) => session?.account.userId)).toEqual([
+      second.userId,
+      undefined,
+      first.userId,
+      second.userId,
+    ]);
   });
 
   test('loses expired sessions, codes and counters in a purge', async () => {
