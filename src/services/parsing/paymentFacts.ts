@@ -5,9 +5,7 @@ import type {
   ReviewReason,
 } from '../../types/detection';
 import { MAX_PAYMENT_PAISE } from '../../utils/money';
-import { compileGlobalPattern } from './patterns';
 import { isPaymentAppName, isPayoutName } from './paymentCompanies';
-import { UPI_ADDRESS } from './vocabulary';
 
 /** What a message says. `amountPaise` is null when the amount is missing or partly readable. */
 export type PaymentFacts = Omit<DoubtfulPayment, 'reason' | 'retainedEvent'>;
@@ -18,10 +16,6 @@ export const IGNORED: ParseResult = { kind: 'ignored' };
 const PRINTED_AMOUNT =
   /^(?=.)(?:\d{0,12}|\d{1,3}(?:,\d{2,3}){0,3},\d{3})(?:\.\d{1,2})?$/;
 const NOT_A_NAME = /^(?:[\dx*•+ .-]*|an? (?:customer|user))$/i;
-// SBI writes "credited@SBI UPI".
-const ADDRESS = compileGlobalPattern(
-  `(?<![\\w.*-])(?!(?:cred|deb)ited@)${UPI_ADDRESS}`
-);
 const IN_BRACKETS = /^\(([^()]*)\)$/;
 const NAME_ENDINGS = ' .,:-';
 
@@ -62,8 +56,4 @@ export function createParseResult(
   return amountPaise > MAX_PAYMENT_PAISE
     ? requestReview('overLimit')
     : { kind: 'payment', payment: { ...facts, amountPaise } };
-}
-
-export function replaceAddresses(text: string, replacement: string): string {
-  return text.includes('@') ? text.replace(ADDRESS, replacement) : text;
 }

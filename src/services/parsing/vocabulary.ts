@@ -15,5 +15,3 @@ export const NAME_ABBREVIATION =
   '(?:[a-z]|mr|mrs|ms|dr|er|md|mo|miss|prof|adv|capt|col|lt|maj|rev|fr|sr|st|ch|sk|sh|kr|km|ku|pd|pt|kum|smt|shri|sri|mohd|pvt|bros|co|engg|ent|inds|mfg|gen|med|elec)';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
-export const UPI_ADDRESS =
-  '[\\w.*-]{1,100}@[a-zA-Z\\d]{0,32}(?:\\.ifsc\\.npci)?';

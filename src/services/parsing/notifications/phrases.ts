@@ -1,6 +1,7 @@
 import type { ParserRule } from '../../../types/parserRule';
 import { joinAlternatives } from '../patterns';
-import { CURRENCY, MONTH, NAME_ABBREVIATION, UPI_ADDRESS } from '../vocabulary';
+import { UPI_ADDRESS } from '../upiAddress';
+import { CURRENCY, MONTH, NAME_ABBREVIATION } from '../vocabulary';
 import { SUMMARY_OR_REWARD } from './titles';
 
 /** A pattern with the numbers of its groups. Hermes compiles it as written: no named groups or `\p`. */

@@ -5,6 +5,7 @@ import type {
 } from '../../../types/detection';
 import { memoizeByString } from '../../../utils/memoize';
 import { readAmount } from '../findAmount';
+import { readReference } from '../findReference';
 import { normalizeMessage } from '../normalizeMessage';
 import { createParseResult, IGNORED } from '../paymentFacts';
 import { mayBePurpose } from './payer/purpose';
@@ -12,17 +13,17 @@ import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
 import { hasCreditWord } from './template/direction';
 import { readTemplate } from './template/readTemplate';
-import { readReference } from '../findReference';
 
 const UPI_SENDER = /upi/i;
 const UNLABELLED_REFERENCE = /\b\d{12}\b/;
 
 // A bank has few templates, so most messages need no more than their payer read.
 const getTemplateReading = memoizeByString(readTemplate);
+const getSenderKind = memoizeByString(classifySender);
 
 /** The one grammar for every bank's SMS. docs/adding-a-bank.md describes its steps. */
 export function parseSms(event: SmsEvent): ParseResult {
-  const senderKind = classifySender(event.sender);
+  const senderKind = getSenderKind(event.sender);
   if (senderKind === 'rejected') {
     return IGNORED;
   }

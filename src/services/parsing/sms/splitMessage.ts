@@ -1,8 +1,8 @@
-import { replaceAddresses } from '../paymentFacts';
+import { isAddress, replaceAddresses } from '../upiAddress';
 import { ADDRESS_MARK, PAYER_ADDRESS_MARK, PAYER_NAME_MARK } from './marks';
 import { findPayers } from './payer/findPayers';
 import { findNarration, type Narration } from './payer/narration';
-import { isAddress, type PayerSpan } from './payer/payerName';
+import { type PayerSpan } from './payer/payerName';
 import { removeRemark } from './payer/remark';
 
 export interface MessageParts {

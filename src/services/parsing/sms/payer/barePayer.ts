@@ -1,7 +1,7 @@
 import { joinAlternatives } from '../../patterns';
-import { UPI_ADDRESS } from '../../vocabulary';
+import { isAddress, UPI_ADDRESS } from '../../upiAddress';
 import { isBankName, listUnknownWords } from '../../words/classifyWords';
-import { isAddress, readPayer, type PayerSpan } from './payerName';
+import { readPayer, type PayerSpan } from './payerName';
 
 const DELIMITER = '[|•·,] ?| - ';
 const BARE_FIELD = new RegExp(
@@ -19,7 +19,12 @@ export function findBarePayer(text: string): PayerSpan | null {
   if (!/upi/i.test(text)) {
     return null;
   }
-  for (const match of text.matchAll(BARE_FIELD)) {
+  BARE_FIELD.lastIndex = 0;
+  for (
+    let match = BARE_FIELD.exec(text);
+    match;
+    match = BARE_FIELD.exec(text)
+  ) {
     const field = match[1] ?? match[2] ?? '';
     const endIndex = match.index + match[0].length;
     const { name, length } = readPayer(field);

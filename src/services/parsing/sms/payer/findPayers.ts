@@ -1,4 +1,4 @@
-import { replaceAddresses } from '../../paymentFacts';
+import { replaceAddresses } from '../../upiAddress';
 import { listUnknownWords } from '../../words/classifyWords';
 import { findBarePayer } from './barePayer';
 import { findIntroducedPayers } from './introducedPayer';

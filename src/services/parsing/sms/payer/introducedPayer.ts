@@ -4,6 +4,7 @@ import {
   compilePattern,
   joinAlternatives,
 } from '../../patterns';
+import { isAddress } from '../../upiAddress';
 import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
 import {
   hasOtherCreditWord,
@@ -12,12 +13,7 @@ import {
   isChannelPhrase,
   isUncapitalisedBankWord,
 } from '../../words/classifyWords';
-import {
-  isAddress,
-  readPayer,
-  startsWithAddress,
-  type PayerSpan,
-} from './payerName';
+import { readPayer, startsWithAddress, type PayerSpan } from './payerName';
 
 const ADDRESS_LABEL =
   '(?:vpa|upi[ -]?id|upi handle|(?:upi|virtual(?: payment)?) address)';

@@ -1,6 +1,7 @@
 import { memoizeByString } from '../../../../utils/memoize';
 import { cleanPayerName } from '../../paymentFacts';
-import { isAddress, readPayer, type Payer } from './payerName';
+import { isAddress } from '../../upiAddress';
+import { readPayer, type Payer } from './payerName';
 
 const CHANNEL_CODE =
   /^(?:C|P2[APMV]M?|UPI|MOB|TRTR|TRF|TRANSFER|RRN|REC|IN|INW|INWARD|PAY|COLLECT|QR|From|FROM)?$/;

@@ -1,11 +1,11 @@
 import { compilePattern } from '../../patterns';
+import { isAddress } from '../../upiAddress';
 import {
   isBankPhrase,
   isChannelPhrase,
   listUnknownWords,
 } from '../../words/classifyWords';
 import { STRONG_DENIAL } from '../../words/otherWords';
-import { isAddress } from './payerName';
 
 export type NarrationLayout = 'payerFirst' | 'addressThenName' | 'unknown';
 

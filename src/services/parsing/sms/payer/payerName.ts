@@ -1,6 +1,6 @@
 import { compilePattern } from '../../patterns';
 import { cleanPayerName } from '../../paymentFacts';
-import { UPI_ADDRESS } from '../../vocabulary';
+import { UPI_ADDRESS } from '../../upiAddress';
 import { isProseWord, listUnknownWords } from '../../words/classifyWords';
 import { measureName } from './nameEnd';
 
@@ -23,10 +23,6 @@ export interface PayerSpan {
   name: string;
   startIndex: number;
   endIndex: number;
-}
-
-export function isAddress(payerName: string): boolean {
-  return payerName.includes('@');
 }
 
 export function startsWithAddress(text: string): boolean {

@@ -1,8 +1,8 @@
 import { compilePattern, joinWords } from '../../patterns';
-import { PAYER_NAME_MARK } from '../marks';
+import { isAddress } from '../../upiAddress';
 import { hasOtherCreditWord, isBankPhrase } from '../../words/classifyWords';
 import { STRONG_DENIAL } from '../../words/otherWords';
-import { isAddress } from './payerName';
+import { PAYER_NAME_MARK } from '../marks';
 
 const PURPOSE = compilePattern(
   `${joinWords('subsidy|pension|dividend|interest|payouts?|disburs[a-z]*|proceeds|pending|offer|not')}$`,

@@ -1,7 +1,6 @@
 import { listAmounts, type AmountSpan } from '../../findAmount';
 import { findReferenceIndex } from '../../findReference';
 import { compilePattern } from '../../patterns';
-import { ADDRESS_MARK, PAYER_MARK, PAYER_ADDRESS_MARK } from '../marks';
 import {
   DENIAL,
   HARMLESS_PHRASES,
@@ -9,6 +8,7 @@ import {
   OTHER_SUBJECT,
   STRONG_DENIAL,
 } from '../../words/otherWords';
+import { ADDRESS_MARK, PAYER_MARK, PAYER_ADDRESS_MARK } from '../marks';
 import { isCredit } from './direction';
 import { isPlainAlert } from './plainAlert';
 import { mayCreditPayee } from './receiver';
