@@ -2,7 +2,7 @@ import type { NotificationEvent, ParseResult } from '../../../types/detection';
 import type { ParserRule } from '../../../types/parserRule';
 import type { NonEmptyArray } from '../../../utils/collections';
 import { findAmount } from '../findAmount';
-import { compilePattern, getCachedPattern } from '../patterns';
+import { compilePattern, cutAtPattern, getCachedPattern } from '../patterns';
 import { createParseResult, IGNORED } from '../paymentFacts';
 import { INDIAN_CREDIT_VERB } from '../words/indianWords';
 import { INDIAN_RECEIVED } from './indianSentences';
@@ -15,13 +15,16 @@ import {
 
 const HIDDEN_BY_ANDROID = /^(?:sensitive notification )?contents? hidden\.?$/i;
 const MONEY_IN = compilePattern(
-  '\\b(?:received|credited|(?:paid|sent) you|to your bank|new payment|you got)\\b',
+  '\\b(?:received|credited|(?:paid|sent) you|has paid|to your bank|new (?:upi )?payment|you got)\\b',
   `(?<![a-z])${INDIAN_RECEIVED}(?![a-z])`,
   INDIAN_CREDIT_VERB,
   // Punjabi and Odia, which no rule reads.
   'ਪ੍ਰਾਪਤ|ପ୍ରାପ୍ତ'
 );
-const MONEY = /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|money|payment)\b|भुगतान/i;
+// A sentence after the amount's can be about the settlement or the day's total without denying the payment.
+const LATER_SENTENCE = /[.!] (?=[A-Z])(?<=\d.{0,120}[a-z]{3}..)/;
+const MONEY =
+  /₹|\b(?:rs|inr)(?![a-z])|\b(?:rupees|rupaye|money|payment)\b|भुगतान/i;
 
 /** Sends a notification that no rule reads to Review when the app's own words suggest money in. */
 export function classifyUnmatched(
@@ -42,7 +45,7 @@ export function classifyUnmatched(
   const looksLikeMoneyIn =
     MONEY_IN.test(appWords) &&
     (isAppTitle ? MONEY.test(appWords) : amountPaise !== undefined) &&
-    !hasOtherTopic(appWords);
+    !hasOtherTopic(cutAtPattern(appWords, LATER_SENTENCE));
   if (!isHidden && !looksLikeMoneyIn) {
     return IGNORED;
   }

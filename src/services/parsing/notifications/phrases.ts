@@ -55,7 +55,7 @@ const APP_ID =
 export const SENTENCE_END = joinAlternatives(
   '[.!]{0,3}(?:$|\\n)',
   '\\.? [·•|] ',
-  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|today|upi|open|the|it|your|note|message)\\b',
+  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|today|upi|open|keep|available|updated|the|it|your|note|message)\\b',
   ' received on \\d',
   // Android cut the text inside a detail.
   ' (?:via|using|in y|for t|at \\d|\\()[^\\n.·]{0,48}\\.{3}$',

@@ -22,7 +22,7 @@ const PAYMENT_OF =
   '(?:(?:an? )?(?:new |customer )?(?:upi )?(?:payment|amount|credit) of )?';
 const PAYMENT = `${PAYMENT_OF}${AMOUNT}(?: (?:upi )?payment)?`;
 const FROM =
-  '(?:[.,]?(?: [·•|-])?[ \\n](?:(?:(?:money |payment )?received )?from|(?:paid|sent) by|(?:customer|payer|sender)(?: name)?(?=:))|(?<=(?:credited|to you).{0,80}) by):? (?:customer )?';
+  '(?:[.,]?(?: [·•|-])?[ \\n](?:(?:(?:money |payment )?received |payment )?from|(?:paid|sent) by|(?:customer|payer|sender)(?: name)?(?=:))|(?<=(?:credited|to you).{0,80}) by):? (?:customer )?';
 const PAID = '(?: has)?(?: just| successfully)? (?:paid|sent|transferred|made)';
 const AMOUNT_TITLE = `^(?:${RECEIVED}(?::| -| of)? |(?=[^\\n]{1,48} (?:received|credited)\\b))${PAYMENT}${DETAILS}!?`;
 
@@ -73,7 +73,7 @@ export const SENTENCES_ACROSS_FIELDS = [
   ),
   // `Money received` over `Asha Rao paid ₹20`
   createPayerFirstSentence(
-    `^(?:${MONEY_IN_TITLE}|new payment)!?\\n${LEADING_PAYER}${PAID} ${PAYMENT}`
+    `^(?:${MONEY_IN_TITLE}|new (?:upi )?payment(?: on your [a-z ]{0,16}qr)?)!?\\n${LEADING_PAYER}${PAID} ${PAYMENT}`
   ),
   // `Money received from Asha Rao` over `₹20 credited to UCO Bank - 4410`
   createPayerFirstSentence(

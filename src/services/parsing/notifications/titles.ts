@@ -31,7 +31,7 @@ const TITLE_AMOUNT = '(?:₹|rs\\.?) ?[0-9,.]{1,16}';
 
 /** A title that says money came in and leaves the amount to the text. */
 export const MONEY_IN_TITLE = joinAlternatives(
-  '(?:new )?(?:upi |qr )?(?:money|payment|amount) (?:received|credited)(?: successfully| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
+  '(?:new )?(?:upi |qr )?(?:money|payment|amount) (?:received|credited)(?: successfully| on your qr| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
   "you(?:'ve| have)? (?:received|got) (?:money|paid|a payment)"
 );
 

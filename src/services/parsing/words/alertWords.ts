@@ -29,7 +29,7 @@ export const ALERT_WORDS = createWordSet(
   account acct acc ac savings saving sav current curr sb ca cd od cc business primary joint
   bank bk branch br ltd limited ending linked mapped associated held maintained
   upi unified interface npci vpa qr code virtual address handle id app mobile mob mb phone
-  banking onl static dynamic soundbox store shop outlet counter terminal tid mid auth msg ordering party
+  banking onl static dynamic soundbox store shop outlet counter aadhar aadhaar terminal tid mid auth msg ordering party
   ref refno reference refid retrieval rrn utr txnid upiref num number name sender payer remitter
   ifsc subject clearing clearance
 
@@ -50,7 +50,7 @@ export const BRAND_WORDS = createWordSet(
   dhanlaxmi digibank dns equitas esaf federal fino first hdfc hsbc icici idbi idfc india indian
   indusind iob ippb jana jio jk jpb jpbl jupiter karnataka kbl kgb kotak kvb mahabank maharashtra
   nsdl nsdlpb pnb ppbl psb rbl saraswat sbi scb sfb sib slice stanchart standard state svc tmb ubi uco
-  ujjivan union utkarsh world yes yono mpay bhim phonepe paytm एसबीआई पीएनबी बीओआई बीओबी बड़ौदा google gpay pay amazon bharat bharatpe`
+  ujjivan union utkarsh world yes yono biz mpay bhim phonepe paytm एसबीआई पीएनबी बीओआई बीओबी बड़ौदा google gpay pay amazon bharat bharatpe`
 );
 
 /** Alert words that are also the names of people or shops, as in "Priya" and "Sahu mobile shop". */

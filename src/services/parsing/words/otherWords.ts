@@ -56,7 +56,7 @@ export const OTHER_RAIL = compilePattern(
   '\\b(?:i\\.?m\\.?p\\.?s|n\\.?e\\.?f\\.?t|r\\.?t\\.?g\\.?s)',
   '\\b(?:n?ach|ecs|aeps|apbs?|dbt|pfms|swift|(?<!upi )remittance|che?q(?:ue)?|clg|cash|atm|cdm|bna|icd|(?<!upi )pos|inft?|tpt|ift|draft|mmid|visa|internal)(?:cr)?(?![a-z])',
   joinWords(
-    'subject to (?:clear(?:ing|ance)|reali[sz]ation)|(?:net|internet) ?banking|immediate payment'
+    'subject to (?:clear(?:ing|ance)|reali[sz]ation)|(?:net|internet) ?banking|immediate payment|aadhaa?r (?:pay|enabled)'
   ),
   'आईएमपीएस|एनईएफटी|नकद'
 );

@@ -16,7 +16,7 @@ const BARE_FIELD = new RegExp(
 
 /** Finds the payer that no word introduces, as in "Cr Rs.40 | ASHA RAO | UPI Ref …". */
 export function findBarePayer(text: string): PayerSpan | null {
-  if (!/upi/i.test(text)) {
+  if (!/upi|@/i.test(text)) {
     return null;
   }
   BARE_FIELD.lastIndex = 0;

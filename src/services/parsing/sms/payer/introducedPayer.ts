@@ -4,7 +4,7 @@ import {
   compilePattern,
   joinAlternatives,
 } from '../../patterns';
-import { isAddress } from '../../upiAddress';
+import { isAddress, UPI_ADDRESS } from '../../upiAddress';
 import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
 import {
   hasOtherCreditWord,
@@ -21,9 +21,9 @@ const ROLE = '(?:sender|payer|payor|remitter|ordering party)';
 const PAYER_LABEL = joinAlternatives(
   'from(?<!(?:alert|update|message|greetings|news|wishes|year) from)|frm|fr|fm|b/o',
   '(by)(?<!bank by)',
-  `(linked(?: to| with)?|${ADDRESS_LABEL}(?<!(?:your|ur|to|on|payee|merchant):? ${ADDRESS_LABEL}))`,
+  `(linked(?: to| with)?|${ADDRESS_LABEL}(?<!(?:your|ur|to|on|payee|merchant):? ${ADDRESS_LABEL})(?!\\W{1,2}\\S{1,100} linked to))`,
   `${ROLE}(?:'s)?(?: name| details)?(?: is)?`,
-  'cust(?<!(?:dear|valued|hi|hello) (?:[a-z]+ ){0,3}cust)(?:omer)?(?: name|(?= ?[:=-]))',
+  'cust(?<!(?:dear|valued|hi|hello) (?:[a-z]+ ){0,3}cust)(?:omer)?(?: name|(?= ?[:=-])|(?<=[-.,|] customer)(?! (?:care|id|ref|support|service)))',
   'name(?<=(?:[,.;\\n] ?|holder )name)(?= ?[:=-])',
   'request to(?! [a-z]+ )|bhejne wal[ae]|grahak(?<!priy[ae] grahak)(?=:)'
 );
@@ -32,12 +32,12 @@ const HINDI_PAYER_LABEL =
 /** What may stand between the label and the payer. */
 const FILLER = joinAlternatives(
   `(?:the )?(?:${ADDRESS_LABEL}|(?:upi|phonepe|paytm|gpay|google pay|bhim) user|order of|${ROLE}|(?:your )?customer)[\\s:-]{1,3}`,
-  'upi:(?=[a-z])|mr/mr?s\\.? ',
+  `upi:(?=[a-z])|upi[:/](?=${UPI_ADDRESS})|mr/mr?s\\.? `,
   `(?:${ACCOUNT}|mob(?:ile)?)(?: no)?[ .]{0,2}[x*\\d]{4,20}([/-]| of | ?\\()`,
-  `(?:the )?${ACCOUNT} of `
+  `(?:the )?(?:(?:[a-z]+ ){1,3}bank )?${ACCOUNT} of `
 );
 const LEAD_IN = compileGlobalPattern(
-  `(?:(?:\\b|\\d)${PAYER_LABEL}|${HINDI_PAYER_LABEL})[\\s.:=-]{1,3}${FILLER}?`,
+  `(?:(?:\\b|\\d)${PAYER_LABEL}|${HINDI_PAYER_LABEL})[\\s.:=-]{1,3}${FILLER}?"?`,
   // `Info: UPI/ASHA RAO`
   '[ :]upi/(?![a-z\\d]{1,6}[/: ]{1,2}(?:no|id|\\d)|\\d{1,12}\\b(?!@|-\\d))'
 );

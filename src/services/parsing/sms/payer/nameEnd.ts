@@ -71,7 +71,7 @@ const SENTENCE_CONTINUES = new RegExp(
   )}(?:\\b|$)`
 );
 const PROSE_AFTER_LOWER_CASE_NAME = compilePattern(
-  ` (?:(?:in|into|by|with|at) |${DENIAL.source})`
+  ` (?:(?:in|into|by|with|at|on qr) |${DENIAL.source})`
 );
 const CONTINUATION = /^([.,] ?)([A-Z]{2,})\b/;
 // A dot before this index ends a title or the first initials.

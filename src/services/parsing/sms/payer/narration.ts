@@ -28,6 +28,8 @@ const NARRATION_START = new RegExp(
   )}(\\d{12})(?!\\d|(?:[a-z\\d.]{0,24}|-\\d\\d?)@)`
 );
 const SPACE_BEFORE_FIELD = / \d{12} [^a-z(-]$/;
+// In `UPI:700811223344-ICICI Bank` the same hyphen starts the signature.
+const HYPHEN_BEFORE_NAME = /^-(?![^.]*(?:bank|sfb|team|बैंक)|\S*$| )/i;
 const MAX_TRAILING_LENGTH = 200;
 const AMOUNT = compilePattern(`${CURRENCY}[\\s.:]{0,3}\\d`);
 const CODE_BEFORE_PAYER = /CR|P2|^UPI\/[A-Z]{4}\//;
@@ -42,6 +44,8 @@ function readTrailingFields(
 ) {
   const hasFields =
     separators.includes(text[referenceEnd] ?? ' ') ||
+    (separators.includes(':') &&
+      HYPHEN_BEFORE_NAME.test(text.slice(referenceEnd))) ||
     SPACE_BEFORE_FIELD.test(text.slice(0, referenceEnd + 2));
   if (!hasFields) {
     return { fields: [], length: 0 };

@@ -20,7 +20,7 @@ const APP_REMARK =
 // These separate no fields: the slash of `M/S` and `S/O`, a hyphen or underscore in an address,
 // and the hyphen of a double surname.
 const INSIDE_FIELD =
-  '(?<!\\b[MSDWCB]/(?=[SsOo]\\b)|(?<![A-Z][a-z]*|\\d{12}|XX\\d*)[a-z\\d][-_](?=[a-z\\d._-]*@)| [A-Z][a-z]+-(?=[A-Z][a-z]+[-.]))';
+  '(?<!\\b[MSDWCB]/(?=[SsOo]\\b)|(?<![A-Z][a-z]*|\\d{12}|XX\\d*)[a-z\\d][-_](?=[a-z\\d._-]*@)| [A-Z][a-z]+-(?=[A-Z][a-z]+[-./]))';
 
 const getSeparatorPattern = memoizeByString(
   (separators) => new RegExp(`[${separators}]${INSIDE_FIELD}`)

@@ -5,7 +5,7 @@ const REMARK_LABEL = compilePattern(
   "\\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )",
   '\\bpayer remark|\\bfor "(?!upi)',
   ', info:(?! ?upi)(?<=\\bupi\\b.{1,120})',
-  '[,;] (?:note|remarks?) (?<=\\d{12}.{1,80})'
+  '[.,;] (?:note|remarks?) (?<=\\d{12}.{1,80})'
 );
 const PAYER_WORD =
   /\b(?:from|by(?! rs| inr| ₹| upi| transfer)|payer|sender|remitter|paid|sent|has credited)\b/i;

@@ -10,7 +10,7 @@ const NAME_WORDS =
 /** The positions where a bank puts its own name, its product's or the owner's. */
 const PROPER_NAMES = compileGlobalPattern(
   // "InstaBIZ:", "Dear Tulsi Stores," and "Tulsi Stores, your …".
-  '^[a-z.+ ]{2,32} ?[:-]',
+  '^[a-z\\u0900-\\u0dff.+ ]{2,32} ?[:-]',
   '(?:\\b(?:dear|hi|hello|hey|namas[a-z]+|vanakkam|priy[ae])|प्रिय|नमस्ते) [^,!:\\d\\n]{1,40}[,!:]',
   '(?<=^|\\n|:)[a-z./& ]{2,40}, (?=your?\\b)',
   // "Tulsi Sahakari Bank", "Vyapar QR" and "your Zenith account".

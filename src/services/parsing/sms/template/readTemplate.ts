@@ -28,7 +28,7 @@ export interface TemplateReading {
 
 const PAYER_PATTERN = compilePattern(PAYER_MARK);
 const UPI_SIGN = compilePattern(
-  '(?:upi|qr)\\b|\\b(?:upi|vpa|unified|soundbox)|यूपीआई',
+  '(?:upi|qr)\\b|\\b(?:upi(?:ref|[^a-z])|vpa|unified|soundbox)|यूपीआई',
   ADDRESS_MARK,
   PAYER_ADDRESS_MARK
 );

@@ -1,7 +1,6 @@
 import { compileGlobalPattern, cutAtPattern } from '../../patterns';
 import { CURRENCY, NAME_ABBREVIATION } from '../../vocabulary';
 import { ADVICE_START } from '../../words/adviceWords';
-import { DENIAL } from '../../words/otherWords';
 import { classifySentence } from './sentenceKind';
 
 export interface TemplateParts {
@@ -15,11 +14,14 @@ const ABBREVIATION = `(?:\\b(?:${NAME_ABBREVIATION}|rs|inr|no|ref|ac|acct|amt|av
 // "Cr." also ends the sentence of a balance.
 const INNER_DOT = `\\.(?:(?=\\.*\\d)|(?<=${ABBREVIATION}\\.)|(?<=\\b[cd]r\\.)(?= ?(?:${CURRENCY}|(?:to|in|by|from|with)\\b)))`;
 const SENTENCE = compileGlobalPattern(`(?:[^.!?।\\n]|${INNER_DOT})+[.!?।]*`);
-const SIGNATURE = /(?:[-|]|\)(?=[A-Z]+\.?$))[^\d|]{0,80}$/;
+// Banks often put no full stop before their signature, or after the reference.
+const UNPUNCTUATED_FOOTER =
+  /^\d{12}\)?[ ,;]{0,2}(?=[A-Z][a-z]|[A-Z]+\.?$)|^(?:[^.\n]|\.\d)*?[-|](?=[^\d|.\n]{0,80}(?:[.\n]|$))/;
 
-function removeSignature(text: string): string {
-  return text.replace(SIGNATURE, (signature) =>
-    DENIAL.test(signature) ? signature : ''
+function breakBeforeFooter(template: string, lastFactIndex: number): string {
+  return (
+    template.slice(0, lastFactIndex) +
+    template.slice(lastFactIndex).replace(UNPUNCTUATED_FOOTER, '$&\n')
   );
 }
 
@@ -30,24 +32,26 @@ export function splitTemplate(
 ): TemplateParts {
   const statement: string[] = [];
   const textWithoutAdvice: string[] = [];
-  const lastFactIndex = Math.max(...factIndexes);
-  for (const { 0: sentence, index } of template.matchAll(SENTENCE)) {
+  const lastFactIndex = Math.max(0, ...factIndexes);
+  const sentences = breakBeforeFooter(template, lastFactIndex).matchAll(
+    SENTENCE
+  );
+  for (const { 0: sentence, index } of sentences) {
     const factIndex = Math.max(
       ...factIndexes.filter((candidate) => candidate < index + sentence.length)
     );
-    // Advice and the signature can only follow the sentence's last fact.
-    const head = template.slice(index, Math.max(factIndex, index));
-    const tail = cutAtPattern(sentence.slice(head.length), ADVICE_START);
+    // Advice can only follow the sentence's last fact.
+    const head = sentence.slice(0, Math.max(factIndex - index, 0));
+    const text = head + cutAtPattern(sentence.slice(head.length), ADVICE_START);
     const kind =
       factIndex >= index
         ? 'statement'
-        : classifySentence(sentence, tail, index > lastFactIndex);
+        : classifySentence(sentence, text, index > lastFactIndex);
     if (kind !== 'advice') {
-      textWithoutAdvice.push((head + tail).trim());
+      textWithoutAdvice.push(text.trim());
     }
     if (kind === 'statement') {
-      const isSigned = factIndex >= index && factIndex === lastFactIndex;
-      statement.push((head + (isSigned ? removeSignature(tail) : tail)).trim());
+      statement.push(text.trim());
     }
   }
   return {
