@@ -101,9 +101,9 @@ const CHANNEL_OR_TIME = `(?:(?:${APP_NAME}|\\d{1,2}:\\d\\d [ap]m) (?:पर|द�
 export const INDIAN_SENTENCES = [
   // `₹20 Asha Rao से प्राप्त हुआ`
   createAmountFirstSentence(`^${AMOUNT} ${NAME} ${FROM} ${INDIAN_RECEIVED}।?`),
-  // `आपको Asha Rao से ₹20 मिले`
+  // `आपको Asha Rao से ₹20 मिले` and `Paytm par ₹20 prapt hue`
   createPayerFirstSentence(
-    `^(?:${joinLanguages('you')} )?${CHANNEL_OR_TIME}${NAME}[ -]${FROM} ${CHANNEL_OR_TIME}${AMOUNT} ${INDIAN_RECEIVED}।?`
+    `^(?:${joinLanguages('you')} )?${CHANNEL_OR_TIME}(?:${NAME}[ -]${FROM} ${CHANNEL_OR_TIME}|(?<= (?:पर|par) ))${AMOUNT} ${INDIAN_RECEIVED}।?`
   ),
   // `Asha Rao ने आपको ₹20 भेजे`
   createPayerFirstSentence(

@@ -22,7 +22,7 @@ export const APP_NAME =
 const ACCOUNT_NUMBER =
   '(?: (?:no\\.?|ending(?: in| with)?))? ?[(-]? ?(?:\\d{0,2}[x*•.]+ ?)?\\d{2,6}\\)?';
 export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your (?:(?! your )[^\\n]){0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${UPI_ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
-const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${UPI_ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER})`;
+const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${UPI_ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER}|account(?= from))`;
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}| \\(${APP_NAME}\\)| (?:via|using) rupay credit card|\\nmode: ${APP_NAME}| at counter \\d{1,3}`;
 const TIME = `,? (?:today )?(?:at |on |(?=\\d\\d[/-]\\d\\d[/-]))(?:${MONTH} )?\\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|${MONTH})(?!\\d)){1,6}(?: ?[ap]m)?`;
 const ADDRESS_IN_BRACKETS = ' ?\\([^\\s()]{0,80}[@\\d][a-z\\d.]{1,24}\\)';
@@ -55,7 +55,7 @@ const APP_ID =
 export const SENTENCE_END = joinAlternatives(
   '[.!]{0,3}(?:$|\\n)',
   '\\.? [·•|] ',
-  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|today|upi|open|keep|available|updated|the|it|your|note|message)\\b',
+  '[.!,] (?:tap|click|check|view|deposited|credited|for further|total|today|upi|open|keep|available|updated|the|it|your|note|message|remarks?)\\b',
   ' received on \\d',
   // Android cut the text inside a detail.
   ' (?:via|using|in y|for t|at \\d|\\()[^\\n.·]{0,48}\\.{3}$',

@@ -9,6 +9,7 @@ import {
 export const SUMMARY_OR_REWARD = joinAlternatives(
   '\\b\\d{1,5} (?:(?:new|upi|qr|successful) ){0,2}(?:customer|payment|transaction|txn|order)s?\\b(?! received)',
   '(?:your |all )?customers\\b',
+  "(?:(?:to|yester)day's |daily )?(?:collections|sales|earnings)\\b(?! [a-z])",
   '(?:phonepe|google pay|paytm|amazon pay|bharatpe) (?:cashback|rewards?|refunds?)\\b'
 );
 
@@ -31,8 +32,8 @@ const TITLE_AMOUNT = '(?:₹|rs\\.?) ?[0-9,.]{1,16}';
 
 /** A title that says money came in and leaves the amount to the text. */
 export const MONEY_IN_TITLE = joinAlternatives(
-  '(?:new )?(?:upi |qr )?(?:money|payment|amount) (?:received|credited)(?: successfully| on your qr| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
-  "you(?:'ve| have)? (?:received|got) (?:money|paid|a payment)"
+  '(?:new )?(?:upi |qr )?(?:money|payment|amount|account) (?:received|credited)(?: successfully| on your qr| (?:in|to) (?:your )?(?:bank )?(?:account|a/c)| (?:via|on) (?:upi|phonepe|paytm|amazon pay|bharatpe)(?: for business| upi)?)?',
+  "you(?:'ve| have)? (?:received|got) (?:money|paid|a (?:new )?payment)"
 );
 
 /** The titles that an app with chats writes itself. Any other title may be a person's name. */

@@ -1,14 +1,14 @@
 import { compilePattern, joinWords } from '../patterns';
 
 const ADVICE_VERB =
-  'call|dial|sms(?! that| say)|contact|whatsapp|fwd|forward|report|quote|raise|block|click|tap|visit|log ?in|download|get|use|apply|enjoy(?! your)|link|refer|earn|win|try|open|check|view|track|explore|register|activate|switch|upgrade|invest|save|grow|stay|keep|avail(?! ?\\.? ?bal)';
+  'call|dial|sms(?! that| say| alert| charge)|contact|whatsapp|fwd|forward|report|quote|raise|block|click|tap|visit|log ?in|download|get|use|apply|enjoy(?! your)|link|refer|earn|win|try|open|check|view|track|explore|register|activate|switch|upgrade|invest|save|grow|stay|keep|avail(?! ?\\.? ?bal)';
 
 /** Starts advice or an advert. The rest of its sentence is not about this transaction. */
 export const ADVICE_START = compilePattern(
   joinWords(
     "if|in ?case|unless|never|do not|don'?t|always|beware|not (?:you|u|yours?|done|expect[a-z]*|recogni[a-z]*)",
     `(?<=(?:^|[-,;)]) ?)(?:for|to)(?= [a-z].{0,80}\\b(?:${ADVICE_VERB})\\b)`,
-    'for (?:any|more|help|queries|query|details|assistance|support|disputes?|feedback)|to (?:report|block|dispute|know|raise)',
+    'for (?:any|more|other|help|queries|query|details|assistance|support|disputes?|feedback)|to (?:report|block|dispute|know|raise)',
     'you (?:can|may|are (?:requested|advised))|no (?:action|mdr)|helpline|toll ?free',
     // An imperative starts its clause.
     `(?=(?:${ADVICE_VERB})\\b)(?<!\\b(?!please|pls|plz|kindly|now|and|or|just)[a-z]+ )[a-z]+`
@@ -21,7 +21,7 @@ export const ADVICE_SIGN = compilePattern(
   '%|t&c',
   joinWords(
     'up ?to|starting|eligible|pre-?approved|offers?|free|otp|pin|kyc|fraud[a-z]*|nominee|points',
-    'transactions|txns|requests|may(?! \\d)(?<!\\d.may)|any|next (?:week|month)'
+    'transactions|txns|credits|requests|may(?! \\d)(?<!\\d.may)|any|next (?:week|month)'
   ),
   'करें|करा|बताएं|karein'
 );

@@ -4,7 +4,7 @@ import { INDIAN_ALERT_WORDS } from './indianWords';
 /** The words of a plain credit alert. None, by itself, states a purpose, a condition or another rail. */
 export const ALERT_WORDS = createWordSet(
   `a an the and is are was were has have had been got it its there here we our us you your yours
-  ur yr ve re this that which same just now also already only stands no
+  ur yr ve re this that which same just now real also already only stands no
   to in into on at by for from frm fr fm of with via thru thro through using vide towards as under
   hv hs wid wth thr mr ms mrs way means behalf favour favor among about around
   having bearing over against being after per below following follows

@@ -14,7 +14,7 @@ export const INDIAN_ALERT_WORDS = [
   jama prapt receive mile mila bheje aaye aaya kiye kiya gaye gayi gaya hue hua huye ho hai hain
   rashi bhugtan dinank bhejne wale wala sandarbh sankhya shesh`,
   // Marathi
-  `आपल्या तुमच्या खात्यात मध्ये रोजी द्वारे कडून यांच्याकडून झाले झाली केले आहे आहेत मिळाले रक्कम शिल्लक`,
+  `आपल्या तुमच्या खात्यात मध्ये रोजी द्वारे कडून यांच्याकडून झाले झाली केले आहे आहेत पाठवणारे मिळाले रक्कम शिल्लक`,
   // Gujarati
   `પ્રિય ગ્રાહક તમારા ખાતા ખાતામાં માં દ્વારા જમા થયા થયેલ છે કુલ બેલેન્સ સંદર્ભ તારીખ ના રોજ`,
   // Bengali

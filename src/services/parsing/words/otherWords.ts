@@ -43,7 +43,7 @@ export const OTHER_SUBJECT = compilePattern(
     ),
     '[a-z]*card(?:member|holder)?|cc|credit line|line of credit|pay ?later|loan|emi|bill|outstanding|dues?',
     '(?:avl|avbl|available)(?: credit)? (?:limit|lmt)|debit|purchase|initiated',
-    'interest|int|dividend|pension|scholarship|wages|arrears|commission|payout|closure|proceeds|sweep|mdr|waiver',
+    'interest|int|dividend|pension|scholarship|wages|arrears|commission|payout|closure|proceeds|sweep|mdr|waive[rd]',
     '(?:fixed|recurring|term) deposit|fd|rd|ppf|nps|sip|samriddhi (?:a/c|account)|demat|trading|folio|policy|premium|insurance|claim|tax|tds|penalty',
     '(?:upi)?lite|top-?up|wallet|prepaid|fastag|cbdc|e-?rup(?:i|ee)|digital rupee|voucher|gift|offer|promo|prize|referral|standing instruction|pre-approved',
     'mandate|autopay|(?:un)?blocked|ipo|lien|application|complaint|otp|statement|summary|test|sample|demo|penny drop|duplicate|correction'

@@ -28,7 +28,7 @@ const PAYER_LABEL = joinAlternatives(
   'request to(?! [a-z]+ )|bhejne wal[ae]|grahak(?<!priy[ae] grahak)(?=:)'
 );
 const HINDI_PAYER_LABEL =
-  'ग्राहक(?<!प्रिय ग्राहक)(?=:)|प्रेषक|भेजने वाल[ेा](?: का नाम)?|भुगतानकर्ता';
+  'ग्राहक(?<!प्रिय ग्राहक)(?=:)|प्रेषक|पाठवणारे|भेजने वाल[ेा](?: का नाम)?|भुगतानकर्ता';
 /** What may stand between the label and the payer. */
 const FILLER = joinAlternatives(
   `(?:the )?(?:${ADDRESS_LABEL}|(?:upi|phonepe|paytm|gpay|google pay|bhim) user|order of|${ROLE}|(?:your )?customer)[\\s:-]{1,3}`,
@@ -39,12 +39,12 @@ const FILLER = joinAlternatives(
 const LEAD_IN = compileGlobalPattern(
   `(?:(?:\\b|\\d)${PAYER_LABEL}|${HINDI_PAYER_LABEL})[\\s.:=-]{1,3}${FILLER}?"?`,
   // `Info: UPI/ASHA RAO`
-  '[ :]upi/(?![a-z\\d]{1,6}[/: ]{1,2}(?:no|id|\\d)|\\d{1,12}\\b(?!@|-\\d))'
+  '[ :(]upi/(?![a-z\\d]{1,6}[/: ]{1,2}(?:no|id|\\d)|\\d{1,12}\\b(?!@|-\\d))'
 );
 const ACCOUNT_OR_PHONE = compilePattern(
   `^(?:the |an? |another |other )?(?:${YOUR} (?:(?!thru |via |on )[a-z\\d&]+ ){0,4}(?:${ACCOUNT}|vpa|upi|wallet|card)|(?:[a-z]+ )?a/c(?! no)|a/c|${ACCOUNT}\\b[ .:]*(?:no\\b|number|ending|linked|[x*.\\d]{2}))`,
   '^(?:mob(?:ile)?|mb)[ .:]*(?:no|number|[x*+\\d]+)\\b',
-  `^(?:(?!in |to |into )[a-z]+ ){0,3}bank ${ACCOUNT}`
+  `^(?:(?!in |to |into |from )[a-z]+ ){0,3}bank ${ACCOUNT}`
 );
 // "By" also introduces the amount and the channel.
 const AMOUNT_START = compilePattern(

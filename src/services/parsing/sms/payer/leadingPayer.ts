@@ -18,7 +18,7 @@ const LEAD_OUT = compileGlobalPattern(
     `(?:has |have |just |successfully ){0,3}(?:sent|paid|transferred|remitted|made|deposited|(?<=has )credited|credited(?=.{1,24} to your )) (?:${PAYMENT}|(?:it )?(?:to )?your |you\\b)`,
     '(?:has )?(?:approved|accepted|paid|scanned) (?:yo)?ur ',
     `(?:a/c [x*\\d]+ )?(?:is )?debited(?=[.;,]| \\(| upi| rrn|.{0,32} and (?:credited to )?your )`,
-    '(?:की (?:ओर|तरफ) से|के द्वारा|से|ने|द्वारा|कडून|यांच्याकडून|se|ne|dwara)[ .]'
+    '(?:की (?:ओर|तरफ) से|के द्वारा|से|ने|द्वारा|कडून|यांच्याकडून|se|ne|dwara)[ .,]'
   )}`
 );
 /** Matches everything before the name. */

@@ -50,7 +50,7 @@ const LABELLED_VALUE = [
 const FOOTER = [
   '[ .](?:not (?:you|u)\\b|if not\\b|never share|do not\\b|call \\d|thank you)',
   ` (?=[a-z]+ (?:bank|sfb)\\.?$)${joinAlternatives(...BRAND_WORDS)} `,
-  '(?:-|\\. ?(?<=[a-z]{2}\\. ?))(?:[a-z& ]{0,24}(?:bank|sfb)[a-z ]{0,16}|team [a-z ]{2,24}|sbi|pnb|bob|c?boi|iob|kvb|tmb|cub|ippb|jpbl|ppbl|nsdlpb)\\.?$',
+  '(?:-|\\. ?(?<=[a-z]{2}\\. ?))(?:(?![a-z] )[a-z& ]{0,24}(?:bank|sfb)[a-z ]{0,16}|team [a-z ]{2,24}|sbi|pnb|bob|c?boi|iob|kvb|tmb|cub|ippb|jpbl|ppbl|nsdlpb)\\.?$',
 ];
 // A preposition ends a name only with its object, so that "HOLD ON TAILORS" stays whole.
 const NAME_END = compilePattern(

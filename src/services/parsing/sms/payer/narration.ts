@@ -22,12 +22,12 @@ const NARRATION_START = new RegExp(
     // Up to five fields with one separator.
     '(?:[A-Z]{2}|[ -]?(?:IN|INW|INWARD|CR|Cr|CREDIT|Credit|TRF|P2[APM]))? ?([-/:~*_|])((?:(?:(?!\\1)[^\\n]){0,60}\\1){0,5}?)(?: |[CR]|RRN[ :-]?)?',
     // `UPI 700811223344 ASHA RAO`
-    '(?: INWARD| CR)? (?=\\d{12}(?:/| (?!ON |AT |FROM |BY |AVL|BAL)[A-Z\\u0600-\\u0dff]))',
+    '(?: INWARD| CR)? (?=\\d{12}(?:/| (?!ON |AT |FROM |BY |AVL|BAL)(?:[A-Z\\u0600-\\u0dff]|\\S{1,64}@)))',
     // `UPI TXN: /700811223344-ASHA RAO` and `UPI REF NO 700811223344 P2P-ASHA RAO`
     '( TXN: ?/| REF NO (?=\\d{12} P2))'
   )}(\\d{12})(?!\\d|(?:[a-z\\d.]{0,24}|-\\d\\d?)@)`
 );
-const SPACE_BEFORE_FIELD = / \d{12} [^a-z(-]$/;
+const SPACE_BEFORE_FIELD = / \d{12} [^(-]$/;
 // In `UPI:700811223344-ICICI Bank` the same hyphen starts the signature.
 const HYPHEN_BEFORE_NAME = /^-(?![^.]*(?:bank|sfb|team|बैंक)|\S*$| )/i;
 const MAX_TRAILING_LENGTH = 200;

@@ -4,7 +4,7 @@ import { isAddress } from '../../upiAddress';
 import { readPayer, type Payer } from './payerName';
 
 const CHANNEL_CODE =
-  /^(?:C|P2[APMV]M?|UPI|MOB|TRTR|TRF|TRANSFER|RRN|REC|IN|INW|INWARD|PAY|COLLECT|QR|From|FROM)?$/;
+  /^(?:C|P2[APMV]M?|UPI|MOB|TRTR|TRF|TRANSFER|RRN|REC|IN|INW|INWARD|PAY|COLLECT|QR|From|FROM| ?Payer| ?Sender)?$/;
 const STATUS_CODE =
   /^(?:(?:[Cc]r|[Dd]r|CR|DR?|REF|REV|RVR?SL|RET|RTN|RRC|DRC|(?:CR)?ADJ|CREDIT|DEBIT|REVERSAL|RETURN|REFUND|Credit|Debit)(?:[ _-]|$)){1,2}$/;
 // The payer's bank, as its IFSC or the first four letters of it.
@@ -13,7 +13,7 @@ const IFSC =
 const TIME_OR_NUMBER =
   /^[\dXx*][\dXx*:. -]*$|^[A-Za-z]{0,6}\d{6}\w*$|^\w{0,6} ?XX+\d+$/;
 const PAYER_LABEL =
-  /^ ?(?:(?:from|frm|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
+  /^ ?(?:(?:from|frm|payer|sender|b\/o|(?:payment|received) from)[ :]+|upi_)?/i;
 // An app's default remark reads like the bank's prose, and is not.
 const APP_REMARK =
   /^(?:payment from ph(?:o|on|one|onep|onepe)?|paid via|sent using)\b/i;

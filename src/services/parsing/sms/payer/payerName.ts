@@ -10,7 +10,9 @@ const NAME_BEFORE_ADDRESS =
   /^(?:([^@]* [^@ -]+(?:-[A-Z][A-Za-z]+)?|[A-Z][A-Za-z.']+|[^ -~]+)-(?!\d{1,2}@)|([^@]*) )[^@ ]+@/;
 // Some SMS gateways print the `@` of an address as `_`, `!` or `¡`.
 const DAMAGED_ADDRESS = /([a-z\d])[_!¡]([a-z]{2,12})$/;
-const ADDRESS_NAME_SEPARATOR = /^(?: ?\(|(?:[-/ ]| \/ )(?![a-z]))/;
+// A few capitals at the very end are the bank's signature.
+const ADDRESS_NAME_SEPARATOR =
+  /^(?: ?\(|(?:[-/ ]| \/ )(?![a-z]|[A-Z]{2,5}\.?$))/;
 
 /** The name or UPI address that a text starts with. */
 export interface Payer {
