@@ -26,17 +26,6 @@ type FieldValue = SqlValue | boolean | string[];
 /** Any number of records is inserted with these few prepared statements. */
 const RECORDS_PER_INSERT = [50, 10, 3, 1];
 
-function buildJsonField({ name, dataType }: Column): string {
-  switch (dataType) {
-    case 'boolean':
-      return `'${name}', json(iif(${name}, 'true', 'false'))`;
-    case 'json':
-      return `'${name}', json(${name})`;
-    default:
-      return `'${name}', ${name}`;
-  }
-}
-
 export function createTableCodec<Entity extends Record<string, FieldValue>>(
   tableName: string,
   columnsByName: Record<keyof Entity, Column>
@@ -49,12 +38,27 @@ export function createTableCodec<Entity extends Record<string, FieldValue>>(
     recordCount,
     sql: `INSERT OR ROLLBACK INTO ${tableName} (${columnNames.join()}) VALUES ${Array(recordCount).fill(placeholders).join()}`,
   }));
-  // One JSON text crosses from native code once, and `JSON.parse` builds the records natively.
+  // One JSON text crosses from native code once, where rows would cross value by value.
   const getSelectQuery = memoizeByString(
     (condition) =>
-      `SELECT json_group_array(json_object(${columns.map(buildJsonField).join()}))
+      `SELECT json_group_array(json_array(${columnNames.join()}))
        FROM (SELECT * FROM ${tableName} WHERE ${condition})`
   );
+
+  // Copying this and filling it in is much faster than adding properties.
+  const blankRecord = Object.fromEntries(
+    columnNames.map((name) => [name, null])
+  );
+
+  function decodeRecord(values: SqlValue[]): Entity {
+    const record: Record<string, unknown> = { ...blankRecord };
+    columns.forEach((column, index) => {
+      if (values[index] !== null) {
+        record[column.name] = column.mapFromDriverValue(values[index]);
+      }
+    });
+    return record as Entity;
+  }
 
   /** Stores a boolean as 0 or 1 and an array as JSON text, as drizzle does. */
   function encodeRecords(records: readonly Entity[]): SqlValue[] {
@@ -76,9 +80,12 @@ export function createTableCodec<Entity extends Record<string, FieldValue>>(
 
   return {
     async selectRecords(connection, condition, params) {
-      return JSON.parse(
-        String(await connection.queryValue(getSelectQuery(condition), params))
+      const json = await connection.queryValue(
+        getSelectQuery(condition),
+        params
       );
+      const rows: SqlValue[][] = JSON.parse(String(json));
+      return rows.map(decodeRecord);
     },
     async insertRecords(connection, records) {
       let start = 0;

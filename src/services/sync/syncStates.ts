@@ -14,15 +14,9 @@ export async function markSynced(
 ): Promise<void> {
   if (versions.length > 0) {
     await connection.runStatement(
-      `UPDATE ${tableName} SET syncState = iif(updatedAt = version.value, 'synced', 'dirty')
-       FROM json_each(?) AS version WHERE ${tableName}.id = version.key`,
-      [
-        JSON.stringify(
-          Object.fromEntries(
-            versions.map(({ id, updatedAt }) => [id, updatedAt])
-          )
-        ),
-      ]
+      `UPDATE ${tableName} SET syncState = iif(updatedAt = version.value ->> 1, 'synced', 'dirty')
+       FROM jsonb_each(?) AS version WHERE ${tableName}.id = version.value ->> 0`,
+      [JSON.stringify(versions.map(({ id, updatedAt }) => [id, updatedAt]))]
     );
   }
 }
