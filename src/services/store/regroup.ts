@@ -46,7 +46,8 @@ const CONTEXT_CONDITION = `source <> 'manual' AND groupId IN (
     AND occurredAt BETWEEN fromTime - ${IDENTITY_WINDOW_MS} AND toTime + ${IDENTITY_WINDOW_MS}
     AND (memberIds IS NOT NULL
       OR ((occurredAt >= fromTime OR sentAt >= fromTime)
-        AND (sentAt <= toTime OR offlineSince + min(coalesce(sentAt - occurredAt, 0), 0) <= toTime)))
+        AND (occurredAt <= toTime OR sentAt <= toTime
+          OR offlineSince + min(coalesce(sentAt - occurredAt, 0), 0) <= toTime)))
   UNION ALL
   SELECT groupId FROM (
     SELECT groupId, occurredAt FROM json_each(?) CROSS JOIN transactions ON upiRef = value COLLATE NOCASE
