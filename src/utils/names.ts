@@ -37,7 +37,8 @@ export function splitNameWords(name: string): string[] {
     .replace(FIRM_PREFIX, '')
     .split(/\s+/)
     .filter((token) => !containsUpiAddress(token))
-    .flatMap((token) => token.split(WORD_SEPARATORS))
+    .join(' ')
+    .split(WORD_SEPARATORS)
     .filter(
       (word) =>
         word !== '' &&

@@ -1,3 +1,4 @@
+import type { WireTransaction } from '../../../protocol/messages';
 import { fromWireTransaction } from '../../../protocol/wire';
 import type { Transaction } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
@@ -32,26 +33,35 @@ function createStoredRow(members: StoredGroup): StoredRow {
   });
 }
 
+/** A record without a `syncState` is the server's version. */
+type IncomingRecord = WireTransaction & Partial<Pick<Transaction, 'syncState'>>;
+
 /**
  * The only write path for transactions: inserts or replaces `records` by id, regroups
  * around them and rewrites the affected rows. Call it inside `Store.write`, with distinct ids.
- * A detected sighting's amount, time and source must not change. A caller that has just read
- * the stored versions of `records` passes them as `storedVersions`.
+ * A detected sighting's amount, time and source must not change.
  */
 export async function saveTransactions(
   database: Database,
-  records: readonly Transaction[],
-  storedVersions?: readonly StoredTransaction[]
+  records: readonly Transaction[]
 ): Promise<SaveResult> {
   if (records.length === 0) {
     return { rowCountChange: 0, groups: [] };
   }
-  const previousVersions =
-    storedVersions ??
-    (await findTransactionsByIds(
-      database,
-      records.map((record) => record.id)
-    ));
+  const ids = records.map((record) => record.id);
+  return replaceTransactions(
+    database,
+    records,
+    await findTransactionsByIds(database, ids)
+  );
+}
+
+/** As `saveTransactions`, for a caller that has just read the stored versions of `records`. */
+export async function replaceTransactions(
+  database: Database,
+  records: readonly IncomingRecord[],
+  previousVersions: readonly StoredTransaction[]
+): Promise<SaveResult> {
   const previousById = new Map(
     previousVersions.map((previous) => [previous.id, previous])
   );
@@ -60,9 +70,8 @@ export async function saveTransactions(
     const previous = previousById.get(record.id);
     const localId = previous?.localId ?? highestLocalId + index + 1;
     const groupId = previous?.groupId ?? localId;
-    // `fromWireTransaction` copies field by field, which is several times faster than a spread.
     return Object.assign(fromWireTransaction(record), {
-      syncState: record.syncState,
+      syncState: record.syncState ?? 'synced',
       localId,
       groupId,
       rearrangedAt: previous?.rearrangedAt ?? null,
@@ -79,8 +88,8 @@ export async function saveTransactions(
     )),
   ];
 
-  const replaced = groups
-    .flat()
+  const written = groups.flat();
+  const replaced = written
     .filter((member) => member.localId <= highestLocalId)
     .map((member) => previousById.get(member.id) ?? member);
   const replacedGroups = groupByKey(replaced, (member) => member.groupId);
@@ -108,7 +117,7 @@ export async function saveTransactions(
   // Inserting in key order keeps the tables' pages full.
   await transactionCodec.insertRecords(
     connection,
-    groups.flat().sort((left, right) => left.localId - right.localId)
+    written.sort((left, right) => left.localId - right.localId)
   );
   await rowCodec.insertRecords(
     connection,

@@ -62,16 +62,17 @@ export function createTableCodec<Entity extends Record<string, FieldValue>>(
 
   /** Stores a boolean as 0 or 1 and an array as JSON text, as drizzle does. */
   function encodeRecords(records: readonly Entity[]): SqlValue[] {
-    const params: SqlValue[] = [];
+    const params = new Array<SqlValue>(records.length * columns.length);
+    let index = 0;
     for (const record of records) {
       for (const name of columnNames) {
         const value = record[name] ?? null;
         if (typeof value === 'boolean') {
-          params.push(Number(value));
+          params[index++] = Number(value);
         } else if (typeof value === 'object' && value !== null) {
-          params.push(JSON.stringify(value));
+          params[index++] = JSON.stringify(value);
         } else {
-          params.push(value);
+          params[index++] = value;
         }
       }
     }

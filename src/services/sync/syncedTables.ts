@@ -3,14 +3,14 @@ import type {
   WireRecord,
   WireTransaction,
 } from '../../../protocol/messages';
-import { fromWireParty, fromWireTransaction } from '../../../protocol/wire';
+import { fromWireParty } from '../../../protocol/wire';
 import type { SyncState } from '../../types/records';
 import {
   findPartiesByIds,
   removeParties,
   saveParties,
 } from '../store/partyTable';
-import { saveTransactions } from '../store/saveTransactions';
+import { replaceTransactions } from '../store/saveTransactions';
 import type { Database } from '../store/store';
 import {
   findTransactionsByIds,
@@ -38,20 +38,13 @@ export interface SyncedTable<Wire extends WireRecord, Stored = unknown> {
   ): Promise<void>;
 }
 
-const SYNCED = { syncState: 'synced' } as const;
-
 export const TRANSACTIONS_TABLE: SyncedTable<
   WireTransaction,
   StoredTransaction
 > = {
   name: 'transactions',
   findRecords: findTransactionsByIds,
-  saveServerVersions: (database, records, stored) =>
-    saveTransactions(
-      database,
-      records.map((wire) => Object.assign(fromWireTransaction(wire), SYNCED)),
-      stored
-    ),
+  saveServerVersions: replaceTransactions,
   removePurged: removePurgedTransactions,
 };
 
@@ -61,7 +54,7 @@ export const PARTIES_TABLE: SyncedTable<WireParty> = {
   saveServerVersions: (database, records) =>
     saveParties(
       database,
-      records.map((wire) => Object.assign(fromWireParty(wire), SYNCED))
+      records.map((wire) => ({ ...fromWireParty(wire), syncState: 'synced' }))
     ),
   removePurged: removeParties,
 };
