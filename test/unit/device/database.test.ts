@@ -57,3 +57,14 @@ test('commits go to a fully synced write-ahead log', async () => {
   expect(await queryRows('PRAGMA journal_mode')).toEqual([['wal']]);
   expect(await queryRows('PRAGMA synchronous')).toEqual([[2]]);
 });
+
+test('a second connection checkpoints the whole log', async () => {
+  await phone.services.store.read(({ connection }) =>
+    connection.runCheckpoint()
+  );
+  const [[, logPageCount, copiedPageCount]] = await queryRows(
+    'PRAGMA wal_checkpoint(NOOP)'
+  );
+  expect(copiedPageCount).toBe(logPageCount);
+  expect(copiedPageCount).toBeGreaterThan(0);
+});
