@@ -1,6 +1,7 @@
 import { lt } from 'drizzle-orm';
 import type { EventParser } from '../../types/detection';
 import type { CoreServices } from '../coreServices';
+import { isNotificationEvent } from '../detection/incomingEvent';
 import { RULES_VERSION } from '../parsing/parserRules';
 import { reviewItems } from '../store/schema';
 import type { Database } from '../store/store';
@@ -14,6 +15,17 @@ import {
   updateItem,
   type ReviewItem,
 } from './reviewTable';
+
+/** False when the item's text was dropped: it may have contradicted the title. Google Pay's is never read. */
+function canParseAgain({
+  retainedEvent: event,
+  upiApp,
+  reason,
+}: ReviewItem): boolean {
+  const lacksText =
+    isNotificationEvent(event) && event.text === '' && upiApp !== 'gpay';
+  return reason !== 'chatStyle' && !lacksText;
+}
 
 async function parseItemAgain(
   database: Database,
@@ -54,8 +66,7 @@ export function refreshReviewItems(
       await findClaims(database, openItems, core.deviceId)
     );
     for (const item of await selectOpenItems(database, now)) {
-      // A chat-style item keeps no text to parse.
-      if (item.rulesVersion < RULES_VERSION && item.reason !== 'chatStyle') {
+      if (item.rulesVersion < RULES_VERSION && canParseAgain(item)) {
         await parseItemAgain(database, core, item, parseEvent);
       }
     }

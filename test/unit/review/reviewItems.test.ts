@@ -8,6 +8,7 @@ import {
   addReviewItem,
   dismissReviewItems,
 } from '../../../src/services/review/reviewActions';
+import { updateItem } from '../../../src/services/review/reviewTable';
 import { reviewItems } from '../../../src/services/store/schema';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../src/utils/durations';
 import {
@@ -179,6 +180,24 @@ describe('parsing again', () => {
     await refreshReviewItems(phone.services, readAsPayment);
 
     expect(await listRows()).toEqual([]);
+  });
+
+  test('does not record a title whose text older rules dropped', async () => {
+    const event = createPhonePeNotification({
+      title: 'Received ₹499 from Zenmart',
+      text: 'Refund for your order',
+    });
+    await phone.postNotification(event);
+    const item = await getOnlyItem(phone);
+    await phone.services.store.write((database) =>
+      updateItem(database, { ...item, retainedEvent: { ...event, text: '' } })
+    );
+    await markAsReadByOlderRules();
+
+    await runForegroundTask(phone.runtime);
+
+    expect(await listRows()).toEqual([]);
+    expect(await listItems()).toHaveLength(1);
   });
 
   test('keeps a chat-style item, which has no text', async () => {
