@@ -6,11 +6,8 @@ import {
   hasSameIdentifier,
 } from '../grouping/clusters';
 import { deriveRow, getShownSighting } from '../grouping/deriveRow';
-import {
-  IDENTITY_WINDOW_MS,
-  MatchScore,
-  scoreSmsPairing,
-} from '../grouping/matchRules';
+import { IDENTITY_WINDOW_MS, MatchScore } from '../grouping/matchRules';
+import { scoreSmsPairing } from '../grouping/smsRules';
 import { isSms, type Sighting } from '../grouping/sighting';
 import type { StoredGroup } from '../store/regroup';
 import { saveTransactions } from '../store/saveTransactions';

@@ -28,6 +28,29 @@ function rewindOverRearrangements(
     : time;
 }
 
+/** Extends `sightings` to their groups, and to every group that an owner's action ties to those. */
+function listTiedSightings(
+  sightings: CachedSighting[],
+  stored: readonly CachedSighting[]
+): CachedSighting[] {
+  if (sightings.length === 0) {
+    return sightings;
+  }
+  const groupIds = new Set(sightings.map(({ groupId }) => groupId));
+  const ids = new Set(
+    sightings.flatMap(({ id, memberIds }) => [id, ...(memberIds ?? [])])
+  );
+  const tied = stored.filter(
+    ({ id, groupId, memberIds }) =>
+      groupIds.has(groupId) ||
+      ids.has(id) ||
+      memberIds?.some((memberId) => ids.has(memberId))
+  );
+  return tied.length > sightings.length
+    ? listTiedSightings(tied, stored)
+    : tied;
+}
+
 /** Returns the time before which the cached groups can stand in for grouping. */
 export function findFirstAffectedTime(
   changed: readonly Sighting[],
@@ -45,12 +68,7 @@ export function findFirstAffectedTime(
     relatedIds.has(sighting.id) ||
     sighting.memberIds?.some((id) => relatedIds.has(id)) ||
     changed.some((other) => hasSameIdentifier(sighting, other));
-  const relatedGroupIds = new Set(
-    stored.filter(isRelated).map((sighting) => sighting.groupId)
-  );
-  const relatedMembers = stored.filter((sighting) =>
-    relatedGroupIds.has(sighting.groupId)
-  );
+  const relatedMembers = listTiedSightings(stored.filter(isRelated), stored);
   return rewindOverRearrangements(
     Math.min(firstChangeTime, findMinimum(relatedMembers, getTime)),
     stored

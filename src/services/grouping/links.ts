@@ -1,5 +1,6 @@
 import { canInitialsAgree } from './nameAgreement';
-import { getPayerInitials, MatchScore, scoreSmsPairing } from './matchRules';
+import { getPayerInitials, MatchScore } from './matchRules';
+import { scoreSmsPairing } from './smsRules';
 import type { Group, Link, Placement } from './placements';
 import { isSms, type Sighting } from './sighting';
 

@@ -8,8 +8,8 @@ import {
   getEarliestMatchTime,
   LATE_WINDOW_MS,
   MatchScore,
-  scoreSmsPairing,
 } from '../grouping/matchRules';
+import { scoreSmsPairing } from '../grouping/smsRules';
 import { isSms } from '../grouping/sighting';
 import type { Database } from '../store/store';
 import { selectTransactions } from '../store/transactionTable';

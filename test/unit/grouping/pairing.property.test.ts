@@ -1,9 +1,7 @@
 import fc from 'fast-check';
 import { groupSightings } from '../../../src/services/grouping/groupSightings';
-import {
-  MatchScore,
-  scoreSmsPairing,
-} from '../../../src/services/grouping/matchRules';
+import { MatchScore } from '../../../src/services/grouping/matchRules';
+import { scoreSmsPairing } from '../../../src/services/grouping/smsRules';
 import { isNotification, isSms } from '../../../src/services/grouping/sighting';
 import { createTransaction } from '../../../src/services/store/recordChanges';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/durations';
