@@ -64,9 +64,9 @@ test('an interrupted import resumes', async ({ page }) => {
   });
   await runImport(page);
   await expect(
-    page.getByText('The import stopped before the end. 1000 payments added.')
+    page.getByText('The import stopped before the end. 1,000 payments added.')
   ).toBeVisible();
   await page.getByRole('button', { name: 'Resume import' }).click();
 
-  await expect(page.getByText(/^1050 payments added/)).toBeVisible();
+  await expect(page.getByText(/^1,050 payments added/)).toBeVisible();
 });

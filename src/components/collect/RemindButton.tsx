@@ -1,12 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useDeviceViews } from '../../hooks/useDeviceViews';
-import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { useViewCapture } from '../../hooks/useViewCapture';
 import { shareReminder } from '../../services/upi/shareReminder';
 import { Button, ErrorText } from '../ui';
 import { ShopQrCode } from './components/ShopQrCode';
@@ -22,13 +20,10 @@ interface RemindButtonProps {
 export function RemindButton({ partyName, balancePaise }: RemindButtonProps) {
   const { t } = useTranslation();
   const services = useServices();
-  const { captureView } = useDeviceViews();
   const { shopUpiId } = useSettings();
-  const isDrawn = useIsDrawn();
-  const qrViewRef = useRef<View>(null);
+  const { captureImage, viewProps } = useViewCapture('png');
   const reminder = useAction(async () => {
-    const qrView = qrViewRef.current;
-    const qrImageBase64 = qrView ? await captureView(qrView) : null;
+    const qrImageBase64 = shopUpiId === '' ? null : await captureImage();
     await shareReminder(services, { partyName, balancePaise, qrImageBase64 });
   });
 
@@ -46,9 +41,9 @@ export function RemindButton({ partyName, balancePaise }: RemindButtonProps) {
         isBusy={reminder.isRunning}
       />
       <ErrorText message={reminder.errorMessage} />
-      {isDrawn && shopUpiId !== '' && (
+      {viewProps && (
         <View aria-hidden style={styles.clip}>
-          <View ref={qrViewRef} collapsable={false} style={styles.qrImage}>
+          <View {...viewProps} style={styles.qrImage}>
             <ShopQrCode amountPaise={balancePaise} size={QR_IMAGE_SIZE} />
           </View>
         </View>
@@ -58,7 +53,7 @@ export function RemindButton({ partyName, balancePaise }: RemindButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  // The code is laid out for `captureView` and clipped from the screen.
+  // The code is laid out for its capture and clipped from the screen.
   clip: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
   qrImage: { width: QR_IMAGE_SIZE, height: QR_IMAGE_SIZE },
 });

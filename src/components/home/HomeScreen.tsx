@@ -6,13 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { useTotals } from '../../hooks/useTotals';
 import type { MarkedRow } from '../../services/books/possibleRepeats';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { SyncNotices } from '../account';
 import { ListeningBanner } from '../health';
 import { ReviewBanner } from '../review';
-import { RowList, TransactionCard } from '../transactions';
+import { RowList, TransactionCard, useRowList } from '../transactions';
 import { Button, ButtonRow, EmptyState, Screen } from '../ui';
 import { AddEntryButton } from './components/AddEntryButton';
 import { TodayCard } from './components/TodayCard';
@@ -26,17 +25,16 @@ export function HomeScreen() {
   const { shopName } = useSettings();
   const today = useToday();
   const filter = useMemo(() => ({ range: today }), [today]);
-  const totalsQuery = useTotals(filter);
-  const totals = totalsQuery.data;
+  const pages = useRowList(filter);
+  const totals = pages.content?.totals;
   const [buttonHeight, setButtonHeight] = useState<number>(sizes.touchTarget);
-  useTabPreload(!totalsQuery.isPending);
+  useTabPreload(!pages.query.isPending);
 
   return (
     <Screen title={shopName || t('common.appName')} isScrollable={false}>
       <RowList
-        filter={filter}
+        pages={pages}
         bottomInset={buttonHeight + spacing.medium}
-        headerQuery={totalsQuery}
         header={
           <>
             <ListeningBanner />

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ImportProgress } from '../../services/smsImport/smsImporter';
+import { formatCount } from '../../utils/formatCount';
 
 /** Describes an import that has finished or was interrupted. */
 export function formatImportResult(
@@ -11,10 +12,20 @@ export function formatImportResult(
     sentences.push(t('smsImport.interrupted'));
   }
   if (addedCount > 0) {
-    sentences.push(t('smsImport.added', { count: addedCount }));
+    sentences.push(
+      t('smsImport.added', {
+        count: addedCount,
+        replace: { count: formatCount(addedCount) },
+      })
+    );
   }
   if (mergedCount > 0) {
-    sentences.push(t('smsImport.merged', { count: mergedCount }));
+    sentences.push(
+      t('smsImport.merged', {
+        count: mergedCount,
+        replace: { count: formatCount(mergedCount) },
+      })
+    );
   }
   return sentences.join(' ') || t('smsImport.nothingNew');
 }

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTotals } from '../../hooks/useTotals';
+import type { MarkedRow } from '../../services/books/possibleRepeats';
 import { parseSearchTerms } from '../../services/books/searchTerms';
 import { spacing } from '../../theme';
 import { EntrySheet } from '../entries';
@@ -17,18 +17,33 @@ import { SwipeToDelete } from './components/SwipeToDelete';
 import { TransactionCard } from './components/TransactionCard';
 import { useDeleteRow } from './hooks/useDeleteRow';
 import { useRowFilter } from './hooks/useRowFilter';
+import { useRowList } from './hooks/useRowList';
 
 export function TransactionsScreen() {
   const { t } = useTranslation();
   const filterState = useRowFilter();
   const { filter } = filterState;
-  const totalsQuery = useTotals(filter);
-  const totals = totalsQuery.data;
+  const pages = useRowList(filter, { isGroupedByDay: true });
+  const totals = pages.content?.totals;
   const deleteRow = useDeleteRow();
   const [isAddingEntry, setIsAddingEntry] = useState(false);
-  const hasMatches =
-    totals && totals.received.count + totals.creditGiven.count > 0;
+  const hasMatches = Boolean(pages.content?.rows.length);
   const isReferenceShown = Boolean(parseSearchTerms(filter.search)?.reference);
+  const renderRow = useCallback(
+    (row: MarkedRow) => (
+      <SwipeToDelete rowId={row.id} onDelete={() => deleteRow(row)}>
+        {(isSwiping) => (
+          <TransactionCard
+            row={row}
+            isReferenceShown={isReferenceShown}
+            isSwiping={isSwiping}
+            onDelete={() => deleteRow(row)}
+          />
+        )}
+      </SwipeToDelete>
+    ),
+    [deleteRow, isReferenceShown]
+  );
 
   const emptyState = filterState.isFiltered ? (
     <EmptyState
@@ -75,28 +90,15 @@ export function TransactionsScreen() {
         />
       </View>
       <RowList
-        filter={filter}
-        isGroupedByDay
-        headerQuery={totalsQuery}
+        pages={pages}
         header={
           <>
             <FilterChips filterState={filterState} />
-            {hasMatches && <MatchTotalCard totals={totals} />}
+            {hasMatches && totals && <MatchTotalCard totals={totals} />}
           </>
         }
         emptyState={emptyState}
-        renderRow={(row) => (
-          <SwipeToDelete rowId={row.id} onDelete={() => deleteRow(row)}>
-            {(isSwiping) => (
-              <TransactionCard
-                row={row}
-                isReferenceShown={isReferenceShown}
-                isSwiping={isSwiping}
-                onDelete={() => deleteRow(row)}
-              />
-            )}
-          </SwipeToDelete>
-        )}
+        renderRow={renderRow}
       />
       {isAddingEntry && <EntrySheet onClose={() => setIsAddingEntry(false)} />}
     </Screen>

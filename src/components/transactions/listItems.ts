@@ -9,7 +9,7 @@ import {
   type RowWindow,
   type WindowBounds,
 } from '../../services/books/rowWindow';
-import type { Totals } from '../../services/books/totals';
+import { selectTotals, type Totals } from '../../services/books/totals';
 import type { Store } from '../../services/store/store';
 import type { TimeRange } from '../../types/records';
 import { getPeriodRange } from '../../utils/periods';
@@ -29,7 +29,9 @@ interface ListLayout {
   dayIndices: number[];
 }
 
-interface ListContent extends RowWindow, ListLayout {
+export interface ListContent extends RowWindow, ListLayout {
+  /** Of all the matches. Null when the window has dropped the header that shows them. */
+  totals: Totals | null;
   /** Keyed by the day's `from`. */
   totalsByDay: Map<number, Totals>;
 }
@@ -70,8 +72,11 @@ export async function loadListContent(
   filter: RowFilter,
   { isGroupedByDay, ...bounds }: WindowBounds & { isGroupedByDay: boolean }
 ): Promise<ListContent> {
-  const rowWindow = await store.read((database) =>
-    selectRowWindow(database, filter, bounds)
+  const [rowWindow, totals] = await store.read((database) =>
+    Promise.all([
+      selectRowWindow(database, filter, bounds),
+      bounds.cursor ? null : selectTotals(database, filter),
+    ])
   );
   const layout = buildListLayout(
     await markPossibleRepeats(store, rowWindow.rows),
@@ -83,5 +88,5 @@ export async function loadListContent(
     rowWindow,
     layout.days
   );
-  return { ...rowWindow, ...layout, totalsByDay };
+  return { ...rowWindow, ...layout, totals, totalsByDay };
 }

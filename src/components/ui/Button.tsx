@@ -41,6 +41,25 @@ export function Button({
   isDisabled = false,
 }: ButtonProps) {
   const { background, foreground } = VARIANTS[variant];
+  const content = (
+    <>
+      {icon && (
+        <Icon
+          glyph={icon}
+          color={foreground}
+          size={isCompact ? sizes.smallIcon : sizes.icon}
+        />
+      )}
+      <AppText
+        variant={isCompact ? 'label' : 'heading'}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </>
+  );
   return (
     <Touchable
       onPress={onPress}
@@ -50,34 +69,23 @@ export function Button({
       aria-busy={isBusy}
       style={[
         styles.button,
+        styles.content,
         isCompact && styles.compact,
         { backgroundColor: background },
       ]}
     >
-      <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && (
-          <Icon
-            glyph={icon}
-            color={foreground}
-            size={isCompact ? sizes.smallIcon : sizes.icon}
+      {/* The hidden content keeps the button's size, so that a `ButtonRow` does not reflow. */}
+      {isBusy ? (
+        <>
+          <View style={[styles.content, styles.hidden]}>{content}</View>
+          <ActivityIndicator
+            aria-hidden
+            color={colors[foreground]}
+            style={StyleSheet.absoluteFill}
           />
-        )}
-        <AppText
-          variant={isCompact ? 'label' : 'heading'}
-          color={foreground}
-          isCentered
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </View>
-      {/* An overlay, so that the button keeps its size and a `ButtonRow` does not reflow. */}
-      {isBusy && (
-        <ActivityIndicator
-          aria-hidden
-          color={colors[foreground]}
-          style={StyleSheet.absoluteFill}
-        />
+        </>
+      ) : (
+        content
       )}
     </Touchable>
   );
@@ -109,7 +117,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
   },
-  hidden: { opacity: 0 },
+  hidden: { flexShrink: 1, opacity: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   rowItem: { flexGrow: 1, maxWidth: '100%' },

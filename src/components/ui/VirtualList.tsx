@@ -13,6 +13,8 @@ import { ContentHiddenContext } from './ModalLayer';
 const DRAW_DISTANCE = 250;
 /** How far from either end the next page is requested, in screen heights. */
 const PAGING_DISTANCE = 1.5;
+/** By default the first frame is filled two items at a time, with a layout pass after each two. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
 /**
  * A FlashList that is frozen while its screen has no size, as under the app lock.
@@ -49,6 +51,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
           drawDistance={isDrawn ? DRAW_DISTANCE : 0}
           onEndReachedThreshold={PAGING_DISTANCE}
           onStartReachedThreshold={PAGING_DISTANCE}
+          overrideProps={OVERRIDE_PROPS}
           {...props}
         />
       </Freeze>

@@ -1,7 +1,5 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeviceViews } from '../../../hooks/useDeviceViews';
-import { useIsDrawn } from '../../../hooks/useIsDrawn';
+import { useViewCapture } from '../../../hooks/useViewCapture';
 import { paperColors, type CapturedChart } from '../../../services/export';
 import type { BarChart } from '../../../services/reports/barChart';
 import type { TimeRange } from '../../../types/records';
@@ -26,34 +24,24 @@ interface ReportExportProps {
 
 /** Export PDF, with an off-screen copy of the plot in paper colours for it to capture. */
 export function ReportExport({ range, chart }: ReportExportProps) {
-  const { captureView } = useDeviceViews();
-  const isDrawn = useIsDrawn();
-  const plotRef = useRef<View>(null);
+  const { captureImage, viewProps } = useViewCapture('jpg');
 
   async function captureChart(): Promise<CapturedChart> {
-    if (!plotRef.current) {
-      throw new Error('captureChart was called while the plot is unmounted');
-    }
-    return { ...chart, jpegBase64: await captureView(plotRef.current, 'jpg') };
+    return { ...chart, jpegBase64: await captureImage() };
   }
 
   return (
     <>
-      <View
-        ref={plotRef}
-        aria-hidden
-        collapsable={false}
-        style={styles.offScreen}
-      >
-        {isDrawn && (
+      {viewProps && (
+        <View {...viewProps} aria-hidden style={styles.offScreen}>
           <ChartPlot
             chart={chart}
             palette={PALETTE}
             width={PLOT_WIDTH}
             height={PLOT_HEIGHT}
           />
-        )}
-      </View>
+        </View>
+      )}
       <ReportPdfButton range={range} captureChart={captureChart} />
     </>
   );

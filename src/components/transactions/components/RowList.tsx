@@ -1,38 +1,25 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useImperativeHandle,
-  useRef,
-  type ReactNode,
-} from 'react';
+import { memo, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LiveQuery } from '../../../hooks/useLiveQuery';
-import { useRowPages } from '../../../hooks/useRowPages';
-import { useServices } from '../../../hooks/useServices';
+import type { RowPages } from '../../../hooks/useRowPages';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl';
 import { useToday } from '../../../hooks/useToday';
 import type { MarkedRow } from '../../../services/books/possibleRepeats';
-import type { RowFilter } from '../../../services/books/rowFilter';
-import type { WindowBounds } from '../../../services/books/rowWindow';
 import { spacing } from '../../../theme';
+import { isShallowEqual } from '../../../utils/shallowEqual';
 import { QueryStatus, VirtualList } from '../../ui';
-import { HEADER_ITEM, loadListContent, type ListItem } from '../listItems';
+import { HEADER_ITEM, type ListContent, type ListItem } from '../listItems';
 import { DayHeading } from './DayHeading';
 
 const HEADER_ONLY = [HEADER_ITEM];
 
 interface RowListProps {
-  /** Must be memoized. */
-  filter: RowFilter;
+  pages: RowPages<ListContent>;
   header: ReactNode;
-  /** The query behind `header`. The list shows one error state for it and its own. */
-  headerQuery: LiveQuery<unknown>;
   emptyState: ReactNode;
   /** A new function renders every row again. */
   renderRow(row: MarkedRow): ReactNode;
-  isGroupedByDay?: boolean;
   /** Room under the last row for a floating button. */
   bottomInset?: number;
 }
@@ -44,50 +31,38 @@ interface RowItemProps extends Pick<RowListProps, 'renderRow'> {
   row: MarkedRow;
 }
 
-const RowItem = memo(({ row, renderRow }: RowItemProps) => (
-  <View style={styles.row}>{renderRow(row)}</View>
-));
+// A reload makes new row objects. Comparing their fields renders only the rows that changed.
+const RowItem = memo(
+  ({ row, renderRow }: RowItemProps) => (
+    <View style={styles.row}>{renderRow(row)}</View>
+  ),
+  (previous, next) =>
+    previous.renderRow === next.renderRow &&
+    isShallowEqual(previous.row, next.row)
+);
 
-/** The live list of the rows that match `filter`, newest first. */
+/** Shows the result of `useRowList`, newest first. */
 export function RowList({
-  filter,
+  pages: { content, resetCount, query, loadMore, loadPrevious, loadFirstPage },
   header,
-  headerQuery,
   emptyState,
   renderRow,
-  isGroupedByDay = false,
   bottomInset = 0,
 }: RowListProps) {
-  const { store } = useServices();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
-  const loadContent = useCallback(
-    (bounds: WindowBounds) =>
-      loadListContent(store, filter, { ...bounds, isGroupedByDay }),
-    [store, filter, isGroupedByDay]
-  );
-  const { content, resetCount, query, loadMore, loadPrevious, loadFirstPage } =
-    useRowPages(loadContent);
 
   // Pressing the open tab returns to the newest row, which the window may have dropped.
   const tabPressRef = useRef<{ scrollToTop(): void }>(null);
   useImperativeHandle(tabPressRef, () => ({ scrollToTop: loadFirstPage }));
   useScrollToTop(tabPressRef);
 
-  const status = {
-    hasFailed: query.hasFailed || headerQuery.hasFailed,
-    reload() {
-      query.reload();
-      headerQuery.reload();
-    },
-  };
-
   function renderItem({ item, target }: ListRenderItemInfo<ListItem>) {
     if (item.type === 'header') {
       return (
         <View style={styles.header}>
           {header}
-          {status.hasFailed && <QueryStatus query={status} />}
+          {query.hasFailed && <QueryStatus query={query} />}
         </View>
       );
     }
@@ -104,8 +79,8 @@ export function RowList({
   }
 
   // Mounting with the header and the rows together lays the list out once.
-  if (query.isPending || headerQuery.isPending) {
-    return <QueryStatus query={status} />;
+  if (query.isPending) {
+    return <QueryStatus query={query} />;
   }
 
   return (
@@ -129,8 +104,8 @@ export function RowList({
           ]}
         >
           {!content?.rows.length &&
-            !status.hasFailed &&
-            (query.isStale ? <QueryStatus query={status} /> : emptyState)}
+            !query.hasFailed &&
+            (query.isStale ? <QueryStatus query={query} /> : emptyState)}
         </View>
       }
     />
