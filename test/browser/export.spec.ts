@@ -32,7 +32,12 @@ function suspendNextExport(page: Page) {
         return createExportFile(fileName);
       };
     });
-    return { resumeExport: async () => (await suspension)() };
+    return {
+      waitForSuspension: async () => {
+        await suspension;
+      },
+      resumeExport: async () => (await suspension)(),
+    };
   });
 }
 
@@ -51,6 +56,7 @@ test('a cancelled export is not shared', async ({ page }) => {
   ).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
 
+  await suspended.evaluate(({ waitForSuspension }) => waitForSuspension());
   await tapButton(page, 'Cancel');
   await suspended.evaluate(({ resumeExport }) => resumeExport());
   await tapButton(page, 'Previous day');

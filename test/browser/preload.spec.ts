@@ -4,6 +4,7 @@ import {
   openTab,
   postNotification,
   receiveSms,
+  updatePhoneState,
 } from '../support/browserPhone';
 import { createBankSms, createPhonePeNotification } from '../support/events';
 
@@ -54,6 +55,22 @@ test('a payment does not reload a preloaded tab', async ({ page }) => {
 
   await openTab(page, 'Ledger');
   await expect.poll(listQueries).toContainEqual(ledgerQuery);
+});
+
+test('tabs do not preload while the app is in the background', async ({
+  page,
+}) => {
+  await updatePhoneState(page, { isInForeground: false });
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByTestId('transaction-card')).toBeVisible();
+  await page.clock.runFor(60_000);
+  await expect(
+    page.locator('[aria-label="Name, amount or UPI ref"]')
+  ).toHaveCount(0);
+
+  await updatePhoneState(page, { isInForeground: true });
+  await waitForPreload(page);
 });
 
 test('a detail screen shows a change made while its row was pressed', async ({
