@@ -22,6 +22,10 @@ export function findUnheardPayment(
   if (!ownGroup || !displacedGroup || ownGroup.length === 1) {
     return sighting;
   }
+  if (groups.length > 2) {
+    // After several moves the silent payer is unknown, and any name may have been spoken already.
+    return { ...sighting, partyName: '' };
+  }
   const { partyName, occurredAt } = getShownSighting(
     displacedGroup[0].occurredAt > ownGroup[0].occurredAt
       ? displacedGroup

@@ -79,7 +79,6 @@ function findRepeatedGroup<Item extends Sighting>(
 
 function placeCluster<Item extends Sighting>(
   candidate: Group<Item>,
-  time: number,
   context: PlacementContext<Item>
 ): void {
   const repeatedGroup = findRepeatedGroup(candidate, context);
@@ -88,7 +87,7 @@ function placeCluster<Item extends Sighting>(
   } else if (!candidate.isPairFixed) {
     const lastMove = findBestChain(candidate, context);
     if (lastMove) {
-      applyChain(candidate, lastMove, time);
+      applyChain(candidate, lastMove, context.time);
     }
   }
 }
@@ -122,7 +121,8 @@ export function groupSightingsOfAmount<Item extends Sighting>(
       candidate.rearrangedAt = cached.rearrangedAt;
       groupByCachedId.set(cached.groupId, candidate);
     } else {
-      placeCluster(candidate, cluster[0].occurredAt, {
+      placeCluster(candidate, {
+        time: cluster[0].occurredAt,
         placed,
         notificationsByPayer,
         earliestTime: findMinimum(cluster, getEarliestMatchTime),

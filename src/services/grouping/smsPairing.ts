@@ -12,10 +12,16 @@ import type { Sighting } from './sighting';
 
 /** Bounds the work for one sighting. Pairing is optimal for up to one payment more than this. */
 const MAX_DISPLACEMENTS = 3;
+const OTHER_SIDE: Record<SideName, SideName> = {
+  messages: 'notifications',
+  notifications: 'messages',
+};
 
 export interface PairingContext<Item> {
   /** The sightings that precede the new one, oldest first. */
   placed: Sides<Item>;
+  /** The time of the new sighting. */
+  time: number;
   /** Sightings before this time are no candidates. */
   earliestTime: number;
   canMerge: Clustering<Item>['canMerge'];
@@ -35,7 +41,36 @@ function getSide(group: Group<Sighting>): SideName {
 }
 
 function isInChain<Item>(move: Move<Item> | null, group: Group<Item>): boolean {
-  return move !== null && (move.group === group || isInChain(move.previous, group));
+  return (
+    move !== null && (move.group === group || isInChain(move.previous, group))
+  );
+}
+
+/** False when moving what `previous` displaced into `group` would contradict an identifier or the owner. */
+function canMove<Item extends Sighting>(
+  candidate: Group<Item>,
+  previous: Move<Item>,
+  group: Group<Item>,
+  { time, canMerge }: PairingContext<Item>
+): boolean {
+  const side = getSide(candidate);
+  const displaced = listSightings(previous.group[side]);
+  const partners = listSightings(group[OTHER_SIDE[side]]);
+  if (!canMerge(displaced, partners)) {
+    return false;
+  }
+  if (previous.group === candidate) {
+    return true;
+  }
+  // A later deletion does not count, so that deleting a row leaves the rows around it as they are.
+  const hidesRow = [...displaced, ...partners].some(
+    ({ deletedAt }) => deletedAt !== null && deletedAt <= time
+  );
+  // A chain that ends in an unpaired group saves a row, as merging its two ends would.
+  const undoesSplit =
+    group[side].length === 0 &&
+    !canMerge(listSightings(candidate[side]), partners);
+  return !hidesRow && !undoesSplit;
 }
 
 /**
@@ -44,10 +79,11 @@ function isInChain<Item>(move: Move<Item> | null, group: Group<Item>): boolean {
  */
 export function findBestChain<Item extends Sighting>(
   candidate: Group<Item>,
-  { placed, earliestTime, canMerge }: PairingContext<Item>
+  context: PairingContext<Item>
 ): Move<Item> | null {
+  const { placed, earliestTime } = context;
   const side = getSide(candidate);
-  const partnerSide = side === 'messages' ? 'notifications' : 'messages';
+  const partners = placed[OTHER_SIDE[side]];
   const gainByGroup = new Map<Group<Item>, number>();
   let bestMove: Move<Item> = { group: candidate, gain: 0, previous: null };
   let moves = [bestMove];
@@ -55,9 +91,8 @@ export function findBestChain<Item extends Sighting>(
   for (let depth = 0; depth <= MAX_DISPLACEMENTS && moves.length > 0; depth++) {
     const nextMoves = new Map<Group<Item>, Move<Item>>();
     for (const previous of moves) {
-      const displaced = previous.group[side];
-      for (const placement of displaced) {
-        for (const { partner, weight } of listLinks(placement, placed[partnerSide])) {
+      for (const placement of previous.group[side]) {
+        for (const { partner, weight } of listLinks(placement, partners)) {
           const { group } = partner;
           // The earlier pairs are already the best, so the rest of a chain never adds to its gain.
           if (
@@ -72,7 +107,7 @@ export function findBestChain<Item extends Sighting>(
           if (
             gain > (gainByGroup.get(group) ?? -Infinity) &&
             !isInChain(previous, group) &&
-            canMerge(listSightings(displaced), listSightings(group[partnerSide]))
+            canMove(candidate, previous, group, context)
           ) {
             const move = { group, gain, previous };
             gainByGroup.set(group, gain);
