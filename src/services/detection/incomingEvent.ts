@@ -1,5 +1,8 @@
 import type { IncomingEvent, NotificationEvent } from '../../types/detection';
+import { SECOND_MS } from '../../utils/durations';
 
+/** The inbox and the live broadcast report slightly different times for one SMS. */
+export const REDELIVERY_WINDOW_MS = 30 * SECOND_MS;
 /** Android truncates a notification field at 5,120 characters; a ten-part SMS has 1,530. */
 export const MAX_EVENT_FIELD_LENGTH = 8192;
 const MAX_PAYLOAD_LENGTH = 16 * MAX_EVENT_FIELD_LENGTH;

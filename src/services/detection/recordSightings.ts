@@ -11,6 +11,7 @@ import { saveTransactions, type SaveResult } from '../store/saveTransactions';
 import type { Database } from '../store/store';
 import { selectTransactions } from '../store/transactionTable';
 import { linkToParties, unlinkEarlierPayments } from './automaticLinks';
+import { REDELIVERY_WINDOW_MS } from './incomingEvent';
 
 export interface RecordResult {
   /** Rows added to the books. */
@@ -24,7 +25,17 @@ const REDELIVERY_CONDITION = `localId IN (
   SELECT localId FROM json_each(?) CROSS JOIN transactions ON upiRef = value COLLATE NOCASE
   UNION ALL
   SELECT localId FROM json_each(?) CROSS JOIN transactions INDEXED BY transactions_by_amount
-    ON amountPaise = value ->> 0 AND occurredAt = value ->> 1)`;
+    ON amountPaise = value ->> 0 AND source = value ->> 2
+    AND occurredAt BETWEEN (value ->> 1) - ${REDELIVERY_WINDOW_MS} AND (value ->> 1) + ${REDELIVERY_WINDOW_MS})`;
+
+/** Compares only what Android reports, because a release can change how a payer or a reference is read. */
+function isSameMessage(stored: Transaction, incoming: Transaction): boolean {
+  return isSms(incoming)
+    ? incoming.sentAt !== null && stored.sentAt === incoming.sentAt
+    : incoming.notificationKey !== null &&
+        stored.notificationKey === incoming.notificationKey &&
+        stored.occurredAt === incoming.occurredAt;
+}
 
 /** True when `incoming` is the event behind `stored` again: a queue retry, a repost or a second import. */
 function isRedelivery(stored: Transaction, incoming: Transaction): boolean {
@@ -32,6 +43,14 @@ function isRedelivery(stored: Transaction, incoming: Transaction): boolean {
     stored.deviceId !== incoming.deviceId ||
     stored.source !== incoming.source ||
     stored.amountPaise !== incoming.amountPaise ||
+    hasConflictingIdentifier(stored, incoming)
+  ) {
+    return false;
+  }
+  if (isSameMessage(stored, incoming)) {
+    return true;
+  }
+  if (
     stored.upiRef !== incoming.upiRef ||
     stored.appTransactionId !== incoming.appTransactionId ||
     !hasSamePayer(stored, incoming)
@@ -82,12 +101,14 @@ function findRedeliveryCandidates(
   sightings: readonly Transaction[]
 ): Promise<Transaction[]> {
   const references = sightings.flatMap((sighting) => sighting.upiRef ?? []);
-  const amountsAndTimes = sightings
-    .filter((sighting) => sighting.upiRef === null)
-    .map((sighting) => [sighting.amountPaise, sighting.occurredAt]);
+  const deliveries = sightings.map(({ amountPaise, occurredAt, source }) => [
+    amountPaise,
+    occurredAt,
+    source,
+  ]);
   return selectTransactions(database, REDELIVERY_CONDITION, [
     JSON.stringify(references),
-    JSON.stringify(amountsAndTimes),
+    JSON.stringify(deliveries),
   ]);
 }
 
@@ -95,9 +116,9 @@ async function selectNewSightings(
   database: Database,
   sightings: readonly Transaction[]
 ): Promise<Transaction[]> {
-  const knownByHash: Map<string, Transaction[]> = groupByKey(
+  const knownByAmount: Map<number, Transaction[]> = groupByKey(
     await findRedeliveryCandidates(database, sightings),
-    (stored) => stored.rawHash
+    (stored) => stored.amountPaise
   );
   const newSightings: Transaction[] = [];
   for (const incoming of sightings) {
@@ -109,14 +130,14 @@ async function selectNewSightings(
       carriesOtherPayment(stored, incoming)
     );
     const sighting = isKeyReused ? { ...incoming, isKeyReused } : incoming;
-    const sameHash = knownByHash.get(sighting.rawHash) ?? [];
+    const sameAmount = knownByAmount.get(sighting.amountPaise) ?? [];
     if (
-      ![...sameHash, ...sameKey].some((stored) =>
+      ![...sameAmount, ...sameKey].some((stored) =>
         isRedelivery(stored, sighting)
       )
     ) {
       newSightings.push(sighting);
-      knownByHash.set(sighting.rawHash, [...sameHash, sighting]);
+      knownByAmount.set(sighting.amountPaise, [...sameAmount, sighting]);
     }
   }
   return newSightings;

@@ -1,15 +1,16 @@
 import { and, between } from 'drizzle-orm';
 import type { DoubtfulPayment } from '../../types/detection';
-import { SECOND_MS } from '../../utils/durations';
-import { getEventTime, isNotificationEvent } from '../detection/incomingEvent';
+import {
+  getEventTime,
+  isNotificationEvent,
+  REDELIVERY_WINDOW_MS,
+} from '../detection/incomingEvent';
 import { IDENTITY_WINDOW_MS } from '../grouping/matchRules';
 import { RULES_VERSION } from '../parsing/parserRules';
 import { reviewItems } from '../store/schema';
 import type { Database } from '../store/store';
 import { hasIdPrefix } from './reviewTable';
 
-// The inbox and the live broadcast report slightly different times for one SMS.
-const REDELIVERY_WINDOW_MS = 30 * SECOND_MS;
 const HASH_BASE = 65_599;
 // A prime small enough for every intermediate product to stay an exact integer.
 const HASH_MODULUS = 68_719_476_731;
