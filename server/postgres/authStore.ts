@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { AuthStore } from '../store';
+import { createSessionFinder } from './batchedLookups';
 import { getOnlyRow, type Database } from './database';
 import {
   accounts,
@@ -8,7 +9,6 @@ import {
   sessions,
   signInCodes,
 } from './schema';
-import { createSessionFinder } from './sessionFinder';
 
 export function createAuthStore(database: Database): AuthStore {
   return {

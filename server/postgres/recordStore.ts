@@ -1,20 +1,15 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type {
   Account,
-  PurgedRecord,
   RecordPage,
   RecordStore,
   StoredRecord,
   WriteResult,
 } from '../store';
+import { createRecordFinder } from './batchedLookups';
 import { getOnlyRow, runInTransaction, type Database } from './database';
 import { accounts, records } from './schema';
-import {
-  FIND_RECORDS,
-  PURGE_RECORDS,
-  READ_PAGE,
-  WRITE_RECORDS,
-} from './statements';
+import { PURGE_RECORDS, READ_PAGE, WRITE_RECORDS } from './statements';
 
 /** An epoch is a time, so that a restored database never issues one that a phone already holds. */
 function buildNextEpoch(now: number): SQL {
@@ -48,13 +43,7 @@ export function createRecordStore(database: Database): RecordStore {
       );
     },
 
-    async findRecords(userId, ids) {
-      const { rows } = await pool.query<StoredRecord | PurgedRecord>({
-        ...FIND_RECORDS,
-        values: [userId, ids],
-      });
-      return rows;
-    },
+    findRecords: createRecordFinder(pool),
 
     async writeRecords({ userId, epoch }, writes, now) {
       const versions = writes.map((write) => write.version);

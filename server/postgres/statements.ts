@@ -9,27 +9,31 @@ const ACCOUNT_COLUMNS = `
 export const FIND_SESSIONS = {
   name: 'find_sessions',
   text: `
-    select stored.*
-    from unnest($1::text[]) as requested(hash),
+    select "lookupNumber", stored.*
+    from unnest($1::text[]) with ordinality as lookup(hash, "lookupNumber"),
     lateral (
-      select ${ACCOUNT_COLUMNS}, token_hash as "tokenHash",
+      select ${ACCOUNT_COLUMNS},
         last_used_at as "lastUsedAt", paging_purged_through as "pagingPurgedThrough"
       from sessions join accounts using (user_id)
-      where token_hash = requested.hash
+      where token_hash = lookup.hash
       offset 0
     ) as stored`,
 };
 
-/** $1 user id, $2 record ids. `offset 0` forces one index lookup per id, never a scan of the account. */
+/**
+ * $1 user ids, $2 the comma-separated record ids of each. `offset 0` forces one index lookup
+ * per id, never a scan of the account.
+ */
 export const FIND_RECORDS = {
   name: 'find_records',
   text: `
-    select stored.*
-    from unnest($2::uuid[]) as requested(id),
+    select "lookupNumber", stored.*
+    from unnest($1::uuid[], $2::text[]) with ordinality as lookup(user_id, ids, "lookupNumber"),
+    unnest(string_to_array(lookup.ids, ',')::uuid[]) as requested(id),
     lateral (
       select kind, id, stamp, body as json, is_deleted as "isDeleted", clamped_from as "clampedFrom"
       from records
-      where user_id = $1 and id = requested.id
+      where records.user_id = lookup.user_id and records.id = requested.id
       offset 0
     ) as stored`,
 };

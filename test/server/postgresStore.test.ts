@@ -73,6 +73,19 @@ describe('stored data', () => {
     ]);
   });
 
+  test("gives no account another's record in a concurrent lookup", async () => {
+    const owner = await api.signIn();
+    const otherOwner = await api.signIn();
+    const record = buildFullTransaction();
+    await owner.pushRecords({ transactions: [record] });
+    const results = await Promise.all([
+      api.store.findRecords(otherOwner.userId, [record.id]),
+      api.store.findRecords(owner.userId, []),
+      api.store.findRecords(owner.userId, [record.id]),
+    ]);
+    expect(results).toMatchObject([[], [], [{ id: record.id }]]);
+  });
+
   test('loses expired sessions, codes and counters in a purge', async () => {
     await api.signIn();
     await api.purgeAfter(90 * DAY_MS);
