@@ -2,6 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { startNodePhone } from '../../dev/node/nodePhone';
 import { deleteAllData } from '../../src/services/account/deleteAllData';
+import { SPOKEN_IDS_KEY } from '../../src/services/alerts/alertJournal';
+import { getTotals } from '../../src/services/books/totals';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import { createBankSms, createPhonePeNotification } from '../support/events';
 import { listAllRows } from '../support/storeContents';
@@ -96,4 +98,28 @@ test('erases the records when the keychain cannot decrypt the token', async () =
   await deleteAllData(phone.services);
 
   expect(await listAllRows(phone.services.store)).toEqual([]);
+});
+
+test('the totals then count only later payments', async () => {
+  const phone = await startNodePhone();
+  await phone.postNotification(createPhonePeNotification());
+  await deleteAllData(phone.services);
+
+  await phone.postNotification(
+    createPhonePeNotification({ rupees: 7, postedAt: phone.getTime() })
+  );
+
+  const { received } = await getTotals(phone.services.store, {});
+  expect(received).toEqual({ amountPaise: 700, count: 1 });
+});
+
+test('forgets which payments were spoken', async () => {
+  const phone = await startNodePhone();
+  const { keyValueStorage } = phone.services.device;
+  await phone.postNotification(createPhonePeNotification());
+  expect(await keyValueStorage.getItem(SPOKEN_IDS_KEY)).not.toBeNull();
+
+  await deleteAllData(phone.services);
+
+  expect(await keyValueStorage.getItem(SPOKEN_IDS_KEY)).toBeNull();
 });

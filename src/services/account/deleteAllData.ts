@@ -1,3 +1,4 @@
+import { SPOKEN_IDS_KEY } from '../alerts/alertJournal';
 import { DEVICE_ID_KEY } from '../coreServices';
 import type { Services } from '../createServices';
 import { DEFAULT_SETTINGS } from '../settings/settingsStore';
@@ -11,8 +12,18 @@ async function eraseStore({ store, deviceId }: Services): Promise<void> {
     const tables = await connection.queryRows(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'parser_rules'"
     );
+    // Without its triggers, SQLite empties a table at once and not row by row.
+    const triggers = await connection.queryRows(
+      "SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'"
+    );
+    for (const [triggerName] of triggers) {
+      await connection.runStatement(`DROP TRIGGER ${triggerName}`);
+    }
     for (const [tableName] of tables) {
       await connection.runStatement(`DELETE FROM ${tableName}`);
+    }
+    for (const [, createStatement] of triggers) {
+      await connection.runStatement(String(createStatement));
     }
     await writeMetadata(database, DEVICE_ID_KEY, deviceId);
   });
@@ -31,6 +42,7 @@ export async function deleteAllData(services: Services): Promise<void> {
       await device.fileSystem.clearExportCache();
       await clearDirtyQueue(device.keyValueStorage);
       await eraseStore(services);
+      await device.keyValueStorage.removeItem(SPOKEN_IDS_KEY);
       smsImporter.resetProgress();
       const { language, voiceLang } = settings.getState();
       await settings.updateSettings({

@@ -19,7 +19,7 @@ export interface AlertJournal {
 }
 
 const LISTED_IDS_KEY = 'listedAlertIds';
-const SPOKEN_IDS_KEY = 'spokenAlertIds';
+export const SPOKEN_IDS_KEY = 'spokenAlertIds';
 const VISIBLE_PAYMENT_CONDITION = `id IN (SELECT value FROM json_each(?))
   AND EXISTS (SELECT 1 FROM transaction_rows WHERE groupId = transactions.groupId)
   ORDER BY localId`;

@@ -54,6 +54,8 @@ const PRAGMAS = [
   // FULL syncs the log at every commit, so a committed payment survives power loss.
   'synchronous = FULL',
   'wal_autocheckpoint = 0',
+  // Shrinks the log to 32 MB after a migration. The phone never closes the connection.
+  'journal_size_limit = 33554432',
   // The checkpointer's connection can hold the write lock for an instant.
   'busy_timeout = 5000',
   'cache_size = -16000',

@@ -76,6 +76,18 @@ test('the log stays short through 100 MB of bulk writes', async () => {
   await store.close();
 });
 
+test('the log shrinks after one 60 MB transaction', async () => {
+  const { store, logPath } = await openDiskStore();
+  await store.write((database) =>
+    writeMetadata(database, 'huge', LARGE_VALUE.repeat(12))
+  );
+
+  await writeLargeValue(store);
+
+  expect(statSync(logPath).size).toBe(32 * MEGABYTE);
+  await store.close();
+});
+
 test('compacting during a checkpoint leaves no deleted text on disk', async () => {
   const { store, databasePath, logPath } = await openDiskStore();
   await writeLargeValue(store);
