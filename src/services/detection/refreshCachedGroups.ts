@@ -44,7 +44,8 @@ async function refreshPage(database: Database): Promise<void> {
 /** Regroups the rows that an earlier release cached, so that every phone shows the same. It resumes after a kill. */
 export async function refreshCachedGroups(store: Store): Promise<void> {
   while ((await store.read(readCursor)) !== null) {
-    await store.write(refreshPage);
+    // No record changes. A local write would restart the sync debounce at every page.
+    await store.write(refreshPage, { origin: 'sync' });
     await yieldToEventLoop();
   }
 }
