@@ -1,4 +1,5 @@
 import type { Clustering } from './clusters';
+import { isGroupDeleted } from './deriveRow';
 import { getPairWeight, listLinks } from './links';
 import {
   createEmptyGroup,
@@ -59,18 +60,23 @@ function canMove<Item extends Sighting>(
   if (!canMerge(displaced, partners)) {
     return false;
   }
+  const isUnpaired = group[side].length === 0;
+  // The owner may have deleted a sighting as a repeat of a row that stays. It can
+  // still pair with an unpaired one, but no other pair is rearranged to that end.
   if (previous.group === candidate) {
-    return true;
+    return isUnpaired || !isGroupDeleted(displaced);
   }
+  if (isUnpaired && isGroupDeleted(partners)) {
+    return false;
+  }
+  // A chain that ends in an unpaired group saves a row, as merging its two ends would.
+  const undoesSplit =
+    isUnpaired && !canMerge(listSightings(candidate[side]), partners);
   // A later deletion does not count, so that deleting a row leaves the rows around it as they are.
   const hidesRow = [...displaced, ...partners].some(
     ({ deletedAt }) => deletedAt !== null && deletedAt <= time
   );
-  // A chain that ends in an unpaired group saves a row, as merging its two ends would.
-  const undoesSplit =
-    group[side].length === 0 &&
-    !canMerge(listSightings(candidate[side]), partners);
-  return !hidesRow && !undoesSplit;
+  return !undoesSplit && !hidesRow;
 }
 
 /**

@@ -79,6 +79,35 @@ test('a split stored by 1.0.0 is not undone by an exchange of partners', async (
   ]);
 });
 
+/** Returns the group of the sighting at `index`, if it had been deleted as a row of its own. */
+async function findGroupAfterDeleting(index: number) {
+  const sightings = await listAllTransactions(phone.services.store);
+  Object.assign(sightings[index], { memberIds: [], deletedAt: setTime(3600) });
+  return groupSightings(sightings).find((members) =>
+    members.includes(sightings[index])
+  );
+}
+
+test('an extra SMS row deleted in 1.0.0 does not take its notification with it', async () => {
+  await postNotification(0, 'Ravi');
+  await postNotification(15, 'Meena');
+  await receiveNamelessSms(30);
+  await phone.receiveSms(
+    createBankSms({ payer: 'RAVI', receivedAt: setTime(45) })
+  );
+
+  expect(await findGroupAfterDeleting(3)).toHaveLength(1);
+});
+
+test('an extra nameless row deleted in 1.0.0 is given no notification', async () => {
+  await receiveNamelessSms(0);
+  await receiveNamelessSms(295);
+  await postNotification(300, 'Ravi');
+  await postNotification(720, 'Meena');
+
+  expect(await findGroupAfterDeleting(0)).toHaveLength(1);
+});
+
 test('an SMS that rearranges several pairs does not announce a payer again', async () => {
   await receiveNamelessSms(0);
   await postNotification(300, 'Ravi');
