@@ -5,11 +5,11 @@ import {
 import type { RowFilter } from '../../services/books/rowFilter';
 import {
   getWindowDayTotals,
-  selectRowWindow,
+  loadWindowAndTotals,
   type RowWindow,
   type WindowBounds,
 } from '../../services/books/rowWindow';
-import { selectTotals, type Totals } from '../../services/books/totals';
+import type { Totals } from '../../services/books/totals';
 import type { Store } from '../../services/store/store';
 import type { TimeRange } from '../../types/records';
 import { getPeriodRange } from '../../utils/periods';
@@ -72,12 +72,7 @@ export async function loadListContent(
   filter: RowFilter,
   { isGroupedByDay, ...bounds }: WindowBounds & { isGroupedByDay: boolean }
 ): Promise<ListContent> {
-  const [rowWindow, totals] = await store.read((database) =>
-    Promise.all([
-      selectRowWindow(database, filter, bounds),
-      bounds.cursor ? null : selectTotals(database, filter),
-    ])
-  );
+  const [rowWindow, totals] = await loadWindowAndTotals(store, filter, bounds);
   const layout = buildListLayout(
     await markPossibleRepeats(store, rowWindow.rows),
     { hasPrevious: rowWindow.hasPrevious, isGroupedByDay }

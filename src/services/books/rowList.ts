@@ -99,25 +99,34 @@ export function loadListedRows(
   );
 }
 
-export async function selectRowPage(
+/** Returns a FROM clause of the search's matches, or null when a scan in time order costs less. */
+export async function findMatchSource(
   database: Database,
-  filter: RowFilter,
-  request: PageRequest
-): Promise<RowPage> {
-  const { limit, order } = request;
+  filter: RowFilter
+): Promise<SQL | null> {
   const terms = parseSearchTerms(filter.search);
   const isScanLong =
     filter.partyId === undefined &&
     getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+  return terms && isScanLong ? findRareMatches(database, terms) : null;
+}
+
+/** `matchSource` is the result of `findMatchSource`. */
+export async function selectRowPage(
+  database: Database,
+  filter: RowFilter,
+  request: PageRequest,
+  matchSource: SQL | null
+): Promise<RowPage> {
+  const { limit, order } = request;
+  const terms = parseSearchTerms(filter.search);
   const condition = joinConditions(
     buildPageCondition(filter, request),
     terms && buildSearchCondition(terms)
   );
-  const rareMatches =
-    terms && isScanLong ? await findRareMatches(database, terms) : null;
   const rows = await loadListedRows(
     database,
-    sql`SELECT groupId FROM ${rareMatches ?? chooseTimeOrderedSource(filter)}
+    sql`SELECT groupId FROM ${matchSource ?? chooseTimeOrderedSource(filter)}
         WHERE ${condition} ${sql.raw(ORDER_CLAUSES[order])} LIMIT ${limit + 1}`,
     order
   );
@@ -135,5 +144,12 @@ export function listRowPage(
   filter: RowFilter,
   request: PageRequest
 ): Promise<RowPage> {
-  return store.read((database) => selectRowPage(database, filter, request));
+  return store.read(async (database) =>
+    selectRowPage(
+      database,
+      filter,
+      request,
+      await findMatchSource(database, filter)
+    )
+  );
 }

@@ -1,8 +1,14 @@
+import type { SQL } from 'drizzle-orm';
 import type { TimeRange } from '../../types/records';
 import type { Database, Store } from '../store/store';
 import type { RowFilter } from './rowFilter';
-import { selectRowPage, type ListedRow, type RowCursor } from './rowList';
-import { getTotalsByDay, sumRows, type Totals } from './totals';
+import {
+  findMatchSource,
+  selectRowPage,
+  type ListedRow,
+  type RowCursor,
+} from './rowList';
+import { getTotalsByDay, selectTotals, sumRows, type Totals } from './totals';
 
 export const ROW_PAGE_SIZE = 50;
 
@@ -23,17 +29,35 @@ export interface RowWindow {
 export async function selectRowWindow(
   database: Database,
   filter: RowFilter,
-  bounds: WindowBounds
+  bounds: WindowBounds,
+  matchSource: SQL | null = null
 ): Promise<RowWindow> {
-  const { rows, nextCursor } = await selectRowPage(database, filter, {
-    ...bounds,
-    order: 'newestFirst',
-  });
+  const { rows, nextCursor } = await selectRowPage(
+    database,
+    filter,
+    { ...bounds, order: 'newestFirst' },
+    matchSource
+  );
   return {
     rows,
     hasPrevious: bounds.cursor !== undefined,
     hasNext: nextCursor !== null,
   };
+}
+
+/** Returns a window and, when it starts at the newest row, the totals of all that match `filter`. */
+export function loadWindowAndTotals(
+  store: Store,
+  filter: RowFilter,
+  bounds: WindowBounds
+): Promise<[RowWindow, Totals | null]> {
+  return store.read(async (database) => {
+    const matchSource = await findMatchSource(database, filter);
+    return Promise.all([
+      selectRowWindow(database, filter, bounds, matchSource),
+      bounds.cursor ? null : selectTotals(database, filter, matchSource),
+    ]);
+  });
 }
 
 /**

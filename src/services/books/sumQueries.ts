@@ -85,15 +85,16 @@ async function buildAmountSums(
 /** Returns queries of `Sum`s over disjoint sets of rows, which together are the rows that match `filter`. */
 export async function buildSumQueries(
   database: Database,
-  filter: RowFilter
+  filter: RowFilter,
+  matchSource: SQL | null
 ): Promise<SQL[]> {
   const terms = parseSearchTerms(filter.search);
-  if (filter.partyId !== undefined) {
+  if (matchSource || filter.partyId !== undefined) {
     const condition = joinConditions(
       buildFilterCondition(filter),
       terms && buildSearchCondition(terms)
     );
-    return [buildRowSum(ROWS_BY_PARTY, condition)];
+    return [buildRowSum(matchSource ?? ROWS_BY_PARTY, condition)];
   }
   if (!terms) {
     return buildRangeSums(filter);

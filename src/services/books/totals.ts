@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { UPI_APPS } from '../../../protocol/records';
 import type { TimeRange, TransactionRow, UpiApp } from '../../types/records';
 import { groupByKey } from '../../utils/collections';
@@ -71,11 +71,13 @@ export function sumRows(
   return buildTotals(sums, filter);
 }
 
+/** `matchSource`, the result of `findMatchSource`, saves looking the matches up again. */
 export async function selectTotals(
   database: Database,
-  filter: RowFilter
+  filter: RowFilter,
+  matchSource: SQL | null = null
 ): Promise<Totals> {
-  const queries = await buildSumQueries(database, filter);
+  const queries = await buildSumQueries(database, filter, matchSource);
   return buildTotals(
     await database.orm.values<Sum>(sql.join(queries, sql` UNION ALL `)),
     filter

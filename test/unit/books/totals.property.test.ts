@@ -5,7 +5,7 @@ import { deleteRow, editRow } from '../../../src/services/books/rowActions';
 import type { RowFilter } from '../../../src/services/books/rowFilter';
 import {
   getWindowDayTotals,
-  selectRowWindow,
+  loadWindowAndTotals,
 } from '../../../src/services/books/rowWindow';
 import { getTotals, getTotalsByDay } from '../../../src/services/books/totals';
 import type { Store } from '../../../src/services/store/store';
@@ -267,6 +267,19 @@ describe.each([
       { ...RUN_OPTIONS, numRuns: 300 }
     ));
 
+  test('the totals above any list equal a plain sum', () =>
+    fc.assert(
+      fc.asyncProperty(filterArbitrary, async (filter) => {
+        const [, totals] = await loadWindowAndTotals(store, filter, {
+          limit: 5,
+        });
+        expect(totals).toMatchObject(
+          computePlainTotals(filterEntries(entries, filter))
+        );
+      }),
+      { ...RUN_OPTIONS, numRuns: 150 }
+    ));
+
   test('the totals of a search within financial years equal a plain sum', () =>
     fc.assert(
       fc.asyncProperty(
@@ -331,9 +344,10 @@ describe.each([
           const cursor = (await listAllPages(store, filter, { limit: 400 }))[
             skippedCount - 1
           ];
-          const rowWindow = await store.read((database) =>
-            selectRowWindow(database, filter, { cursor, limit: 40 })
-          );
+          const [rowWindow] = await loadWindowAndTotals(store, filter, {
+            cursor,
+            limit: 40,
+          });
           const dayStarts = new Set(
             rowWindow.rows.map(
               (row) => getPeriodRange('day', row.occurredAt).from
