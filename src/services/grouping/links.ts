@@ -4,9 +4,10 @@ import { scoreSmsPairing } from './smsRules';
 import type { Group, Link, Placement } from './placements';
 import { isSms, type Sighting } from './sighting';
 
-// A timely agreeing name outweighs any number of pairs, and one more pair any preference in `MatchScore`.
+// Each outweighs any number of the next, and one more pair any preference in `MatchScore`.
+const TIMELY_NAME_WEIGHT = 1_000_000;
+const CLOSE_TIME_WEIGHT = 10_000;
 const PAIR_WEIGHT = 100;
-const TIMELY_NAME_WEIGHT = 10_000;
 
 /** Returns 0 for a notification and an SMS that cannot pair. */
 function getWeight(left: Sighting, right: Sighting): number {
@@ -17,7 +18,14 @@ function getWeight(left: Sighting, right: Sighting): number {
     return 0;
   }
   const isTimelyName = score >= MatchScore.timelyNamedSms;
-  return score + PAIR_WEIGHT + (isTimelyName ? TIMELY_NAME_WEIGHT : 0);
+  const isClose =
+    score === MatchScore.closeSms || score === MatchScore.closeNamedSms;
+  return (
+    (isTimelyName ? TIMELY_NAME_WEIGHT : 0) +
+    (isClose ? CLOSE_TIME_WEIGHT : 0) +
+    PAIR_WEIGHT +
+    score
+  );
 }
 
 /** Brings the cached links of `placement` up to date with `partners`, and returns them. */

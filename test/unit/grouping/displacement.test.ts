@@ -40,6 +40,15 @@ async function deleteFirstRow() {
   await deleteRow(phone.services, row.id);
 }
 
+test('a pair within two minutes is not broken up to save a row', async () => {
+  await postNotification(0, 'Ravi');
+  await postNotification(300, 'Meena');
+  await receiveNamelessSms(305);
+  await receiveNamelessSms(720);
+
+  expect(await listPayers()).toEqual(['Ravi', 'Meena', '']);
+});
+
 test('a new payment does not move an earlier one into a deleted row', async () => {
   await receiveNamelessSms(0);
   await postNotification(540, 'Ravi');

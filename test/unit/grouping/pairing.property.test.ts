@@ -90,6 +90,10 @@ function ratePairing(scores: number[]) {
     timelyNameCount: scores.filter(
       (score) => score >= MatchScore.timelyNamedSms
     ).length,
+    closeCount: scores.filter(
+      (score) =>
+        score === MatchScore.closeSms || score === MatchScore.closeNamedSms
+    ).length,
     pairCount: scores.length,
     scoreSum: scores.reduce((sum, score) => sum + score, 0),
   };
@@ -104,12 +108,13 @@ function findBestRating(sightings) {
     .sort(
       (left, right) =>
         right.timelyNameCount - left.timelyNameCount ||
+        right.closeCount - left.closeCount ||
         right.pairCount - left.pairCount ||
         right.scoreSum - left.scoreSum
     )[0];
 }
 
-test('no pairing has more timely names, then fewer rows, then better candidates', () => {
+test('no pairing has more timely names, then close times, then fewer rows, then better candidates', () => {
   fc.assert(
     fc.property(sightingsArbitrary, (sightings) => {
       const scores = groupSightings(sightings)
