@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import {
   openPhone,
   openTab,
@@ -10,8 +10,12 @@ import { createPhonePeNotification } from '../support/events';
 // Well below the 50 parties of the first page.
 const MAX_MOUNTED_CARDS = 30;
 
-const countPartyCards = (page) =>
-  page.getByText(/^(Owes you|You owe|Settled)$/).count();
+// Unlike `page.getByText`, this locator also matches in a tab without focus.
+const countPartyCards = (page: Page) =>
+  page
+    .locator('body')
+    .getByText(/^(Owes you|You owe|Settled)$/)
+    .count();
 
 test.beforeEach(async ({ page }) => {
   await openPhone(page, { settings: { lockOn: true } });
