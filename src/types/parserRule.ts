@@ -8,6 +8,8 @@ export interface ParserRule {
   field: 'title' | 'text' | 'titleAndText';
   /** The rule applies only when the title matches. */
   titlePattern: string | null;
+  /** A short pattern that every match of `pattern` contains. It spares a cold start from compiling the rest. */
+  keywordPattern: string;
   pattern: string;
   amountGroup: number;
   partyGroup: number;

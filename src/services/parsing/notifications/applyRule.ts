@@ -80,8 +80,9 @@ export function applyRule(
     return null;
   }
   const field = { title, text, titleAndText: `${title}\n${text}` }[rule.field];
-  // The test for a digit spares a cold start from compiling the rules of a field with no amount.
-  const match = /\d/.test(field) && getCachedPattern(rule.pattern).exec(field);
+  const match =
+    getCachedPattern(rule.keywordPattern).test(field) &&
+    getCachedPattern(rule.pattern).exec(field);
   if (!match) {
     return null;
   }

@@ -23,9 +23,9 @@ const LANGUAGES: LanguageWords[] = [
   {
     from: '(?:की ओर )?से',
     received: '(?:का (?:भुगतान|पेमेंट) )?(?:प्राप्त हु[आए]|मिल[ेा])(?: हैं?)?',
-    toYou: 'ने (?:आपको|आपके [^\\n]{0,48}खाते[^\\n]{0,40} में)',
+    toYou: 'ने (?:आपको|आपके .{0,48}खाते.{0,40} में)',
     sent: '(?:भेजे|दिए|का (?:पेमेंट|भुगतान) किया)(?: हैं?)?',
-    you: 'आपको|आपके [^\\n]{0,48}खाते[^\\n]{0,16} में',
+    you: 'आपको|आपके .{0,48}खाते.{0,16} में',
   },
   {
     from: 'se',
@@ -38,7 +38,7 @@ const LANGUAGES: LanguageWords[] = [
   {
     from: '(?:यांच्या)?कडून',
     received: '(?:चे पेमेंट )?(?:मिळाले|प्राप्त झाले)(?: आहेत?)?',
-    toYou: '(?:यांनी|ने) (?:तुम्हाला|तुमच्या [^\\n]{0,48}खात्यात)',
+    toYou: '(?:यांनी|ने) (?:तुम्हाला|तुमच्या .{0,48}खात्यात)',
     sent: '(?:पाठवले|दिले|चे पेमेंट केले)(?: आहेत?)?',
     you: 'तुम्हाला',
   },
@@ -100,13 +100,18 @@ const CHANNEL_OR_TIME = `(?:(?:${APP_NAME}|\\d{1,2}:\\d\\d [ap]m) (?:पर|द�
 
 export const INDIAN_SENTENCES = [
   // `₹20 Asha Rao से प्राप्त हुआ`
-  createAmountFirstSentence(`^${AMOUNT} ${NAME} ${FROM} ${INDIAN_RECEIVED}।?`),
+  createAmountFirstSentence(
+    `^${AMOUNT} ${NAME} ${FROM} ${INDIAN_RECEIVED}।?`,
+    INDIAN_RECEIVED
+  ),
   // `आपको Asha Rao से ₹20 मिले` and `Paytm par ₹20 prapt hue`
   createPayerFirstSentence(
-    `^(?:${joinLanguages('you')} )?${CHANNEL_OR_TIME}(?:${NAME}[ -]${FROM} ${CHANNEL_OR_TIME}|(?<= (?:पर|par) ))${AMOUNT} ${INDIAN_RECEIVED}।?`
+    `^(?:${joinLanguages('you')} )?${CHANNEL_OR_TIME}(?:${NAME}[ -]${FROM} ${CHANNEL_OR_TIME}|(?<= (?:पर|par) ))${AMOUNT} ${INDIAN_RECEIVED}।?`,
+    INDIAN_RECEIVED
   ),
   // `Asha Rao ने आपको ₹20 भेजे`
   createPayerFirstSentence(
-    `^${NAME} ${joinLanguages('toYou')} ${AMOUNT} ${joinLanguages('sent')}।?`
+    `^${NAME} ${joinLanguages('toYou')} ${AMOUNT} ${joinLanguages('sent')}।?`,
+    joinLanguages('sent')
   ),
 ];

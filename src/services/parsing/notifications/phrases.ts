@@ -7,7 +7,12 @@ import { SUMMARY_OR_REWARD } from './titles';
 /** A pattern with the numbers of its groups. Hermes compiles it as written: no named groups or `\p`. */
 export type Sentence = Pick<
   ParserRule,
-  'pattern' | 'amountGroup' | 'partyGroup' | 'refGroup' | 'appIdGroup'
+  | 'keywordPattern'
+  | 'pattern'
+  | 'amountGroup'
+  | 'partyGroup'
+  | 'refGroup'
+  | 'appIdGroup'
 >;
 
 // Any token, so that a partly readable amount reaches Review and is not cut short.
@@ -21,7 +26,7 @@ export const APP_NAME =
   '(?:(?:phonepe|google pay|gpay|paytm|bhim|amazon pay|bharatpe|cred|navi|mobikwik|super\\.?money|whatsapp(?: pay)?)(?: for business| business)?(?: upi| qr(?: code)?| app| soundbox)?|upi(?: qr| app)?|qr(?: code| scan)?)';
 const ACCOUNT_NUMBER =
   '(?: (?:no\\.?|ending(?: in| with)?))? ?[(-]? ?(?:\\d{0,2}[x*•.]+ ?)?\\d{2,6}\\)?';
-export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your (?:(?! your )[^\\n]){0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${UPI_ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
+export const TO_OWNER = ` (?:in|to|into|on|at|via|using|through|by scanning) your (?:(?! your ).){0,48}?(?:account|a/c|balance|wallet|qr(?: code)?|bank(?: of [a-z]{1,12})?|store|shop|business|counter|upi id(?: ${UPI_ADDRESS})?)(?:${ACCOUNT_NUMBER})?`;
 const TO_NAMED_ACCOUNT = `[ \\n](?:credited )?(?:in|to|into|on):? (?:${UPI_ADDRESS}|(?:(?!your )[a-z&]{1,16} ){0,3}(?:bank(?: of [a-z]{1,12})?|account|a/c)${ACCOUNT_NUMBER}|account(?= from))`;
 const CHANNEL = ` (?:via|on|using|through) ${APP_NAME}| \\(${APP_NAME}\\)| (?:via|using) rupay credit card|\\nmode: ${APP_NAME}| at counter \\d{1,3}`;
 const TIME = `,? (?:today )?(?:at |on |(?=\\d\\d[/-]\\d\\d[/-]))(?:${MONTH} )?\\d{1,4}(?:(?:[:/ -]|, )(?:\\d{1,4}|${MONTH})(?!\\d)){1,6}(?: ?[ap]m)?`;
@@ -39,7 +44,7 @@ export const DETAILS = `${joinAlternatives(
 )}{0,5}`;
 
 /** One group: the payer, named after the amount. */
-export const PAYER = `(?!${SUMMARY_OR_REWARD}|you\\b(?! and| &))([^\\n]{1,120}?)`;
+export const PAYER = `(?!${SUMMARY_OR_REWARD}|you\\b(?! and| &))(.{1,120}?)`;
 /** A heading or greeting before the sentence. */
 export const OPENING =
   '(?:(?:(?:upi )?(?:money|payment) received|congratulations|congrats|yay|woohoo|ka-?ching|(?:great|good) news|new payment|success)[.!:,] |(?:hi|hello|hey|dear) [^\\n,!]{1,40}[,!] )?';
@@ -64,8 +69,12 @@ export const SENTENCE_END = joinAlternatives(
 /** Two groups: the UPI reference and the app's own id. */
 export const ENDING = `${DETAILS}${REFERENCE}${APP_ID}${SENTENCE_END}`;
 
-export function createAmountFirstSentence(pattern: string): Sentence {
+export function createAmountFirstSentence(
+  pattern: string,
+  keywordPattern = '\\d'
+): Sentence {
   return {
+    keywordPattern,
     pattern: pattern + ENDING,
     amountGroup: 1,
     partyGroup: 2,
@@ -74,9 +83,12 @@ export function createAmountFirstSentence(pattern: string): Sentence {
   };
 }
 
-export function createPayerFirstSentence(pattern: string): Sentence {
+export function createPayerFirstSentence(
+  pattern: string,
+  keywordPattern?: string
+): Sentence {
   return {
-    ...createAmountFirstSentence(pattern),
+    ...createAmountFirstSentence(pattern, keywordPattern),
     partyGroup: 1,
     amountGroup: 2,
   };

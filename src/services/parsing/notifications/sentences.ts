@@ -16,7 +16,7 @@ const RECEIVED = joinAlternatives(
   "(?:you(?:'ve| have)? |(?:new )?(?:upi )?(?:money|payment|amount) )?(?:just |successfully )?received",
   "you(?:'ve| have)?(?: just)? got(?=.{1,40} from )",
   '(?:new|incoming) (?:upi )?payment(?=.{1,40} from )',
-  '(?:money|amount|your [^\\n]{0,32}(?:a/c|account)[ x*\\d()]{0,16}(?: is| has been| was)?) credited(?: with| by)?(?=.{1,80} (?:from|by) )'
+  '(?:money|amount|your .{0,32}(?:a/c|account)[ x*\\d()]{0,16}(?: is| has been| was)?) credited(?: with| by)?(?=.{1,80} (?:from|by) )'
 );
 const PAYMENT_OF =
   '(?:(?:an? )?(?:new |customer )?(?:upi )?(?:payment|amount|credit) of )?';
@@ -24,16 +24,18 @@ const PAYMENT = `${PAYMENT_OF}${AMOUNT}(?: (?:upi )?payment)?`;
 const FROM =
   '(?:[.,]?(?: [·•|-])?[ \\n](?:(?:(?:money |payment )?received |payment )?from|(?:paid|sent) by|(?:customer|payer|sender)(?: name)?(?=:))|(?<=(?:credited|to you).{0,80}) by):? (?:customer )?';
 const PAID = '(?: has)?(?: just| successfully)? (?:paid|sent|transferred|made)';
-const AMOUNT_TITLE = `^(?:${RECEIVED}(?::| -| of)? |(?=[^\\n]{1,48} (?:received|credited)\\b))${PAYMENT}${DETAILS}!?`;
+const AMOUNT_TITLE = `^(?:${RECEIVED}(?::| -| of)? |(?=.{1,48} (?:received|credited)\\b))${PAYMENT}${DETAILS}!?`;
 
 /** `You've received Rs 20 from Asha Rao via PhonePe for txn T2701…` */
 const RECEIVED_AMOUNT = createAmountFirstSentence(
-  `^${OPENING}${RECEIVED}(?:[:!]| -| of)? ${PAYMENT}${DETAILS}(?:${FROM}${PAYER})?`
+  `^${OPENING}${RECEIVED}(?:[:!]| -| of)? ${PAYMENT}${DETAILS}(?:${FROM}${PAYER})?`,
+  '(?:received|got|payment|credited).{1,48}\\d'
 );
 
 /** `₹20 received from Asha Rao at 3:05 PM`. Without a payer, "credited" is a settlement. */
 const AMOUNT_RECEIVED = createAmountFirstSentence(
-  `^${OPENING}${PAYMENT}(?=${AUXILIARY} (?:received|(?:credited|deposited|(?:paid|sent) to you).{0,80} (?:from|by) )| (?:paid|sent) by .{1,120}${TO_OWNER})${DETAILS}(?:${FROM}${PAYER})?`
+  `^${OPENING}${PAYMENT}(?=${AUXILIARY} (?:received|(?:credited|deposited|(?:paid|sent) to you).{0,80} (?:from|by) )| (?:paid|sent) by .{1,120}${TO_OWNER})${DETAILS}(?:${FROM}${PAYER})?`,
+  '\\d.{1,64}(?:received|credited|deposited|paid|sent)'
 );
 
 /** `Payment of ₹20 from Asha Rao received` */
@@ -43,12 +45,14 @@ const AMOUNT_FROM_PAYER = createAmountFirstSentence(
 
 /** `ASHA RAO has sent ₹20 to your bank account UCO Bank-4410` */
 const SENT_TO_ACCOUNT = createPayerFirstSentence(
-  `^${LEADING_PAYER}${PAID} ${AMOUNT} to your (?:bank|account|a/c)(?:(?! but | (?:is|was|has|will|as|for) )[^\\n]){0,80}?`
+  `^${LEADING_PAYER}${PAID} ${AMOUNT} to your (?:bank|account|a/c)(?:(?! but | (?:is|was|has|will|as|for) ).){0,80}?`,
+  `${PAID} .{1,48} to your `
 );
 
 /** `ASHA RAO paid you ₹20.00` and `ASHA RAO paid ₹20 on your QR` */
 const PAID_YOU = createPayerFirstSentence(
-  `^${LEADING_PAYER}${PAID} (?:you |(?=[^\\n]{1,40}${TO_OWNER}))${PAYMENT}`
+  `^${LEADING_PAYER}${PAID} (?:you |(?=.{1,40}${TO_OWNER}))${PAYMENT}`,
+  PAID
 );
 
 export const ENGLISH_SENTENCES = [
@@ -88,5 +92,5 @@ export const SENT_TO_YOU = createPayerFirstSentence(
 
 /** The title `Asha Rao: Asha Rao` over the text `sent ₹20 to you.` */
 export const SENT_TO_YOU_IN_CHAT = createPayerFirstSentence(
-  `^([^\\n:]{0,120})(?::[^\\n]{0,120})?\\n(?:\\1:? )?(?:has )?sent ${AMOUNT} to you(?=\\.?$)`
+  `^([^\\n:]{0,120})(?::.{0,120})?\\n(?:\\1:? )?(?:has )?sent ${AMOUNT} to you(?=\\.?$)`
 );

@@ -23,7 +23,7 @@ const OTHER_TOPIC = joinAlternatives(
 );
 
 const PAYER_CLAUSE = compileGlobalPattern(
-  ` from (?!${SUMMARY_OR_REWARD})[^\\n]{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`
+  ` from (?!${SUMMARY_OR_REWARD}).{0,120}?(?= (?:has|is|was|as|for) |\\n|$)`
 );
 
 const NOTE_START = /["“]| ['‘]|\b(?:note|message|remarks?)\b/i;
