@@ -11,7 +11,7 @@ import { createParseResult, IGNORED } from '../paymentFacts';
 import { mayBePurpose } from './payer/purpose';
 import { classifySender } from './senders';
 import { splitMessage } from './splitMessage';
-import { hasCreditWord } from './template/direction';
+import { hasCreditWord, startsWithOwnDebit } from './template/direction';
 import { readTemplate } from './template/readTemplate';
 
 const UPI_SENDER = /upi/i;
@@ -21,6 +21,10 @@ const UNLABELLED_REFERENCE = /\b\d{12}\b/;
 const getTemplateReading = memoizeByString(readTemplate);
 const getSenderKind = memoizeByString(classifySender);
 
+function replaceWithZeros(digits: string): string {
+  return '0'.repeat(digits.length);
+}
+
 /** The one grammar for every bank's SMS. docs/adding-a-bank.md describes its steps. */
 export function parseSms(event: SmsEvent): ParseResult {
   const senderKind = getSenderKind(event.sender);
@@ -28,12 +32,12 @@ export function parseSms(event: SmsEvent): ParseResult {
     return IGNORED;
   }
   const message = normalizeMessage(event.body);
-  if (!hasCreditWord(message)) {
+  if (!hasCreditWord(message) || startsWithOwnDebit(message)) {
     return IGNORED;
   }
   const { payerName, bankText, textWithoutRemark } = splitMessage(message);
   const { kind, amountSpan, referenceIndex, hasUpiSign, hasBankAccount } =
-    getTemplateReading(bankText.replace(/[1-9]/g, '0'));
+    getTemplateReading(bankText.replace(/\d+/g, replaceWithZeros));
   if (kind === 'other') {
     return IGNORED;
   }

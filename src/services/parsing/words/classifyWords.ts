@@ -58,6 +58,10 @@ export function listUnknownWords(text: string): string[] {
   });
 }
 
+export function hasBankingWord(text: string): boolean {
+  return text.match(WORD)?.some(isBankingWord) ?? false;
+}
+
 /** True for a phrase such as "IMPS Fund transfer", which has words and only banking words. */
 export function isBankPhrase(text: string): boolean {
   return (

@@ -1,4 +1,4 @@
-import { replaceAddresses } from '../../upiAddress';
+import { isAddress, replaceAddresses } from '../../upiAddress';
 import { listUnknownWords } from '../../words/classifyWords';
 import { findBarePayer } from './barePayer';
 import { findIntroducedPayers } from './introducedPayer';
@@ -21,8 +21,9 @@ function isInFooter(text: string, payer: PayerSpan): boolean {
 export function findPayers(text: string): PayerSpan[] {
   const payers = findIntroducedPayers(text);
   const earlierPayer =
-    findLeadingPayer(text.slice(0, payers[0]?.startIndex)) ??
-    (payers.length === 0 ? findBarePayer(text) : null);
+    payers.every(({ name }) => isAddress(name)) &&
+    (findLeadingPayer(text.slice(0, payers[0]?.startIndex)) ??
+      (payers.length === 0 && findBarePayer(text)));
   if (earlierPayer) {
     payers.unshift(earlierPayer);
   }

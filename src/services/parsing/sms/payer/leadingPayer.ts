@@ -15,7 +15,7 @@ const PAYMENT = `(?:you )?(?:(?:an? )?(?:upi )?(?:payment|transfer|amount|sum) o
 /** What follows a payer who is named first. */
 const LEAD_OUT = compileGlobalPattern(
   ` ${joinAlternatives(
-    `(?:has |have |just |successfully ){0,3}(?:sent|paid|transferred|remitted|made|deposited|(?<=has )credited|credited(?=.{1,24} to your )) (?:${PAYMENT}|(?:it )?(?:to )?your |you\\b)`,
+    `(?:has |have )?(?:just |successfully )?(?:sent|paid|transferred|remitted|made|deposited|(?<=has )credited|credited(?=.{1,24} to your )) (?:${PAYMENT}|(?:it )?(?:to )?your |you\\b)`,
     '(?:has )?(?:approved|accepted|paid|scanned) (?:yo)?ur ',
     `(?:a/c [x*\\d]+ )?(?:is )?debited(?=[.;,]| \\(| upi| rrn|.{0,32} and (?:credited to )?your )`,
     '(?:की (?:ओर|तरफ) से|के द्वारा|से|ने|द्वारा|कडून|यांच्याकडून|se|ne|dwara)[ .,]'

@@ -1,6 +1,10 @@
 import { compilePattern, joinWords } from '../../patterns';
 import { isAddress } from '../../upiAddress';
-import { hasOtherCreditWord, isBankPhrase } from '../../words/classifyWords';
+import {
+  hasBankingWord,
+  hasOtherCreditWord,
+  isBankPhrase,
+} from '../../words/classifyWords';
 import { STRONG_DENIAL } from '../../words/otherWords';
 import { PAYER_NAME_MARK } from '../marks';
 
@@ -13,6 +17,7 @@ const PURPOSE = compilePattern(
 );
 // Case-sensitive: a name would capitalise them.
 const SENTENCE_WORD = /\b(?:your|our|this|user|sweep)\b|[Xx*]{2}\d/;
+const CAPITALISED_WORDS = /^(?:[A-Z][A-Za-z.]*(?: |$))*$/;
 // Firms have addresses at a bank's own handle. Customers choose theirs at an app's, such as `ybl`.
 const PURPOSE_ADDRESS =
   /(?:refund|cashback|reward|payout|settle).*@(?:(?!ok)[a-z]*bank|icici|sbi|kotak|indus|rbl)$/i;
@@ -32,6 +37,9 @@ export function mayBePurpose(
 ): boolean {
   if (isAddress(payerName)) {
     return PURPOSE_ADDRESS.test(payerName);
+  }
+  if (CAPITALISED_WORDS.test(payerName) && !hasBankingWord(payerName)) {
+    return false;
   }
   if (
     PURPOSE.test(payerName) ||

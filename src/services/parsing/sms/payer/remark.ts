@@ -2,13 +2,15 @@ import { compileGlobalPattern, compilePattern } from '../../patterns';
 import { REFERENCE_FILLER, REFERENCE_LABEL } from '../../vocabulary';
 
 const REMARK_LABEL = compilePattern(
-  "\\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:=\"'“]|- )",
+  '\\b(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:="\'“]|- )',
   '\\bpayer remark|\\bfor "(?!upi)',
   ', info:(?! ?upi)(?<=\\bupi\\b.{1,120})',
   '[.,;] (?:note|remarks?) (?<=\\d{12}.{1,80})'
 );
 const PAYER_WORD =
   /\b(?:from|by(?! rs| inr| ₹| upi| transfer)|payer|sender|remitter|paid|sent|has credited)\b/i;
+const LABEL_PREFIX =
+  /\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?$/i;
 const LONG_NUMBER = /\d{12}(?![\d@])/;
 const LABELLED_REFERENCE = compileGlobalPattern(
   `(?<![\\w/-])(?:(?:imps|neft|rtgs) )?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}\\d{12}\\b`
@@ -23,7 +25,7 @@ export function removeRemark(message: string): string {
   if (remarkIndex <= 0) {
     return message;
   }
-  const text = message.slice(0, remarkIndex);
+  const text = message.slice(0, remarkIndex).replace(LABEL_PREFIX, '');
   if (message.search(LONG_NUMBER) < remarkIndex) {
     return text;
   }

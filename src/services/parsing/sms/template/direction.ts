@@ -1,5 +1,5 @@
 import { compilePattern, joinAlternatives } from '../../patterns';
-import { CURRENCY, YOUR } from '../../vocabulary';
+import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
 import { INDIAN_CREDIT_VERB } from '../../words/indianWords';
 import { PAYER_MARK } from '../marks';
 import { ACCOUNT_PHRASE, TO_OWNER } from './receiver';
@@ -49,9 +49,19 @@ const OWNER_PAID = compilePattern(
   `${YOUR} ${ACCOUNT_PHRASE}(?:(?!credited)[\\w .*]){0,32} debited`
 );
 
+// "A/c XX4410 is debited" or "Rs.40 debited", with no later "your" that could be the other account.
+const OPENING_DEBIT = compilePattern(
+  `^[a-z ,:-]{0,40}(?:${ACCOUNT}|${CURRENCY})[ .no]{0,5}[x*.,\\d]{1,20} (?:is |has been )?(?:debited|dr\\. from)(?![^]*${YOUR})`
+);
+
 /** A quick test that rejects most of an inbox before any other work. */
 export function hasCreditWord(message: string): boolean {
   return POSSIBLE_CREDIT_VERB.test(message);
+}
+
+/** Another quick test: many debits go on to say "credited". */
+export function startsWithOwnDebit(message: string): boolean {
+  return OPENING_DEBIT.test(message);
 }
 
 /**
