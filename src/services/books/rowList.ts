@@ -44,7 +44,7 @@ export interface RowPage {
 }
 
 /** Up to this duration, scanning the range costs less than looking matches up first. */
-const MAX_SCANNED_RANGE_MS = 100 * DAY_MS;
+const MAX_PAGE_SCAN_RANGE_MS = 100 * DAY_MS;
 const ORDER_CLAUSES: Record<RowOrder, string> = {
   newestFirst: 'ORDER BY occurredAt DESC, groupId DESC',
   oldestFirst: 'ORDER BY occurredAt, groupId',
@@ -107,7 +107,7 @@ export async function findMatchSource(
   const terms = parseSearchTerms(filter.search);
   const isScanLong =
     filter.partyId === undefined &&
-    getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+    getRangeDuration(filter) > MAX_PAGE_SCAN_RANGE_MS;
   return terms && isScanLong ? findRareMatches(database, terms) : null;
 }
 

@@ -11,7 +11,7 @@ export type Sum = [category: SumCategory, amountPaise: number, count: number];
 
 export const ROW_CATEGORY = sql`iif(direction = 'given', 'creditGiven', upiApp)`;
 
-const MAX_SCANNED_RANGE_MS = 250 * DAY_MS;
+const MAX_SUM_SCAN_RANGE_MS = 250 * DAY_MS;
 // Listing the apps lets SQLite seek to the range within each.
 export const CATEGORY_CONDITIONS: [SumCategory, SQL][] = [
   [
@@ -24,7 +24,7 @@ export const CATEGORY_CONDITIONS: [SumCategory, SQL][] = [
 
 /** True when scanning the range for a sum costs more than looking the matches up first. */
 export function isScanLong(filter: RowFilter): boolean {
-  return getRangeDuration(filter) > MAX_SCANNED_RANGE_MS;
+  return getRangeDuration(filter) > MAX_SUM_SCAN_RANGE_MS;
 }
 
 export function buildRowSum(source: SQL, condition: SQL): SQL {
