@@ -44,7 +44,8 @@ export function buildClusters<Item extends Sighting>(
 
   const areIncompatible = (left: Item, right: Item) =>
     hasConflictingIdentifier(left, right) ||
-    (separatedPairs.size > 0 && separatedPairs.has(createPairKey(left.id, right.id)));
+    (separatedPairs.size > 0 &&
+      separatedPairs.has(createPairKey(left.id, right.id)));
   const canMerge = (left: readonly Item[], right: readonly Item[]) =>
     !left.some((member) =>
       right.some((other) => areIncompatible(member, other))

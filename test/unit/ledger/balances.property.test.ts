@@ -6,9 +6,7 @@ import {
   editRow,
   restoreRow,
 } from '../../../src/services/books/rowActions';
-import {
-  type RowCursor,
-} from '../../../src/services/books/rowList';
+import { type RowCursor } from '../../../src/services/books/rowList';
 import {
   getLedgerTotals,
   getPartyBalance,
