@@ -72,13 +72,14 @@ function findDoubt(
   event: NotificationEvent,
   rules: ParserRule[],
   rule: ParserRule,
-  match: RuleMatch
+  match: RuleMatch,
+  appWords: string
 ): ReviewReason | null {
   if (rule.isChatStyle || event.isConversation) {
     return 'chatStyle';
   }
   return hasConflictingAmount(event, rules, rule, match) ||
-    NOT_A_CUSTOMER_PAYMENT.test(getAppWords(event, rule, match))
+    NOT_A_CUSTOMER_PAYMENT.test(appWords)
     ? 'unreadable'
     : null;
 }
@@ -110,9 +111,9 @@ export function parseNotification(
   for (const rule of rules) {
     const match = applyRule(rule, event);
     if (match) {
-      const doubt = findDoubt(event, rules, rule, match);
-      const upiRef =
-        match.facts.upiRef ?? findReference(getAppWords(event, rule, match));
+      const appWords = getAppWords(event, rule, match);
+      const doubt = findDoubt(event, rules, rule, match, appWords);
+      const upiRef = match.facts.upiRef ?? findReference(appWords);
       return createParseResult(
         { ...match.facts, upiRef },
         doubt,
