@@ -27,7 +27,7 @@ export function createNameKey(name: string): string {
     .replace(/[\s\u200b-\u200d]+/g, '');
 }
 
-function containsUpiAddress(text: string): boolean {
+export function containsUpiAddress(text: string): boolean {
   return text.includes('@');
 }
 

@@ -8,6 +8,8 @@ export const REFERENCE_LABEL =
 /** What may stand between a reference's label and its digits. */
 export const REFERENCE_FILLER =
   '(?:[\\s.:#=/_()-]{0,4}(?:no|num|number|id|is|cr|credit|inward)){0,3}[\\s.:#=/_()[\\]>-]{0,4}';
+/** All that precedes a reference's digits, as in "UPI Ref No: ". */
+export const REFERENCE_PREFIX = `(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}`;
 export const BALANCE_LABEL =
   '(?:(?:av|avb|avl|avbl|avlbl|aval|avail|available|tot|total|clear|clr|curr|current|final|new|net|updated|opening|closing|ledger|combined)\\.? ?){0,2}bal(?:ance)?\\b';
 /** An initial or a short form. The dot after it does not end a name. */

@@ -1,4 +1,5 @@
-import { isAddress, replaceAddresses } from '../upiAddress';
+import { containsUpiAddress } from '../../../utils/names';
+import { replaceAddresses } from '../upiAddress';
 import { ADDRESS_MARK, PAYER_ADDRESS_MARK, PAYER_NAME_MARK } from './marks';
 import { findPayers } from './payer/findPayers';
 import { findNarration, type Narration } from './payer/narration';
@@ -27,7 +28,7 @@ function maskPayer(
   text: string,
   { name, startIndex, endIndex }: PayerSpan
 ): string {
-  const mark = isAddress(name) ? PAYER_ADDRESS_MARK : PAYER_NAME_MARK;
+  const mark = containsUpiAddress(name) ? PAYER_ADDRESS_MARK : PAYER_NAME_MARK;
   return text.slice(0, startIndex) + mark + text.slice(endIndex);
 }
 
@@ -47,7 +48,8 @@ export function splitMessage(message: string): MessageParts {
     names.push(narration.payerName);
   }
   return {
-    payerName: names.find((name) => !isAddress(name)) ?? names[0] ?? '',
+    payerName:
+      names.find((name) => !containsUpiAddress(name)) ?? names[0] ?? '',
     bankText: bankText.replace(OWNER_GREETING, ''),
     textWithoutRemark: narration
       ? text.slice(0, narration.remarkIndex) + text.slice(narration.endIndex)

@@ -1,4 +1,5 @@
 import { memoizeByString } from '../../../utils/memoize';
+import { containsUpiAddress } from '../../../utils/names';
 import { compilePattern, joinWords } from '../patterns';
 import { isPaymentAppName } from '../paymentCompanies';
 import {
@@ -65,7 +66,8 @@ export function hasBankingWord(text: string): boolean {
 /** True for a phrase such as "IMPS Fund transfer", which has words and only banking words. */
 export function isBankPhrase(text: string): boolean {
   return (
-    !text.includes('@') && (text.match(WORD)?.every(isBankingWord) ?? false)
+    !containsUpiAddress(text) &&
+    (text.match(WORD)?.every(isBankingWord) ?? false)
   );
 }
 
@@ -86,7 +88,7 @@ export function isUncapitalisedBankWord(word: string): boolean {
 export function isProseWord(word: string): boolean {
   return (
     word === word.toLowerCase() &&
-    !word.includes('@') &&
+    !containsUpiAddress(word) &&
     (FUNCTION_WORDS.has(word) || DENIAL.test(word))
   );
 }

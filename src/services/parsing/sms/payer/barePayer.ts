@@ -1,13 +1,13 @@
+import { containsUpiAddress } from '../../../../utils/names';
 import { joinAlternatives } from '../../patterns';
-import { isAddress, UPI_ADDRESS } from '../../upiAddress';
+import { BARE_ADDRESS } from '../../upiAddress';
 import { isBankName, listUnknownWords } from '../../words/classifyWords';
 import { readPayer, type PayerSpan } from './payerName';
 
 const DELIMITER = '[|•·,] ?| - ';
 const BARE_FIELD = new RegExp(
   `(?:\\d |${DELIMITER})${joinAlternatives(
-    // An address, but not SBI's "credited@SBI".
-    `((?!(?:cred|deb)ited@)${UPI_ADDRESS})`,
+    `(${BARE_ADDRESS})`,
     // A capitalised field between two delimiters.
     `(?<=[|•·] ?|\\d, | - )([^\\sa-z\\d|,:-][^|•·,:\\n]{1,60}?)(?= ?(?:${DELIMITER}))`
   )}`,
@@ -32,7 +32,7 @@ export function findBarePayer(text: string): PayerSpan | null {
       !/\d\d/.test(name) &&
       !isBankName(name) &&
       listUnknownWords(name).length > 0;
-    if (length === field.length && (isAddress(name) || isName)) {
+    if (length === field.length && (containsUpiAddress(name) || isName)) {
       return { name, startIndex: endIndex - length, endIndex };
     }
   }

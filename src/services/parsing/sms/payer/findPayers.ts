@@ -1,4 +1,5 @@
-import { isAddress, replaceAddresses } from '../../upiAddress';
+import { containsUpiAddress } from '../../../../utils/names';
+import { replaceAddresses } from '../../upiAddress';
 import { listUnknownWords } from '../../words/classifyWords';
 import { findBarePayer } from './barePayer';
 import { findIntroducedPayers } from './introducedPayer';
@@ -21,7 +22,7 @@ function isInFooter(text: string, payer: PayerSpan): boolean {
 export function findPayers(text: string): PayerSpan[] {
   const payers = findIntroducedPayers(text);
   const earlierPayer =
-    payers.every(({ name }) => isAddress(name)) &&
+    payers.every(({ name }) => containsUpiAddress(name)) &&
     (findLeadingPayer(text.slice(0, payers[0]?.startIndex)) ??
       (payers.length === 0 && findBarePayer(text)));
   if (earlierPayer) {

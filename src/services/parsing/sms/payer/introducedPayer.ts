@@ -1,10 +1,11 @@
 import { MAX_NAME_LENGTH } from '../../../../../protocol/records';
+import { containsUpiAddress } from '../../../../utils/names';
 import {
   compileGlobalPattern,
   compilePattern,
   joinAlternatives,
 } from '../../patterns';
-import { isAddress, UPI_ADDRESS } from '../../upiAddress';
+import { UPI_ADDRESS } from '../../upiAddress';
 import { ACCOUNT, CURRENCY, YOUR } from '../../vocabulary';
 import {
   hasOtherCreditWord,
@@ -109,7 +110,7 @@ export function findIntroducedPayers(text: string): PayerSpan[] {
     const payer = readPayerAfter(leadIn);
     if (payer) {
       payers.push(payer);
-      if (!isAddress(payer.name) || payers.length > 1) {
+      if (!containsUpiAddress(payer.name) || payers.length > 1) {
         break;
       }
       LEAD_IN.lastIndex = payer.endIndex;

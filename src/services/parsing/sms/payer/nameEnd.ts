@@ -5,8 +5,8 @@ import {
   CURRENCY,
   MONTH,
   NAME_ABBREVIATION,
-  REFERENCE_FILLER,
   REFERENCE_LABEL,
+  REFERENCE_PREFIX,
   YOUR,
 } from '../../vocabulary';
 import { ADVICE_START } from '../../words/adviceWords';
@@ -42,7 +42,7 @@ const ACCOUNT_MENTION = [
   `'s (?:(?:[a-z]+ ){0,2}bank |[a-z]+ )?${ACCOUNT}`,
 ];
 const LABELLED_VALUE = [
-  `[ .-](?:(?:imps|neft|rtgs|bank|cust|npci|retrieval)[ -])?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}[a-z]{0,6}[\\d*]{6}`,
+  `[ .-](?:(?:imps|neft|rtgs|bank|cust|npci|retrieval)[ -])?${REFERENCE_PREFIX}[a-z]{0,6}[\\d*]{6}`,
   `[ .](?:${BALANCE_LABEL}|amt|amount)[ .:-]{0,3}(?:is|\\(|in (?:your )?a/c|${CURRENCY}|\\d)`,
   '[ .](?:info|desc|narration|details|mode|type|status|date|dt|time|to|on|acc?t?|ref|rrn|upi|utr) ?[:-]',
   ' (?:payee|payer|remitter|sender)(?: [a-z]{2,7})? ?:',

@@ -1,6 +1,6 @@
 import { memoizeByString } from '../../../../utils/memoize';
+import { containsUpiAddress } from '../../../../utils/names';
 import { cleanPayerName } from '../../paymentFacts';
-import { isAddress } from '../../upiAddress';
 import { readPayer, type Payer } from './payerName';
 
 const CHANNEL_CODE =
@@ -47,7 +47,7 @@ function readField(part: string, nextPart: string): Payer {
   const isAppRemark = APP_REMARK.test(part);
   const value = part.replace(isAppRemark ? APP_REMARK : PAYER_LABEL, '');
   const payer =
-    IFSC.test(nextPart) && !isAddress(value)
+    IFSC.test(nextPart) && !containsUpiAddress(value)
       ? { name: cleanPayerName(value), length: value.length }
       : readPayer(value);
   const isWhole = payer.length >= value.replace(/[ .]+$/, '').length;

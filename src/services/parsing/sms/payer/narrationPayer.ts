@@ -1,5 +1,5 @@
+import { containsUpiAddress } from '../../../../utils/names';
 import { compilePattern } from '../../patterns';
-import { isAddress } from '../../upiAddress';
 import {
   isBankPhrase,
   isChannelPhrase,
@@ -19,7 +19,7 @@ const TYPED_AMOUNT = /^(?:Rs|₹)[. ]*\d/;
 
 function mayBeName(field: string): boolean {
   return !(
-    isAddress(field) ||
+    containsUpiAddress(field) ||
     STANDARD_TEXT.test(field) ||
     TYPED_AMOUNT.test(field) ||
     (isChannelPhrase(field) && listUnknownWords(field).length === 0)
@@ -44,7 +44,7 @@ export function selectPayer(
   layout: NarrationLayout
 ): string {
   const field =
-    layout === 'addressThenName' && isAddress(first) ? second : first;
+    layout === 'addressThenName' && containsUpiAddress(first) ? second : first;
   const isName =
     field !== '' &&
     mayBeName(field) &&
@@ -53,5 +53,5 @@ export function selectPayer(
       isLowerCaseRemark(field) &&
       !STRONG_DENIAL.test(field)
     );
-  return isName ? field : ([first, second].find(isAddress) ?? '');
+  return isName ? field : ([first, second].find(containsUpiAddress) ?? '');
 }

@@ -1,3 +1,4 @@
+import { containsUpiAddress } from '../../../../utils/names';
 import { compilePattern } from '../../patterns';
 import { cleanPayerName } from '../../paymentFacts';
 import { UPI_ADDRESS } from '../../upiAddress';
@@ -58,7 +59,9 @@ export function readPayer(text: string): Payer {
     DAMAGED_ADDRESS,
     '$1@$2'
   );
-  const match = payer.includes('@') ? NAME_BEFORE_ADDRESS.exec(payer) : null;
+  const match = containsUpiAddress(payer)
+    ? NAME_BEFORE_ADDRESS.exec(payer)
+    : null;
   return {
     name: match ? cleanPayerName(match[1] ?? match[2] ?? '') : payer,
     length,

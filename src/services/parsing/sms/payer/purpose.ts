@@ -1,5 +1,5 @@
+import { containsUpiAddress } from '../../../../utils/names';
 import { compilePattern, joinWords } from '../../patterns';
-import { isAddress } from '../../upiAddress';
 import {
   hasBankingWord,
   hasOtherCreditWord,
@@ -35,7 +35,7 @@ export function mayBePurpose(
   bankText: string,
   isUpi: boolean
 ): boolean {
-  if (isAddress(payerName)) {
+  if (containsUpiAddress(payerName)) {
     return PURPOSE_ADDRESS.test(payerName);
   }
   if (CAPITALISED_WORDS.test(payerName) && !hasBankingWord(payerName)) {

@@ -1,5 +1,5 @@
 import { compileGlobalPattern, compilePattern } from '../../patterns';
-import { REFERENCE_FILLER, REFERENCE_LABEL } from '../../vocabulary';
+import { REFERENCE_PREFIX } from '../../vocabulary';
 
 const REMARK_LABEL = compilePattern(
   '\\b(?:remarks?|rmks?|note|msg|message|memo|comments?|purpose) ?(?:[:="\'“]|- )',
@@ -13,7 +13,7 @@ const LABEL_PREFIX =
   /\b(?:with (?:the |a )?)?(?:(?:payer|sender|customer)(?:'s)? )?$/i;
 const LONG_NUMBER = /\d{12}(?![\d@])/;
 const LABELLED_REFERENCE = compileGlobalPattern(
-  `(?<![\\w/-])(?:(?:imps|neft|rtgs) )?(?:${REFERENCE_LABEL}[ .]{0,2}){1,3}${REFERENCE_FILLER}\\d{12}\\b`
+  `(?<![\\w/-])(?:(?:imps|neft|rtgs) )?${REFERENCE_PREFIX}\\d{12}\\b`
 );
 
 /**
