@@ -125,3 +125,9 @@ export async function syncInTurn(...phones: SyncPhone[]) {
     await phone.sync.syncNow();
   }
 }
+
+export function countRows(...phones: SyncPhone[]) {
+  return Promise.all(
+    phones.map(async (phone) => (await phone.listRows()).length)
+  );
+}

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import { listAllTransactions } from '../support/storeContents';
 import {
+  countRows,
   createSyncPhone,
   startSyncServer,
   syncInTurn,
@@ -30,10 +31,7 @@ async function syncAndCountRows() {
   await counter.signIn();
   await personal.signIn();
   await syncInTurn(counter, personal, counter);
-  return [
-    (await counter.listRows()).length,
-    (await personal.listRows()).length,
-  ];
+  return countRows(counter, personal);
 }
 
 describe.each([

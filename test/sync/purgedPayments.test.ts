@@ -1,6 +1,7 @@
 import { deleteRow } from '../../src/services/books/rowActions';
 import { DAY_MS } from '../../src/utils/durations';
 import {
+  countRows,
   createSyncPhone,
   startSyncServer,
   syncInTurn,
@@ -34,10 +35,7 @@ async function deleteAndPurge(id: string) {
 async function syncAndCountRows() {
   await personal.signIn();
   await syncInTurn(personal, personal, counter);
-  return [
-    (await counter.listRows()).length,
-    (await personal.listRows()).length,
-  ];
+  return countRows(counter, personal);
 }
 
 test.each([
